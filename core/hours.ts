@@ -1,0 +1,25 @@
+import { weekdayOf, type CalendarDate } from './calendar-date';
+import { joinRanges, type ClockRange } from './clock-time';
+
+export interface WeeklyBlock extends ClockRange {
+  weekday: number;
+}
+
+export interface DateException {
+  date: CalendarDate;
+  closed: boolean;
+  ranges: ClockRange[];
+}
+
+export interface Hours {
+  blocks: readonly WeeklyBlock[];
+  exceptions: readonly DateException[];
+}
+
+/** A date's exception replaces its weekday's blocks, and closed wins. */
+export function hoursOn(hours: Hours, date: CalendarDate): ClockRange[] {
+  const exception = hours.exceptions.find((each) => each.date === date);
+  if (exception) return exception.closed ? [] : joinRanges(exception.ranges);
+  const weekday = weekdayOf(date);
+  return joinRanges(hours.blocks.filter((block) => block.weekday === weekday));
+}

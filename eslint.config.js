@@ -28,7 +28,13 @@ export default defineConfig(
     'data-demo',
     'test-results',
   ]),
-  { files: ['client/**'], extends: [expo] },
+  {
+    files: ['client/**'],
+    extends: [expo],
+    settings: {
+      'import/resolver': { typescript: { project: 'client/tsconfig.json' } },
+    },
+  },
   { ignores: ['client/**'], extends: [typescript.configs.strict] },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -1,0 +1,40 @@
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Page } from '@/components/page';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { styles } from './auth-page-styles';
+
+export const EMAIL_FIELD = {
+  label: 'Email',
+  icon: Mail,
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+interface Props {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}
+
+export function AuthPage({ title, hint, children }: Props): ReactElement {
+  return (
+    <Page>
+      <View style={styles.form}>
+        <Column gap="sm" style={styles.heading}>
+          <Text variant="display" centered>
+            {title}
+          </Text>
+          <Text color="muted" centered>
+            {hint}
+          </Text>
+        </Column>
+        {children}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Page } from '@/components/page';
+import { MissingAnswer } from '@/components/query-state';
+import { OwnShop } from '@/hooks/own-shop';
+import { useCall } from '@/hooks/use-call';
+import { COMMON_PATHS, commonRoutes } from '../common/layout';
+import { ProfileMenu } from '../common/profile';
+import { Tab, TabBar, tabIcon } from '../common/tabs';
+import { LinkedStack, Stack, type Paths } from '../navigation';
+import { Agenda } from './agenda';
+import { Customers } from './customers';
+import { ShopMenu } from './shop';
+import { Wizard } from './wizard';
+
+const WIZARD_PATHS: Paths = {
+  initialRouteName: 'Wizard',
+  screens: { ...COMMON_PATHS, Wizard: 'setup' },
+};
+
+const PATHS: Paths = {
+  initialRouteName: 'Tabs',
+  screens: {
+    ...COMMON_PATHS,
+    Tabs: {
+      screens: {
+        Agenda: 'agenda',
+        Customers: 'customers',
+        Shop: 'shop',
+        Profile: 'profile',
+      },
+    },
+    NewAppointment: 'agenda/new',
+    BarberMove: 'appointments/:appointmentId/move',
+    CustomerDetail: 'customers/:customerId',
+    Services: 'shop/services',
+    Hours: 'shop/hours',
+    ShopSettings: 'shop/settings',
+    ShopLocation: 'shop/location',
+    PointsProgram: 'shop/points',
+    PointsOverview: 'shop/points/overview',
+  },
+};
+
+function BarberTabs(): ReactElement {
+  return (
+    <TabBar>
+      <Tab.Screen
+        name="Agenda"
+        component={Agenda}
+        options={tabIcon(CalendarDays)}
+      />
+      <Tab.Screen
+        name="Customers"
+        component={Customers}
+        options={tabIcon(Users)}
+      />
+      <Tab.Screen name="Shop" component={ShopMenu} options={tabIcon(Store)} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileMenu}
+        options={tabIcon(UserRound)}
+      />
+    </TabBar>
+  );
+}
+
+/** Asks in the foreground, since nothing can be shown until the shop is known. */
+function AwaitingShop(): ReactElement {
+  return (
+    <Page>
+      <MissingAnswer query={useCall('listMyShops', {})} />
+    </Page>
+  );
+}
+
+export default function BarberLayout(): ReactElement {
+  const { data } = useCall('listMyShops', {}, { background: true });
+  if (!data) return <AwaitingShop />;
+  const shop = data.items[0] ?? null;
+  return (
+    <OwnShop value={shop}>
+      {shop?.setUp ? (
+        <LinkedStack key="open" paths={PATHS}>
+          <Stack.Screen name="Tabs" component={BarberTabs} />
+          {commonRoutes}
+        </LinkedStack>
+      ) : (
+        <LinkedStack key="wizard" paths={WIZARD_PATHS}>
+          <Stack.Screen name="Wizard" component={Wizard} />
+          {commonRoutes}
+        </LinkedStack>
+      )}
+    </OwnShop>
+  );
+}

@@ -1,0 +1,67 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Compass from 'lucide-react-native/icons/compass';
+import Gift from 'lucide-react-native/icons/gift';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { COMMON_PATHS, commonRoutes } from '../common/layout';
+import { ProfileMenu } from '../common/profile';
+import { Tab, TabBar, tabIcon } from '../common/tabs';
+import { LinkedStack, Stack, type Paths } from '../navigation';
+import { MyAppointments } from './appointments';
+import { Discover } from './discover';
+import { Home } from './home';
+import { Points } from './points';
+
+const PATHS: Paths = {
+  initialRouteName: 'Tabs',
+  screens: {
+    ...COMMON_PATHS,
+    Tabs: {
+      screens: {
+        Home: 'home',
+        Discover: 'discover',
+        Appointments: 'appointments',
+        Points: 'points',
+        Profile: 'profile',
+      },
+    },
+    ShopPage: 'shops/:shopId',
+    Booking: 'shops/:shopId/book',
+    Booked: 'booked/:appointmentId',
+    Invite: 'invite/:code?',
+  },
+};
+
+function CustomerTabs(): ReactElement {
+  return (
+    <TabBar>
+      <Tab.Screen name="Home" component={Home} options={tabIcon(House)} />
+      <Tab.Screen
+        name="Discover"
+        component={Discover}
+        options={tabIcon(Compass)}
+      />
+      <Tab.Screen
+        name="Appointments"
+        component={MyAppointments}
+        options={tabIcon(CalendarDays)}
+      />
+      <Tab.Screen name="Points" component={Points} options={tabIcon(Gift)} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileMenu}
+        options={tabIcon(UserRound)}
+      />
+    </TabBar>
+  );
+}
+
+export default function CustomerLayout(): ReactElement {
+  return (
+    <LinkedStack paths={PATHS}>
+      <Stack.Screen name="Tabs" component={CustomerTabs} />
+      {commonRoutes}
+    </LinkedStack>
+  );
+}

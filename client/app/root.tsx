@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Profile } from '@barbershop/core/contract/accounts';
+import { ConfirmHost } from '@/components/confirm-dialog';
+import { Spinner } from '@/components/query-state';
+import { ToastHost } from '@/components/toast-host';
+import { useConnectionWatch } from '@/hooks/connection';
+import { queryClient } from '@/hooks/query-client';
+import { restoreSession, useSession } from '@/hooks/session';
+import { useCall } from '@/hooks/use-call';
+import { AccentRole, FONT_FILES, useTheme } from '@/theme';
+import { NewcomerLayout, SignedOutLayout } from './auth/layout';
+
+const ROLE_LAYOUTS = {
+  barber: lazy(() => import('./barber/layout')),
+  customer: lazy(() => import('./customer/layout')),
+};
+
+function SignedIn({ profile }: { profile: Profile }): ReactElement {
+  useCall('readProfile', {}, { background: true });
+  const Layout = profile.role ? ROLE_LAYOUTS[profile.role] : NewcomerLayout;
+  return (
+    <Suspense fallback={<Spinner />}>
+      <Layout />
+    </Suspense>
+  );
+}
+
+export function App(): ReactElement {
+  const { colors } = useTheme();
+  const session = useSession();
+  const [fontsReady, fontFailure] = useFonts(FONT_FILES);
+  useConnectionWatch();
+  useEffect(() => void restoreSession(), []);
+  const profile = session.state === 'signedIn' ? session.profile : null;
+  const ready =
+    session.state !== 'restoring' && (fontsReady || fontFailure !== null);
+
+  return (
+    <SafeAreaProvider style={{ backgroundColor: colors.page }}>
+      <QueryClientProvider client={queryClient}>
+        <AccentRole value={profile?.role ?? 'customer'}>
+          <StatusBar style="auto" />
+          <View style={{ flex: 1, justifyContent: 'center' }}>
+            {ready &&
+              (profile ? (
+                <SignedIn key={profile.id} profile={profile} />
+              ) : (
+                <SignedOutLayout />
+              ))}
+          </View>
+          <ConfirmHost />
+          <ToastHost />
+        </AccentRole>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Appointment } from '@barbershop/core/contract/appointments';
+import { STATUS_WORDS, type Role } from '@barbershop/core/status';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  dateOf,
+  formatDuration,
+  formatMoney,
+  formatRelativeDate,
+  formatShopTime,
+  formatTimeOfDay,
+} from '@/services/format';
+import { radius, space, STATUS_TONES, useTheme } from '@/theme';
+import { StatusBadge } from './badge';
+import { Card } from './card';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props {
+  appointment: Appointment;
+  /** Who is looking: a barber sees the customer's name, and a customer the shop's. */
+  viewer: Role;
+  onPress: () => void;
+  /** False in a list of one day. */
+  withDay?: boolean;
+  /** Buttons or notes under the summary. */
+  children?: ReactNode;
+}
+
+export function AppointmentCard({
+  appointment,
+  viewer,
+  onPress,
+  withDay = true,
+  children,
+}: Props): ReactElement {
+  const { tones } = useTheme();
+  const { startAt, status, serviceName, durationMin, priceCents, currency } =
+    appointment;
+  const who =
+    viewer === 'barber' ? appointment.customerName : appointment.shopName;
+  const time = formatTimeOfDay(startAt);
+  const when = withDay
+    ? `${formatRelativeDate(dateOf(startAt), dateOf(new Date()))} · ${time}`
+    : time;
+  const shopTime = formatShopTime(startAt, appointment.shopOffsetMin);
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={[when, who, serviceName, STATUS_WORDS[status]].join(', ')}
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <View
+          style={[
+            styles.stripe,
+            { backgroundColor: tones[STATUS_TONES[status]].text },
+          ]}
+        />
+        <Column grow>
+          <Row gap="xs" wrap style={styles.top}>
+            <Text variant="strong">{when}</Text>
+            <StatusBadge status={status} />
+          </Row>
+          {shopTime && <Text variant="caption">{shopTime}</Text>}
+          <Text color="strong" numberOfLines={2}>
+            {who}
+          </Text>
+          <Text variant="small" numberOfLines={2}>
+            {[
+              serviceName,
+              formatDuration(durationMin),
+              formatMoney(priceCents, currency),
+            ].join(' · ')}
+          </Text>
+        </Column>
+      </Touchable>
+      {children ? <View style={styles.extra}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  summary: { flexDirection: 'row', gap: space.md, padding: space.md },
+  stripe: { width: 4, borderRadius: radius.round },
+  top: { justifyContent: 'space-between' },
+  extra: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+  },
+});

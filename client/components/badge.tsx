@@ -1,0 +1,48 @@
+import { STATUS_WORDS, type Status } from '@barbershop/core/status';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, STATUS_TONES, useTheme, type Tone } from '@/theme';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+}: Props): ReactElement {
+  const { text, fill } = useTheme().tones[tone];
+  return (
+    <View style={styles.hug}>
+      <View style={[styles.badge, { backgroundColor: fill }]}>
+        {Icon && <Icon size={14} color={text} />}
+        <Text variant="caption" color={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function StatusBadge({ status }: { status: Status }): ReactElement {
+  return <Badge label={STATUS_WORDS[status]} tone={STATUS_TONES[status]} />;
+}
+
+const styles = StyleSheet.create({
+  hug: { flexDirection: 'row' },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+  },
+  label: { flexShrink: 1 },
+});

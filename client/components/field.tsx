@@ -1,0 +1,142 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { fonts, radius, size, space, themedStyles, useTheme } from '@/theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Leaves the label to screen readers. */
+  hideLabel?: boolean;
+  icon?: LucideIcon;
+  hint?: string;
+  error?: string;
+  password?: boolean;
+  /** A unit or a button at the end of the box. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  icon: Icon,
+  hint,
+  error,
+  password,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        {Icon && (
+          <View style={input.multiline && styles.topIcon}>
+            <Icon size={20} color={focused ? colors.accent : colors.muted} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          {...(password && {
+            secureTextEntry: !revealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {trailing}
+        {password && (
+          <IconButton
+            variant="plain"
+            icon={revealed ? EyeOff : Eye}
+            label={revealed ? 'Hide password' : 'Show password'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+      {error ? (
+        <Text variant="small" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : (
+        Boolean(hint) && <Text variant="small">{hint}</Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.accent,
+    boxShadow: `0 0 0 1px ${colors.accent}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
+  topIcon: { alignSelf: 'flex-start', paddingTop: space.lg },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.strong,
+    // The box draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: space.lg,
+    textAlignVertical: 'top',
+  },
+}));

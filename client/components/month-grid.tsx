@@ -1,0 +1,184 @@
+import { dateAfter, type CalendarDate } from '@barbershop/core/calendar-date';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { createContext, useContext, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import {
+  dateOf,
+  FIRST_WEEKDAY,
+  formatCalendarDate,
+  formatWeekday,
+} from '@/services/format';
+import { radius, size, themedStyles } from '@/theme';
+import { IconButton } from './icon-button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface DayMark {
+  /** One short word under the number, such as "Full". */
+  note?: string;
+  disabled?: boolean;
+}
+
+export interface MonthPickerProps {
+  value: CalendarDate | null;
+  /** With `value`, highlights a range. */
+  until?: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+  marks?: Record<CalendarDate, DayMark>;
+  /** Told the first date of the month that is turned to. */
+  onMonthChange?: (first: CalendarDate) => void;
+}
+
+/** The library memoises its days, so they read what changes from here. */
+const Picker = createContext<MonthPickerProps | null>(null);
+
+const firstOfMonth = (date: CalendarDate): CalendarDate =>
+  `${date.slice(0, 7)}-01`;
+const NoHeader = (): null => null;
+const CLEAR = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+
+function DayCell({ date }: { date?: DateData }): ReactElement | null {
+  const styles = useStyles();
+  const picker = useContext(Picker);
+  if (!date || !picker) return null;
+  const day = date.dateString;
+  const {
+    value,
+    until,
+    minDate = day,
+    maxDate = day,
+    marks,
+    onChange,
+  } = picker;
+  const { note, disabled = day < minDate || day > maxDate } =
+    marks?.[day] ?? {};
+  const selected = value !== null && day >= value && day <= (until ?? value);
+  const ink = selected ? 'onAccent' : disabled ? 'muted' : 'strong';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={formatCalendarDate(day, 'long') + (note ? `, ${note}` : '')}
+      disabled={disabled}
+      onPress={() => onChange(day)}
+      style={[
+        styles.day,
+        day === dateOf(new Date()) && styles.today,
+        selected && styles.selected,
+      ]}
+    >
+      <Text
+        variant={disabled ? 'body' : 'strong'}
+        color={ink}
+        maxFontSizeMultiplier={1.3}
+      >
+        {date.day}
+      </Text>
+      {Boolean(note) && (
+        <Text
+          variant="caption"
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export default function MonthGrid(props: MonthPickerProps): ReactElement {
+  const styles = useStyles();
+  const { value, minDate, maxDate, onMonthChange } = props;
+  const [turned, setTurned] = useState<{
+    from: CalendarDate | null;
+    to: CalendarDate;
+  }>();
+  const month =
+    turned?.from === value
+      ? turned.to
+      : firstOfMonth(value ?? minDate ?? dateOf(new Date()));
+  const previous = firstOfMonth(dateAfter(month, -1));
+  const next = firstOfMonth(dateAfter(month, 31));
+  const turnTo = (to: CalendarDate): void => {
+    setTurned({ from: value, to });
+    onMonthChange?.(to);
+  };
+
+  return (
+    <View>
+      <Row>
+        <IconButton
+          variant="plain"
+          icon={ChevronLeft}
+          label="Previous month"
+          disabled={minDate !== undefined && month <= minDate}
+          onPress={() => turnTo(previous)}
+        />
+        <Column grow>
+          <Text variant="strong" centered>
+            {formatCalendarDate(month, 'month')}
+          </Text>
+        </Column>
+        <IconButton
+          variant="plain"
+          icon={ChevronRight}
+          label="Next month"
+          disabled={maxDate !== undefined && next > maxDate}
+          onPress={() => turnTo(next)}
+        />
+      </Row>
+      <View aria-hidden style={styles.weekdays}>
+        {Array.from({ length: 7 }, (_, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
+            {formatWeekday(FIRST_WEEKDAY + index, 'weekdayShort')}
+          </Text>
+        ))}
+      </View>
+      <Picker value={props}>
+        <Calendar
+          key={month}
+          initialDate={month}
+          firstDay={FIRST_WEEKDAY}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={DayCell}
+          theme={CLEAR}
+          style={styles.grid}
+        />
+      </Picker>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  weekdays: { flexDirection: 'row', paddingVertical: 4 },
+  weekday: { flex: 1 },
+  grid: { paddingLeft: 0, paddingRight: 0 },
+  day: {
+    width: '96%',
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.slot,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: colors.accent },
+  selected: { backgroundColor: colors.accent },
+  note: { fontSize: 10, lineHeight: 12 },
+}));

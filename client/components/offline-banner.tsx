@@ -1,0 +1,32 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useOffline } from '@/hooks/connection';
+import { space, themedStyles, useTheme } from '@/theme';
+import { Row } from './stack';
+import { Text } from './text';
+
+export function OfflineBanner(): ReactElement | null {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (!useOffline()) return null;
+  return (
+    <Row role="status" gap="sm" wrap style={styles.banner}>
+      <WifiOff size={16} color={colors.page} />
+      <Text variant="label" style={styles.text}>
+        Offline
+      </Text>
+      <Text variant="small" style={styles.text}>
+        Showing what was last saved
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  banner: {
+    justifyContent: 'center',
+    padding: space.sm,
+    backgroundColor: colors.body,
+  },
+  text: { color: colors.page },
+}));

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { usePullToRefresh } from './pull-to-refresh';
+import { MissingAnswer, Spinner, StaleNote } from './query-state';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<{ items: Item[] }>;
+  row: (item: Item, index: number) => ReactElement;
+  empty: ReactElement;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+/** The list of a `usePagedCall`, in all its states. It fills a `Page` that has `scroll={false}`. */
+export function PagedList<Item extends { id: string | number }>({
+  query,
+  row,
+  empty,
+  header,
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      data={query.data?.items ?? []}
+      keyExtractor={(item) => String(item.id)}
+      renderItem={({ item, index }) => row(item, index)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <View style={[styles.header, Boolean(header) && styles.spaced]}>
+          {header}
+          {query.data && <StaleNote query={query} />}
+        </View>
+      }
+      ListEmptyComponent={query.data ? empty : <MissingAnswer query={query} />}
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+      onEndReached={() =>
+        query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })
+      }
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={usePullToRefresh(query.refetch)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  header: { gap: space.lg },
+  spaced: { paddingBottom: space.lg },
+  gap: { height: space.md },
+});

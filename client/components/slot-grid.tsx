@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatShopTime, formatTimeOfDay } from '@/services/format';
+import { radius, size, space, themedStyles } from '@/theme';
+import { TimeLabel } from './time-label';
+import { Touchable } from './touchable';
+
+interface Props<Slot> {
+  slots: readonly Slot[];
+  /** The `startAt` of the chosen slot. */
+  value: string | null | undefined;
+  onChange: (slot: Slot) => void;
+}
+
+export function SlotGrid<
+  Slot extends { startAt: string; shopOffsetMin: number },
+>({ slots, value, onChange }: Props<Slot>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Free times" style={styles.grid}>
+      {slots.map((slot) => {
+        const { startAt, shopOffsetMin } = slot;
+        const selected = Date.parse(startAt) === Date.parse(value ?? '');
+        const spoken = [
+          formatTimeOfDay(startAt),
+          formatShopTime(startAt, shopOffsetMin),
+        ];
+        return (
+          <View key={startAt} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-checked={selected}
+              aria-label={spoken.filter(Boolean).join(', ')}
+              onPress={() => onChange(slot)}
+              style={[styles.slot, selected && styles.selected]}
+            >
+              <TimeLabel
+                startAt={startAt}
+                shopOffsetMin={shopOffsetMin}
+                variant="label"
+                color={selected ? 'onAccent' : undefined}
+                centered
+              />
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
+  slot: {
+    flexGrow: 1,
+    minHeight: size.target,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.slot,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

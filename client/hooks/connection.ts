@@ -1,0 +1,85 @@
+import type { Refusal } from '@barbershop/core/refusal';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import {
+  hasNetwork,
+  serverSilent,
+  watchNetwork,
+} from '@/services/connectivity';
+import { isOutage } from '@/services/failures';
+import { callServer } from './call-server';
+import { queryClient, refresh } from './query-client';
+import { endSession, sessionToken } from './session';
+
+const PROBE_INTERVAL_MS = 2000;
+
+export function useOffline(): boolean {
+  const networked = useSyncExternalStore(hasNetwork.subscribe, hasNetwork.get);
+  const silent = useSyncExternalStore(serverSilent.subscribe, serverSilent.get);
+  return !networked || silent;
+}
+
+function leavesScreenBlank(failed: Query): boolean {
+  const onScreen = queryClient.getQueryCache().findAll({
+    predicate: ({ observers }) =>
+      observers.some(({ options }) => options.meta?.isOnScreen?.()),
+  });
+  return (
+    onScreen.includes(failed) &&
+    onScreen.every(({ state }) => state.data === undefined)
+  );
+}
+
+/** Weak signal only raises the banner; a server that leaves nothing to show signs out. */
+function judgeFailedRead(query: Query, refusal: Refusal): void {
+  const unreachable = refusal.code === 'unreachable';
+  if (
+    unreachable &&
+    hasNetwork.get() &&
+    sessionToken() &&
+    leavesScreenBlank(query)
+  ) {
+    void endSession('unreachable');
+  } else if (isOutage(refusal) && query.state.data !== undefined) {
+    serverSilent.set(true);
+  }
+}
+
+/** Follows the network and the server, and refreshes when either comes back. */
+export function useConnectionWatch(): void {
+  const silent = useSyncExternalStore(serverSilent.subscribe, serverSilent.get);
+
+  useEffect(() => {
+    onlineManager.setEventListener((setOnline) => {
+      setOnline(hasNetwork.get());
+      return hasNetwork.subscribe(() => setOnline(hasNetwork.get()));
+    });
+    const stopWatchingNetwork = watchNetwork();
+    const foreground = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    const stopJudging = queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'error') {
+        judgeFailedRead(event.query, event.action.error);
+      }
+    });
+    return () => {
+      stopWatchingNetwork();
+      foreground.remove();
+      stopJudging();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!silent) return;
+    const probe = setInterval(() => {
+      if (hasNetwork.get())
+        callServer('checkHealth', {}).catch(() => undefined);
+    }, PROBE_INTERVAL_MS);
+    return () => {
+      clearInterval(probe);
+      void refresh();
+    };
+  }, [silent]);
+}

@@ -1,0 +1,135 @@
+import type { CallName, InputOf, OutputOf } from '@barbershop/core/contract';
+import type { List } from '@barbershop/core/contract/call';
+import { MINUTE_MS } from '@barbershop/core/calendar-date';
+import type { Refusal } from '@barbershop/core/refusal';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useContext, useEffect } from 'react';
+import { isKeptOffline } from '@/services/offline-cache';
+import { callServer } from './call-server';
+import { queryClient } from './query-client';
+
+const CONNECT_TRIES = 3;
+const CONNECT_PAUSE_MS = 5000;
+
+export interface ReadOptions {
+  /** Go on showing the last answer while a changed input is fetched. */
+  keepPrevious?: boolean;
+  /** Not what the screen is there to show, so it has no say in signing out. */
+  background?: boolean;
+  staleTime?: number;
+  refetchInterval?: number;
+}
+
+interface SharedOptions {
+  queryKey: QueryKey;
+  enabled: boolean;
+  gcTime: number;
+  retry: (failures: number, refusal: Refusal) => boolean;
+  retryDelay: number;
+  meta: QueryMeta;
+  placeholderData?: typeof keepPreviousData;
+}
+
+function keptFor(queryKey: QueryKey): number {
+  return isKeptOffline(queryKey) ? Infinity : 5 * MINUTE_MS;
+}
+
+function useSharedOptions(
+  queryKey: QueryKey,
+  { keepPrevious, background, ...timing }: ReadOptions,
+): SharedOptions {
+  const navigation = useContext(NavigationContext);
+  const enabled = queryKey[1] !== null;
+  const hash = JSON.stringify(queryKey);
+
+  // Tabs stay mounted, so coming back to one would otherwise never ask again.
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => {
+        void queryClient.refetchQueries(
+          { queryKey: JSON.parse(hash), exact: true, stale: true },
+          { cancelRefetch: false },
+        );
+      }),
+    [navigation, hash],
+  );
+
+  return {
+    ...timing,
+    queryKey,
+    enabled,
+    gcTime: keptFor(queryKey),
+    retry: (failures, refusal) =>
+      refusal.code === 'unreachable' &&
+      failures + 1 < CONNECT_TRIES &&
+      queryClient.getQueryData(queryKey) === undefined,
+    retryDelay: CONNECT_PAUSE_MS,
+    meta: {
+      isOnScreen: () =>
+        enabled && !background && (navigation?.isFocused() ?? true),
+    },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+/** Reads a call, cached under `[name, input]`. A null input waits. */
+export function useCall<Name extends CallName>(
+  name: Name,
+  input: InputOf<Name> | null,
+  options: ReadOptions = {},
+): UseQueryResult<OutputOf<Name>> {
+  return useQuery<unknown>({
+    ...useSharedOptions([name, input], options),
+    queryFn: () => callServer(name, input as InputOf<Name>),
+  }) as UseQueryResult<OutputOf<Name>>;
+}
+
+/** Fills the cache for a `useCall` that is likely to come. */
+export function prefetchCall<Name extends CallName>(
+  name: Name,
+  input: InputOf<Name>,
+): void {
+  const queryKey = [name, input];
+  void queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => callServer(name, input),
+    gcTime: keptFor(queryKey),
+  });
+}
+
+type ListCall = {
+  [Name in CallName]: OutputOf<Name> extends List<unknown> ? Name : never;
+}[CallName];
+
+function joinPages({ pages }: InfiniteData<List<unknown>>): unknown {
+  return { ...pages[0], items: pages.flatMap((page) => page.items) };
+}
+
+/** Reads a list page by page. `data` is its first page, holding the items of all pages so far. */
+export function usePagedCall<Name extends ListCall>(
+  name: Name,
+  input: InputOf<Name> | null,
+  options: ReadOptions = {},
+): UseInfiniteQueryResult<OutputOf<Name>> {
+  return useInfiniteQuery({
+    ...useSharedOptions([name, input, 'paged'], options),
+    queryFn: ({ pageParam }) =>
+      callServer(name, {
+        ...input,
+        cursor: pageParam ?? undefined,
+      } as InputOf<Name>) as Promise<List<unknown>>,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+    select: joinPages,
+  }) as UseInfiniteQueryResult<OutputOf<Name>>;
+}

@@ -1,0 +1,19 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+
+/** A form checked by the same schema as the server's call, on submit and then as it is corrected. */
+export function useCheckedForm<
+  Typed extends FieldValues,
+  Clean extends FieldValues,
+>(
+  schema: z.ZodType<Clean, Typed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+): UseFormReturn<Typed, unknown, Clean> {
+  return useForm({ resolver: zodResolver(schema), defaultValues });
+}

@@ -1,0 +1,5 @@
+import './services/validation';
+import { registerRootComponent } from 'expo';
+import { App } from './app/root';
+
+registerRootComponent(App);

@@ -1,0 +1,5 @@
+import { selectionAsync } from 'expo-haptics';
+
+export function tapFeedback(): void {
+  void selectionAsync();
+}

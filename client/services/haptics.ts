@@ -1,0 +1,2 @@
+/** Browsers have no haptics worth using. */
+export function tapFeedback(): void {}

@@ -1,0 +1,99 @@
+import type { CallName } from '@barbershop/core/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+const KEY = 'offline-cache';
+/** Android cannot read back a stored value above 2 MB. */
+const MAX_CHARACTERS = 900_000;
+
+/** What may be written to the device. No call that carries a position belongs here. */
+const KEPT_CALLS: CallName[] = [
+  'listMyShops',
+  'listAppointments',
+  'listOpenings',
+  'countAppointments',
+  'readAppointment',
+  'readShop',
+  'listServices',
+  'readHours',
+  'listCustomers',
+  'readCustomer',
+  'readLedger',
+  'readInbox',
+];
+
+export function isKeptOffline(queryKey: QueryKey): boolean {
+  const [name, input] = queryKey as [CallName, { q?: string } | null];
+  return KEPT_CALLS.includes(name) && !input?.q;
+}
+
+/** Keeps the freshest answers that fit, without the errors of failed refreshes. */
+function withinLimit(saved: PersistedClient): string {
+  let room = MAX_CHARACTERS;
+  const queries = [...saved.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      promise: undefined,
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }))
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+}
+
+/** Restores this user's answers, dropping anyone else's, and saves changes until stopped. */
+export async function keepOffline(
+  queryClient: QueryClient,
+  userId: string,
+): Promise<() => void> {
+  let stopped = false;
+  const persister = createAsyncStoragePersister({
+    key: KEY,
+    serialize: withinLimit,
+    throttleTime: 300,
+    storage: {
+      getItem: AsyncStorage.getItem,
+      removeItem: AsyncStorage.removeItem,
+      // A throttled save may come due after sign-out.
+      setItem: (key, value) =>
+        stopped ? undefined : AsyncStorage.setItem(key, value),
+    },
+  });
+  const options = { queryClient, persister, buster: userId };
+  // An unreadable cache has been discarded by the time this rejects.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
+    () => undefined,
+  );
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && isKeptOffline(queryKey),
+    },
+  });
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}
+
+export function wipeOfflineCache(): Promise<void> {
+  return AsyncStorage.removeItem(KEY);
+}

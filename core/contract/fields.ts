@@ -119,7 +119,8 @@ export const instant = z.iso
     offset: true,
     error: 'Enter a real date and time, such as 2027-01-12T14:00:00Z',
   })
-  .refine(isInRange, YEAR_RANGE);
+  .refine(isInRange, YEAR_RANGE)
+  .transform((text) => new Date(text).toISOString());
 
 /** A JPEG or PNG in base64. The server checks what it really is. */
 export const photoUpload = z.string('Choose a photo').min(1, 'Choose a photo');

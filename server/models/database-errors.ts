@@ -1,0 +1,37 @@
+import { conflict, type Refusal } from '@barbershop/core/refusal';
+import { slotTaken } from '@barbershop/core/slots';
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** Drizzle's wrapper puts the query's parameters in its message, so it is never logged. */
+export function unwrapped(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+function databaseErrorOf(error: unknown): pg.DatabaseError | null {
+  const cause = unwrapped(error);
+  return cause instanceof pg.DatabaseError ? cause : null;
+}
+
+export function sqlStateOf(error: unknown): string | undefined {
+  return databaseErrorOf(error)?.code;
+}
+
+export function idReused(): Refusal {
+  return conflict('id_reused', 'This id was already used for a different call');
+}
+
+const CONSTRAINT_REFUSALS: Record<string, () => Refusal> = {
+  appointments_no_overlap: slotTaken,
+  appointments_pkey: idReused,
+  receipts_pkey: idReused,
+  shops_one_per_barber: () =>
+    conflict('shop_exists', 'You already have a shop'),
+};
+
+/** The refusal that a broken constraint stands for, or null for any other failure. */
+export function constraintRefusal(error: unknown): Refusal | null {
+  return (
+    CONSTRAINT_REFUSALS[databaseErrorOf(error)?.constraint ?? '']?.() ?? null
+  );
+}

@@ -1,0 +1,85 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
+import { sqlStateOf } from './database-errors';
+
+/** What a query runs on: the pool, or the one connection of a transaction. */
+export type Db = NodePgDatabase;
+
+export interface Database {
+  pool: pg.Pool;
+  db: Db;
+  /** Inside, query only through `tx`: the embedded database has a single connection. */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
+
+function memoized<Key extends object, Value>(
+  make: (key: Key) => Value,
+): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+const dbOn = memoized((client: pg.Pool | pg.PoolClient): Db =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
+/** A query that is built once per connection and planned once by the database. */
+export function prepared<Statement>(
+  name: string,
+  build: (db: Db) => { prepare(name: string): Statement },
+): (db: Db) => Statement {
+  return memoized((db: Db) => build(db).prepare(name));
+}
+
+// Drizzle's own transactions make a new session each time, which would discard prepared queries.
+async function transact<Result>(
+  pool: pg.Pool,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        await client.query('begin');
+        const result = await work(dbOn(client));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback');
+        if (sqlStateOf(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      }
+    }
+  } finally {
+    client.release();
+  }
+}
+
+export function databaseOver(
+  pool: pg.Pool,
+  afterClose?: () => Promise<void>,
+): Database {
+  return {
+    pool,
+    db: dbOn(pool),
+    transaction: (work) => transact(pool, work),
+    async close() {
+      await pool.end();
+      await afterClose?.();
+    },
+  };
+}
+
+/** The row of a query that always returns exactly one. */
+export function onlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('The query returned no row');
+  return row;
+}

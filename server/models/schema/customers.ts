@@ -1,0 +1,66 @@
+import { LINK_SOURCES } from '@barbershop/core/contract/customers';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { profiles } from './accounts';
+import { instant } from './columns';
+import { shops } from './shops';
+
+export const linkSource = pgEnum('link_source', LINK_SOURCES);
+
+export const shopCustomers = pgTable(
+  'shop_customers',
+  {
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
+    customerId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    source: linkSource().notNull(),
+    notes: text(),
+    /** Under the customer's "My barbers". */
+    followed: boolean().notNull().default(true),
+    /** On the barber's list. */
+    listed: boolean().notNull().default(true),
+    /** Written only by the ledger's triggers. */
+    balance: integer().notNull().default(0),
+    visits: integer().notNull().default(0),
+    noShows: integer().notNull().default(0),
+    lastVisitAt: instant(),
+    /** What the customer's recent visits most often earned. */
+    usualPoints: integer(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.shopId, table.customerId] }),
+    index().on(table.customerId),
+    check('shop_customers_balance', sql`balance >= 0`),
+  ],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    code: text().primaryKey(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
+    /** Set on a personal code. It outlives the guest, who is deleted on joining. */
+    guestId: uuid(),
+    redeemedBy: uuid().references(() => profiles.id),
+    uses: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.shopId), index().on(table.redeemedBy)],
+);

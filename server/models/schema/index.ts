@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './appointments';
+export * from './customers';
+export * from './notices';
+export * from './points';
+export * from './shops';

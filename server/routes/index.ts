@@ -1,0 +1,30 @@
+import { appointmentRoutes } from './appointments';
+import { authRoutes } from './auth';
+import { availabilityRoutes } from './availability';
+import { bookingRoutes } from './booking';
+import { customerRoutes } from './customers';
+import { inviteRoutes } from './invites';
+import { noticeRoutes } from './notices';
+import { photoRoutes } from './photos';
+import { profileRoutes } from './profile';
+import type { Routes } from './route';
+import { serviceRoutes } from './services';
+import { shopRoutes } from './shops';
+import { slotRoutes } from './slots';
+import { systemRoutes } from './system';
+
+export const routes: Partial<Routes> = {
+  ...systemRoutes,
+  ...authRoutes,
+  ...profileRoutes,
+  ...photoRoutes,
+  ...noticeRoutes,
+  ...shopRoutes,
+  ...serviceRoutes,
+  ...availabilityRoutes,
+  ...slotRoutes,
+  ...bookingRoutes,
+  ...appointmentRoutes,
+  ...customerRoutes,
+  ...inviteRoutes,
+};

@@ -1,0 +1,73 @@
+import { MINUTE_MS } from '@barbershop/core/calendar-date';
+import type { Appointment } from '@barbershop/core/contract/appointments';
+import type { NoticeKind } from '@barbershop/core/notifier';
+import type { Db } from '../models/database';
+import { storedNotifier } from './notifier';
+
+const FOR_CUSTOMER = {
+  booked: '{shop} booked you in',
+  confirmed: '{shop} confirmed your appointment',
+  moved: '{shop} moved your appointment',
+  cancelled: '{shop} cancelled your appointment',
+  completed: 'Thanks for visiting {shop}',
+  no_show: '{shop} marked your appointment as missed',
+  reminder: 'Your appointment at {shop} is coming up',
+} satisfies Partial<Record<NoticeKind, string>>;
+
+const FOR_BARBER = {
+  requested: '{customer} requested an appointment',
+  booked: '{customer} booked an appointment',
+  moved: '{customer} moved an appointment',
+  cancelled: '{customer} cancelled an appointment',
+} satisfies Partial<Record<NoticeKind, string>>;
+
+const wallClock = new Intl.DateTimeFormat('en-US', {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
+
+/** The server does not know the reader's zone, so it gives the time on the shop's wall. */
+export function shopTimeOf({ startAt, shopOffsetMin }: Appointment): string {
+  return wallClock.format(Date.parse(startAt) + shopOffsetMin * MINUTE_MS);
+}
+
+function tell(
+  tx: Db,
+  userId: string,
+  kind: NoticeKind,
+  title: string,
+  about: Appointment,
+  now: Date,
+): Promise<void> {
+  const { id, shopId, customerId, serviceName } = about;
+  const body = `${serviceName}, ${shopTimeOf(about)} shop time`;
+  return storedNotifier(tx, now).send(userId, title, body, {
+    kind,
+    appointmentId: id,
+    shopId,
+    customerId,
+  });
+}
+
+export function tellCustomer(
+  tx: Db,
+  kind: keyof typeof FOR_CUSTOMER,
+  about: Appointment,
+  now: Date,
+): Promise<void> {
+  return tell(tx, about.customerId, kind, FOR_CUSTOMER[kind], about, now);
+}
+
+export function tellBarber(
+  tx: Db,
+  barberId: string,
+  kind: keyof typeof FOR_BARBER,
+  about: Appointment,
+  now: Date,
+): Promise<void> {
+  return tell(tx, barberId, kind, FOR_BARBER[kind], about, now);
+}

@@ -1,0 +1,61 @@
+import { LIMITS } from '@barbershop/core/limits';
+import { invalid, Refusal } from '@barbershop/core/refusal';
+import type { PhotoSizes } from '../models/photos';
+
+const THUMBNAIL_EDGE_PX = 240;
+const SIGNATURES = [
+  Buffer.from('ffd8ff', 'hex'),
+  Buffer.from('89504e470d0a1a0a', 'hex'),
+];
+
+function unreadable(): Refusal {
+  return invalid({ base64: 'This photo is damaged and cannot be read' });
+}
+
+/** Re-encodes an upload upright and small. No metadata survives, so neither does a GPS position. */
+export async function preparePhoto(base64: string): Promise<PhotoSizes> {
+  const upload = Buffer.from(
+    base64.replace(/^data:[^,]{0,100},/, ''),
+    'base64',
+  );
+  if (upload.length > LIMITS.photoBytes) {
+    throw new Refusal(413, 'too_large', 'A photo can be at most 5 MB');
+  }
+  // Checked first, so that no other format's decoder ever sees an upload.
+  if (
+    !SIGNATURES.some((signature) =>
+      signature.equals(upload.subarray(0, signature.length)),
+    )
+  ) {
+    throw invalid({ base64: 'A photo must be a JPEG or a PNG' });
+  }
+
+  const { default: sharp } = await import('sharp');
+  const image = sharp(upload, {
+    limitInputPixels: false,
+    autoOrient: true,
+    failOn: 'error',
+  });
+  const { width, height } = await image
+    .metadata()
+    .catch(() => Promise.reject(unreadable()));
+  if (width * height > LIMITS.photoInputPixels) {
+    throw invalid({
+      base64: `A photo can have at most ${LIMITS.photoInputPixels / 1e6} megapixels`,
+    });
+  }
+  const full = await image
+    .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(() => Promise.reject(unreadable()));
+  const thumbnail = await sharp(full)
+    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX)
+    .jpeg()
+    .toBuffer();
+  return { full, thumbnail };
+}

@@ -1,0 +1,44 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { embeddedDatabase, startPglite } from '../models/connection/embedded';
+import { migrateDatabase } from '../models/connection/migrate';
+import { packageRoot } from '../paths';
+
+async function templatePath() {
+  const folder = join(packageRoot, 'server/models/migrations');
+  const hash = createHash('sha256');
+  for (const name of (await readdir(folder)).filter((name) =>
+    name.endsWith('.sql'),
+  )) {
+    hash.update(await readFile(join(folder, name)));
+  }
+  return join(
+    packageRoot,
+    'node_modules/.cache/barbershop',
+    `${hash.digest('hex')}.tar`,
+  );
+}
+
+/** An empty, migrated database. Loading a saved one is several times quicker than initialising. */
+export async function memoryDatabase() {
+  const template = await templatePath();
+  if (existsSync(template)) {
+    return embeddedDatabase(
+      await startPglite({ loadDataDir: new Blob([await readFile(template)]) }),
+    );
+  }
+  const pglite = await startPglite();
+  const database = embeddedDatabase(pglite);
+  await migrateDatabase(database);
+  await database.pool.query('checkpoint');
+  const draft = `${template}.${randomUUID()}`;
+  await mkdir(dirname(template), { recursive: true });
+  await writeFile(
+    draft,
+    Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()),
+  );
+  await rename(draft, template);
+  return database;
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { migrateDatabase } from '../models/connection/migrate';
+import { postgresDatabase } from '../models/connection/postgres';
+import { memoryDatabase } from './memory-database';
+
+/** A new, empty database on the PostgreSQL server at `serverUrl`. */
+export async function emptyPostgresUrl(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(serverUrl);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  return new URL(name, serverUrl).href;
+}
+
+/** PostgreSQL under `npm run test:postgres`, which sets the variable; otherwise PGlite. */
+export async function testDatabase() {
+  if (!process.env.TEST_POSTGRES_URL) return memoryDatabase();
+  const database = postgresDatabase(
+    await emptyPostgresUrl(process.env.TEST_POSTGRES_URL),
+  );
+  await migrateDatabase(database);
+  return database;
+}

@@ -6,6 +6,7 @@ import { customerCalls } from './customers';
 import { inviteCalls } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls } from './photos';
+import { placeCalls } from './places';
 import { pointsCalls } from './points';
 import { serviceCalls } from './services';
 import { shopCalls } from './shops';
@@ -19,6 +20,7 @@ export const contract = {
   ...photoCalls,
   ...noticeCalls,
   ...shopCalls,
+  ...placeCalls,
   ...serviceCalls,
   ...availabilityCalls,
   ...slotCalls,

@@ -6,6 +6,7 @@ import { customerRoutes } from './customers';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
+import { placeRoutes } from './places';
 import { profileRoutes } from './profile';
 import type { Routes } from './route';
 import { serviceRoutes } from './services';
@@ -20,6 +21,7 @@ export const routes: Partial<Routes> = {
   ...photoRoutes,
   ...noticeRoutes,
   ...shopRoutes,
+  ...placeRoutes,
   ...serviceRoutes,
   ...availabilityRoutes,
   ...slotRoutes,

@@ -4,3 +4,4 @@ export * from './customers';
 export * from './notices';
 export * from './points';
 export * from './shops';
+export * from './streets';

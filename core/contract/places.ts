@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { listOf, type Call } from './call';
+import { queryNumber, searchText } from './fields';
+
+export const queryPoint = z.object({
+  lat: queryNumber('Latitude', -90, 90),
+  lng: queryNumber('Longitude', -180, 180),
+});
+
+export const place = z.object({
+  label: z.string().describe('The name, then the area'),
+  name: z.string().describe('A town, a street, or a house on a street'),
+  area: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  precision: z.enum(['house', 'street', 'city']),
+  partial: z
+    .boolean()
+    .describe('The query named a street or a house that is not known here'),
+});
+export type Place = z.infer<typeof place>;
+
+const surroundings = z.object({
+  town: z.string().nullable().describe('Null far from every town'),
+  timeZone: z.string(),
+  currency: z.string(),
+});
+export type Surroundings = z.infer<typeof surroundings>;
+
+const path = z.array(z.number()).describe('lat, lng, lat, lng…');
+const mapLabel = z.object({
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export const ROAD_CLASSES = ['major', 'minor', 'local'] as const;
+export type RoadClass = (typeof ROAD_CLASSES)[number];
+
+const baseMap = z.object({
+  land: z.array(path).describe('Rings, filled even-odd'),
+  borders: z.array(path),
+  towns: z.array(mapLabel.extend({ population: z.number() })),
+  roads: z.array(
+    z.object({
+      name: z.string().nullable(),
+      roadClass: z.enum(ROAD_CLASSES),
+      path,
+    }),
+  ),
+  houses: z.array(mapLabel),
+});
+export type BaseMap = z.infer<typeof baseMap>;
+
+export const MAP_ZOOM = { min: 2, max: 19 } as const;
+
+/** Longitudes run past 180, so that a view across that meridian stays one box. */
+const viewport = z.object({
+  south: queryNumber('South', -90, 90),
+  west: queryNumber('West', -540, 540),
+  north: queryNumber('North', -90, 90),
+  east: queryNumber('East', -540, 540),
+  zoom: queryNumber('Zoom', MAP_ZOOM.min, MAP_ZOOM.max),
+});
+export type Viewport = z.output<typeof viewport>;
+
+export const placeCalls = {
+  findPlaces: {
+    method: 'GET',
+    path: '/places',
+    access: 'account',
+    summary: 'Look up an address or a town; give lat and lng to prefer nearby',
+    input: queryPoint.partial().extend({ q: searchText }),
+    output: listOf(place),
+  },
+  readSurroundings: {
+    method: 'GET',
+    path: '/places/surroundings',
+    access: 'account',
+    summary: 'Read the town, time zone and currency at a point',
+    input: queryPoint,
+    output: surroundings,
+  },
+  readBaseMap: {
+    method: 'GET',
+    path: '/places/map',
+    access: 'account',
+    summary: 'Read the outlines, towns and streets to draw in a viewport',
+    input: viewport,
+    output: baseMap,
+  },
+} satisfies Record<string, Call>;

@@ -1,0 +1,77 @@
+import type {
+  BaseMap,
+  RoadClass,
+  Viewport,
+} from '@barbershop/core/contract/places';
+import {
+  splitAtAntimeridian,
+  wrapLongitude,
+  type Box,
+  type Point,
+} from '@barbershop/core/distance';
+import { openBundledStreets } from './bundled-streets';
+import { openBorders, openLand, pathsIn } from './outlines';
+import { openTowns } from './towns';
+
+/** Finds the imported roads of some classes in a box. */
+export type RoadSource = (
+  box: Box,
+  classes: RoadClass[],
+) => Promise<BaseMap['roads']>;
+
+const MOST_TOWNS = 150;
+const HOUSES_FROM_ZOOM = 14;
+const ROADS_FROM_ZOOM: [RoadClass, number][] = [
+  ['major', 10],
+  ['minor', 12],
+  ['local', 14],
+];
+/** A wider box than this many pixels gets coarser detail than its zoom asks for. */
+const WIDEST_VIEW_PX = 4096;
+
+async function housesIn(box: Box): Promise<BaseMap['houses']> {
+  const holds = ({ lat, lng }: Point): boolean =>
+    lat >= box.south && lat <= box.north && lng >= box.west && lng <= box.east;
+  return (await openBundledStreets())
+    .filter(holds)
+    .map(({ name, lat, lng }) => ({ name, lat, lng }));
+}
+
+export async function baseMapOf(
+  view: Viewport,
+  roadsIn: RoadSource,
+): Promise<BaseMap> {
+  const span = Math.max(view.east - view.west, view.north - view.south);
+  const degreesPerPixel = Math.max(
+    360 / 256 / 2 ** view.zoom,
+    span / WIDEST_VIEW_PX,
+  );
+  const zoom = Math.log2(360 / 256 / degreesPerPixel) + 1e-9;
+  const box =
+    view.east - view.west >= 360
+      ? { ...view, west: -180, east: 180 }
+      : {
+          ...view,
+          west: wrapLongitude(view.west),
+          east: wrapLongitude(view.east),
+        };
+  const classes = ROADS_FROM_ZOOM.filter(([, from]) => zoom >= from).map(
+    ([each]) => each,
+  );
+  const halves = classes.length > 0 ? splitAtAntimeridian(box) : [];
+  const roads = await Promise.all(halves.map((half) => roadsIn(half, classes)));
+  return {
+    land: pathsIn(await openLand(), view, 2 * degreesPerPixel),
+    borders: pathsIn(await openBorders(), view, 2 * degreesPerPixel),
+    towns: (await openTowns())
+      .inBox(box, MOST_TOWNS)
+      .map(({ name, lat, lng, population }) => ({
+        name,
+        lat,
+        lng,
+        population,
+      })),
+    roads: roads.flat(),
+    houses: zoom >= HOUSES_FROM_ZOOM ? await housesIn(box) : [],
+  };
+}

@@ -1,0 +1,159 @@
+import type { Place } from '@barbershop/core/contract/places';
+import { distanceKm, type Point } from '@barbershop/core/distance';
+import { bundledStreetsFor } from './bundled-streets';
+import { openAtlas } from './qualifiers';
+import { nearnessGain, readingsOf, type Reading } from './readings';
+import { matchStreet, type Street, type StreetMatch } from './street-match';
+import { streetQuery, type StreetQuery } from './street-terms';
+import { areaLabel } from './towns';
+import { wordsOf, type Word } from './words';
+
+/** Finds imported streets, preferring those around a point. */
+export type StreetSource = (
+  query: StreetQuery,
+  around: Point | undefined,
+) => Promise<Street[]>;
+
+const MOST_WORDS = 24;
+const MOST_PLACES = 8;
+const MOST_OF_FIRST_KIND = 6;
+/** How far below the best a candidate may score and still be offered. */
+const SPREAD = { wholeQuery: 5, partOfQuery: 2, street: 6 };
+const KNOWN_HOUSE_GAIN = 3;
+
+function labelled(place: Omit<Place, 'label'>): Place {
+  return { label: `${place.name}, ${place.area}`, ...place };
+}
+
+function townPlaces(readings: Reading[]): Place[] {
+  const [best] = readings;
+  if (!best) return [];
+  const spread = best.whole ? SPREAD.wholeQuery : SPREAD.partOfQuery;
+  const offered = readings.filter(
+    ({ whole, misspelt, narrowed, score }) =>
+      whole === best.whole &&
+      (narrowed || !best.narrowed) &&
+      score >= best.score - (misspelt ? SPREAD.partOfQuery : spread),
+  );
+  const towns = [
+    ...new Map(offered.map(({ town }) => [town.id, town])).values(),
+  ];
+  return towns.slice(0, MOST_PLACES).map((town) => {
+    const hasNamesake = towns.some(
+      ({ id, name, area }) =>
+        id !== town.id && name === town.name && area === town.area,
+    );
+    const county = hasNamesake && town.county ? `${town.county}, ` : '';
+    return labelled({
+      name: town.name,
+      area: county + areaLabel(town),
+      lat: town.lat,
+      lng: town.lng,
+      precision: 'city',
+      partial: !best.whole,
+    });
+  });
+}
+
+function houseOf({ street, numbers }: StreetMatch): string | undefined {
+  return numbers
+    .map((word) => word.text)
+    .find((number) => Object.hasOwn(street.houses, number));
+}
+
+function streetPlace(match: StreetMatch): Place {
+  const { street, numbers, numberLeads } = match;
+  const house = houseOf(match);
+  const [lat, lng] = (house && street.houses[house]) || [
+    street.lat,
+    street.lng,
+  ];
+  const parts = house ? [house.toUpperCase(), street.name] : [street.name];
+  return labelled({
+    name: (numberLeads ? parts : parts.reverse()).join(' '),
+    area: [street.town, street.area].filter(Boolean).join(', '),
+    lat,
+    lng,
+    precision: house ? 'house' : 'street',
+    partial: !house && numbers.length > 0,
+  });
+}
+
+async function streetMatches(
+  words: Word[],
+  readings: Reading[],
+  near: Point | undefined,
+  imported: StreetSource,
+): Promise<StreetMatch[]> {
+  if (readings[0]?.whole && readings[0].narrowed && !readings[0].misspelt)
+    return [];
+  const setting = readings[0]?.whole ? undefined : readings[0];
+  const query = setting
+    ? streetQuery(
+        words.filter(
+          (word, at) =>
+            at < setting.start || at >= setting.end || word.kind === 'number',
+        ),
+        words.slice(setting.start, setting.nameEnd),
+      )
+    : streetQuery(words, []);
+  const streets = [
+    ...(await bundledStreetsFor(query)),
+    ...(await imported(query, setting?.town ?? near)),
+  ];
+  const matches = streets
+    .flatMap((street) => matchStreet(street, words, readings) ?? [])
+    .map((match) => ({
+      ...match,
+      score:
+        match.score +
+        nearnessGain(near, match.street) +
+        (houseOf(match) ? KNOWN_HOUSE_GAIN : 0),
+    }))
+    .sort((a, b) => b.score - a.score);
+  const least = (matches[0]?.score ?? 0) - SPREAD.street;
+  return matches.filter((match) => match.score >= least);
+}
+
+function streetsLead(
+  match: StreetMatch,
+  reading: Reading | undefined,
+): boolean {
+  if (!reading) return true;
+  if (match.differs) return false;
+  if (!reading.whole) return true;
+  return houseOf(match) !== undefined || (match.complete && reading.misspelt);
+}
+
+/** A street may be both bundled and imported, or be cut in two by a square. */
+function withoutRepeats(places: Place[]): Place[] {
+  return places.filter(
+    (place, at) =>
+      !places
+        .slice(0, at)
+        .some(
+          (earlier) =>
+            earlier.label === place.label && distanceKm(earlier, place) < 1,
+        ),
+  );
+}
+
+/** The places that a typed address may mean, likeliest first. */
+export async function geocode(
+  text: string,
+  near: Point | undefined,
+  imported: StreetSource,
+): Promise<Place[]> {
+  const words = wordsOf(text).slice(-MOST_WORDS);
+  if (words.every((word) => word.kind === 'number')) return [];
+  const readings = readingsOf(await openAtlas(), words, near);
+  const matches = await streetMatches(words, readings, near, imported);
+  const towns = townPlaces(readings);
+  const streets = withoutRepeats(matches.map(streetPlace));
+  const [first, second] =
+    matches[0] && streetsLead(matches[0], readings[0])
+      ? [streets, towns.filter((town) => town.partial).slice(0, 1)]
+      : [towns, streets];
+  const lead = Math.max(MOST_OF_FIRST_KIND, MOST_PLACES - second.length);
+  return [...first.slice(0, lead), ...second].slice(0, MOST_PLACES);
+}

@@ -1,0 +1,31 @@
+import zoneAt from '@photostructure/tz-lookup';
+import type { Surroundings } from '@barbershop/core/contract/places';
+import { distanceKm } from '@barbershop/core/distance';
+import { areaLabel, likeliestTown, lowest, openTowns } from './towns';
+
+const TOWN_KM = 30;
+
+/**
+ * The nearest town decides the zone and the country. The zone raster is coarse
+ * at borders, so it serves only far from every town.
+ */
+export async function surroundingsOf(
+  lat: number,
+  lng: number,
+): Promise<Surroundings> {
+  const towns = await openTowns();
+  const point = { lat, lng };
+  const nearby = towns.within(point, TOWN_KM);
+  const nearest = lowest(nearby, (town) => distanceKm(point, town));
+  if (!nearest) {
+    const timeZone = zoneAt(lat, lng);
+    const area = towns.areas.find((each) => each.timeZone === timeZone);
+    return { town: null, timeZone, currency: area?.currency ?? 'USD' };
+  }
+  const { timeZone, currency, country, region } = nearest.area;
+  const sameRegion = nearby.filter(
+    ({ area }) => area.country === country && area.region === region,
+  );
+  const town = likeliestTown(sameRegion, point) ?? nearest;
+  return { town: `${town.name}, ${areaLabel(town)}`, timeZone, currency };
+}

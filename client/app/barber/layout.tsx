@@ -14,6 +14,7 @@ import { LinkedStack, Stack, type Paths } from '../navigation';
 import { Agenda } from './agenda';
 import { Customers } from './customers';
 import { ShopMenu } from './shop';
+import { ShopLocation } from './shop-location';
 import { Wizard } from './wizard';
 
 const WIZARD_PATHS: Paths = {
@@ -86,6 +87,7 @@ export default function BarberLayout(): ReactElement {
       {shop?.setUp ? (
         <LinkedStack key="open" paths={PATHS}>
           <Stack.Screen name="Tabs" component={BarberTabs} />
+          <Stack.Screen name="ShopLocation" component={ShopLocation} />
           {commonRoutes}
         </LinkedStack>
       ) : (

@@ -1,0 +1,129 @@
+import type { BaseMap } from '@barbershop/core/contract/places';
+import L from 'leaflet';
+import { inView, latLngsOf } from './geometry';
+import { iconOf, spanOf } from './icons';
+
+interface Label {
+  text: string;
+  /** In pixels from the map's corner. */
+  at: L.Point;
+  fontSize: number;
+  angle: number;
+  classes?: string[];
+}
+
+const STREET_NAMES_FROM_ZOOM = 14.5;
+const STREET_FONT = 11;
+const LETTER_WIDTH = 0.58;
+/** A label claims discs of this radius along its text. */
+const CLEARANCE_PX = 11;
+
+const widthOf = (text: string, fontSize: number): number =>
+  text.length * fontSize * LETTER_WIDTH;
+
+function townLabels(map: L.Map, { towns }: BaseMap): Label[] {
+  return towns.map((town, rank) => {
+    const isCity = rank === 0 || town.population > 300_000;
+    return {
+      text: town.name,
+      at: map.latLngToContainerPoint(inView(map, town)),
+      fontSize: isCity ? 13 : 11,
+      angle: 0,
+      classes: isCity ? ['town', 'city'] : ['town'],
+    };
+  });
+}
+
+/** The longest nearly straight stretch among a line's points. */
+function longestStretch(points: L.Point[]): [L.Point, L.Point] | null {
+  let best: [L.Point, L.Point] | null = null;
+  let start = points[0];
+  let walked = 0;
+  for (const [index, point] of points.entries()) {
+    const previous = points[index - 1];
+    if (!previous || !start) continue;
+    walked += previous.distanceTo(point);
+    if (start.distanceTo(point) < 0.99 * walked) {
+      start = previous;
+      walked = previous.distanceTo(point);
+    }
+    if (!best || start.distanceTo(point) > best[0].distanceTo(best[1]))
+      best = [start, point];
+  }
+  return best;
+}
+
+function streetLabels(map: L.Map, { roads }: BaseMap): Label[] {
+  if (map.getZoom() < STREET_NAMES_FROM_ZOOM) return [];
+  const around = map.getBounds().pad(0.1);
+  return roads.flatMap(({ name, path }) => {
+    const points = latLngsOf(path).filter((point) => around.contains(point));
+    const stretch = longestStretch(
+      points.map((point) => map.latLngToContainerPoint(point)),
+    );
+    if (!name || !stretch) return [];
+    const [from, to] = stretch;
+    if (from.distanceTo(to) < 0.55 * widthOf(name, STREET_FONT)) return [];
+    const angle = Math.atan((to.y - from.y) / (to.x - from.x));
+    return {
+      text: name,
+      at: from.add(to).divideBy(2),
+      fontSize: STREET_FONT,
+      angle,
+    };
+  });
+}
+
+function houseLabels(map: L.Map, { houses }: BaseMap): Label[] {
+  return houses.map((house) => ({
+    text: house.name,
+    at: map.latLngToContainerPoint(inView(map, house)).add([0, 13]),
+    fontSize: STREET_FONT,
+    angle: 0,
+  }));
+}
+
+function footprint({ text, at, fontSize, angle }: Label): L.Point[] {
+  const reach = Math.round(widthOf(text, fontSize) / 2 / CLEARANCE_PX);
+  const step = L.point(Math.cos(angle), Math.sin(angle)).multiplyBy(
+    CLEARANCE_PX,
+  );
+  return Array.from({ length: 2 * reach + 1 }, (_, index) =>
+    at.add(step.multiplyBy(index - reach)),
+  );
+}
+
+function markerOf(
+  map: L.Map,
+  { text, at, fontSize, angle, classes }: Label,
+): L.Marker {
+  const span = spanOf(text);
+  span.style.fontSize = `${fontSize}px`;
+  span.style.rotate = `${angle}rad`;
+  span.ariaHidden = 'true';
+  return L.marker(map.containerPointToLatLng(at), {
+    icon: iconOf(['map-label', classes], span, { iconSize: [0, 0] }),
+    pane: 'shadowPane',
+    interactive: false,
+    keyboard: false,
+  });
+}
+
+/** The names that fit in view without touching, the most important first. */
+export function labelsOf(map: L.Map, base: BaseMap): L.Marker[] {
+  const view = L.bounds([0, 0], map.getSize());
+  const claimed: L.Point[] = [];
+  const written = new Set<string>();
+  const isFree = (spot: L.Point): boolean =>
+    view.contains(spot) &&
+    claimed.every((other) => other.distanceTo(spot) > 2 * CLEARANCE_PX);
+  return [townLabels, streetLabels, houseLabels]
+    .flatMap((labels) => labels(map, base))
+    .flatMap((label) => {
+      const spots = footprint(label);
+      if (written.has(label.text) || !spots.every(isFree)) return [];
+      claimed.push(...spots);
+      written.add(label.text);
+      return markerOf(map, label);
+    });
+}

@@ -1,0 +1,67 @@
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+import { MAP_ZOOM } from '@barbershop/core/contract/places';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBaseMap } from '@/hooks/places';
+import { fonts, space, useTheme } from '@/theme';
+import { MAP_COLORS } from '@/theme/map';
+import { IconButton } from '../../icon-button';
+import { Column } from '../../stack';
+import type { MapProps } from '../map-props';
+import { useCamera } from './use-camera';
+import { useGround, usePlacedPin, useShopPins } from './use-layers';
+
+export default function WebMap(props: MapProps): ReactElement {
+  const { colors, shadow, dark } = useTheme();
+  const mapColors = MAP_COLORS[dark ? 'dark' : 'light'];
+  const element = useRef<HTMLDivElement>(null);
+  const camera = useCamera(element, props);
+  const base = useBaseMap(camera?.viewport ?? null).data;
+  useGround(camera, base, mapColors, props);
+  useShopPins(camera, props);
+  usePlacedPin(camera, props);
+
+  const variables = Object.entries({
+    ...colors,
+    ...mapColors,
+    ...fonts,
+    shadow,
+  }).map(([name, value]) => [`--${name}`, value]);
+  return (
+    <>
+      <div
+        ref={element}
+        className="shop-map"
+        role={props.still ? 'img' : 'group'}
+        aria-label={props.label}
+        style={{
+          ...Object.fromEntries(variables),
+          pointerEvents: props.still ? 'none' : 'auto',
+        }}
+      />
+      {camera && !props.still && (
+        <Column gap="xs" style={styles.zoom}>
+          <IconButton
+            icon={Plus}
+            label="Zoom in"
+            disabled={camera.zoom >= MAP_ZOOM.max}
+            onPress={() => camera.map.zoomIn()}
+          />
+          <IconButton
+            icon={Minus}
+            label="Zoom out"
+            disabled={camera.zoom <= MAP_ZOOM.min}
+            onPress={() => camera.map.zoomOut()}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoom: { position: 'absolute', right: space.sm, bottom: space.xl },
+});

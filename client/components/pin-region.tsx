@@ -1,0 +1,37 @@
+import type { Point } from '@barbershop/core/distance';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useSurroundings } from '@/hooks/places';
+import { RowCard } from './card';
+import { InfoRow } from './rows';
+
+/** Says in words where a pin is, which is all that a phone without a map has. */
+export function PinRegion({
+  pin,
+  showRegion,
+}: {
+  pin: Point;
+  showRegion: boolean;
+}): ReactElement {
+  const { data } = useSurroundings(pin);
+  const coordinates = `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`;
+  return (
+    <RowCard>
+      <InfoRow icon={MapPin} label={`Pin at ${coordinates}`}>
+        {data ? (data.town ?? 'Far from any town') : 'Placed'}
+      </InfoRow>
+      {showRegion && data && (
+        <InfoRow icon={Clock} label="Time zone">
+          {data.timeZone.replaceAll('_', ' ')}
+        </InfoRow>
+      )}
+      {showRegion && data && (
+        <InfoRow icon={Banknote} label="Currency">
+          {data.currency}
+        </InfoRow>
+      )}
+    </RowCard>
+  );
+}

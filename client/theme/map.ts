@@ -1,0 +1,34 @@
+const LIGHT = {
+  water: '#CFE3F5',
+  land: '#F1F3EE',
+  builtUp: '#E6E6E1',
+  coast: '#B4CFE8',
+  border: '#B8BCC8',
+  grid: 'rgba(75, 85, 99, 0.09)',
+  casing: '#D5D8DC',
+  road: '#FFFFFF',
+  majorRoad: '#FDE9B8',
+  house: '#9CA3AF',
+  townName: '#1F2937',
+  streetName: '#4B5563',
+};
+
+const DARK: typeof LIGHT = {
+  water: '#0C1A30',
+  land: '#1A2332',
+  builtUp: '#222D40',
+  coast: '#2A4365',
+  border: '#4B5872',
+  grid: 'rgba(209, 213, 219, 0.07)',
+  casing: '#141B28',
+  road: '#3A475E',
+  majorRoad: '#6B6044',
+  house: '#6B7280',
+  townName: '#E5E7EB',
+  streetName: '#B6BDC9',
+};
+
+export type MapColors = typeof LIGHT;
+
+/** The web build draws its own map. */
+export const MAP_COLORS = { light: LIGHT, dark: DARK };

@@ -8,11 +8,20 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL, getInitialURL } from 'expo-linking';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { createURL } from 'expo-linking';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { StackRoutes } from '@/hooks/navigation';
+import { takeLaunchLink } from '@/services/launch-link';
+import { watchNoticeTaps } from '@/services/notifier';
 import { holdLink, takeHeldLink } from '@/services/pending-link';
 import { useTheme } from '@/theme';
+import { noticeTarget } from './common/notice-target';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -21,14 +30,6 @@ export type Paths = NonNullable<LinkingOptions<StackRoutes>['config']>;
 
 const WORTH_HOLDING = /^\/?(invite|shops|appointments)\/./;
 const TITLE = { formatter: () => 'Barbershop Booking' };
-
-/** A phone reports its launch link for as long as it runs, and only the first layout should follow it. */
-let launchLinkFollowed = false;
-function launchLink(): Promise<string | null> | null {
-  if (launchLinkFollowed) return null;
-  launchLinkFollowed = true;
-  return getInitialURL();
-}
 
 interface Props {
   paths: Paths;
@@ -45,11 +46,12 @@ export function LinkedStack({
 }: Props): ReactElement {
   const { dark, colors } = useTheme();
   const container = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
   const linking = useMemo<LinkingOptions<StackRoutes>>(
     () => ({
       prefixes: [createURL('/'), 'barbershop://'],
       config: paths,
-      getInitialURL: launchLink,
+      getInitialURL: takeLaunchLink,
       getStateFromPath: (path, config) => {
         if (holdsLinks && WORTH_HOLDING.test(path)) void holdLink(path);
         return getStateFromPath(path, config);
@@ -72,17 +74,22 @@ export function LinkedStack({
     [dark, colors],
   );
 
-  async function followHeldLink(): Promise<void> {
-    const path = await takeHeldLink();
-    const state = path && getStateFromPath(path, paths);
-    const action =
-      state &&
-      getActionFromState(
-        state,
-        paths as Parameters<typeof getActionFromState>[1],
-      );
-    if (action) container.dispatch(action);
-  }
+  useEffect(() => {
+    if (!ready || holdsLinks) return;
+    void takeHeldLink().then((path) => {
+      const state = path && getStateFromPath(path, paths);
+      const action =
+        state &&
+        getActionFromState(
+          state,
+          paths as Parameters<typeof getActionFromState>[1],
+        );
+      if (action) container.dispatch(action);
+    });
+    return watchNoticeTaps((subject) =>
+      container.dispatch(noticeTarget(subject)),
+    );
+  }, [ready, holdsLinks, paths, container]);
 
   return (
     <NavigationContainer
@@ -90,7 +97,7 @@ export function LinkedStack({
       linking={linking}
       theme={theme}
       documentTitle={TITLE}
-      onReady={holdsLinks ? undefined : followHeldLink}
+      onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {children}

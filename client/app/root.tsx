@@ -9,8 +9,9 @@ import { ConfirmHost } from '@/components/confirm-dialog';
 import { Spinner } from '@/components/query-state';
 import { ToastHost } from '@/components/toast-host';
 import { useConnectionWatch } from '@/hooks/connection';
+import { useNotices } from '@/hooks/notices';
 import { queryClient } from '@/hooks/query-client';
-import { restoreSession, useSession } from '@/hooks/session';
+import { restoreSession, suspendSession, useSession } from '@/hooks/session';
 import { useCall } from '@/hooks/use-call';
 import { AccentRole, FONT_FILES, useTheme } from '@/theme';
 import { NewcomerLayout, SignedOutLayout } from './auth/layout';
@@ -22,6 +23,7 @@ const ROLE_LAYOUTS = {
 
 function SignedIn({ profile }: { profile: Profile }): ReactElement {
   useCall('readProfile', {}, { background: true });
+  useNotices(profile);
   const Layout = profile.role ? ROLE_LAYOUTS[profile.role] : NewcomerLayout;
   return (
     <Suspense fallback={<Spinner />}>
@@ -35,7 +37,10 @@ export function App(): ReactElement {
   const session = useSession();
   const [fontsReady, fontFailure] = useFonts(FONT_FILES);
   useConnectionWatch();
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession();
+    return suspendSession;
+  }, []);
   const profile = session.state === 'signedIn' ? session.profile : null;
   const ready =
     session.state !== 'restoring' && (fontsReady || fontFailure !== null);

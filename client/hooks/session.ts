@@ -1,7 +1,8 @@
 import type { Profile, SignedIn } from '@barbershop/core/contract/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState, useSyncExternalStore } from 'react';
-import { keepOffline, wipeOfflineCache } from '@/services/offline-cache';
+import { claimDeviceData, wipeDeviceData } from '@/services/device-data';
+import { keepOffline } from '@/services/offline-cache';
 import { storeOf } from '@/services/store';
 import { tokenStore } from '@/services/token-store';
 import { queryClient } from './query-client';
@@ -39,7 +40,14 @@ export async function restoreSession(): Promise<void> {
   else session.set({ state: 'signedOut' });
 }
 
+/** Lets go of what is in memory, and leaves what is stored for the next start. */
+export function suspendSession(): void {
+  session.set({ state: 'restoring' });
+  closeCache();
+}
+
 export async function beginSession(signedIn: SignedIn): Promise<void> {
+  await claimDeviceData(signedIn.profile.id);
   await tokenStore.keep(signedIn.token);
   await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(signedIn.profile));
   await enter(signedIn);
@@ -53,7 +61,7 @@ export async function endSession(reason: SignOutReason): Promise<void> {
     tokenStore.forget(),
     AsyncStorage.removeItem(PROFILE_KEY),
   ]);
-  if (reason === 'chosen' || reason === 'deleted') await wipeOfflineCache();
+  if (reason === 'chosen' || reason === 'deleted') await wipeDeviceData();
 }
 
 export function sessionToken(): string | null {

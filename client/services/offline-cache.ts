@@ -93,7 +93,3 @@ export async function keepOffline(
     unsubscribe();
   };
 }
-
-export function wipeOfflineCache(): Promise<void> {
-  return AsyncStorage.removeItem(KEY);
-}

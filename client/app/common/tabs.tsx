@@ -22,7 +22,8 @@ export function TabBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{
+      screenOptions={({ route }) => ({
+        tabBarButtonTestID: `tab-${route.name}`,
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
@@ -44,7 +45,7 @@ export function TabBar({ children }: { children: ReactNode }): ReactElement {
           paddingTop: 2,
           paddingHorizontal: Math.max(0, (width - size.column) / 2),
         },
-      }}
+      })}
     >
       {children}
     </Tab.Navigator>

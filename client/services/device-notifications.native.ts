@@ -1,0 +1,75 @@
+import type { NoticeSubject } from '@barbershop/core/notifier';
+import * as Notifications from 'expo-notifications';
+import type { DeviceNotifications, Message } from './device-notifications';
+
+const channelId = 'appointments';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function contentOf({
+  title,
+  body,
+  subject,
+}: Message): Notifications.NotificationContentInput {
+  return { title, body, sound: true, data: { subject } };
+}
+
+export const deviceNotifications: DeviceNotifications = {
+  async allow() {
+    // Android only asks for permission once there is a channel.
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name: 'Appointments',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    const known = await Notifications.getPermissionsAsync();
+    if (known.status !== 'undetermined') return known.granted;
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  raise: (message) =>
+    Notifications.scheduleNotificationAsync({
+      content: contentOf(message),
+      trigger: { channelId },
+    }),
+
+  schedule: (identifier, date, message) =>
+    Notifications.scheduleNotificationAsync({
+      identifier,
+      content: contentOf(message),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId,
+      },
+    }),
+
+  cancel: Notifications.cancelScheduledNotificationAsync,
+
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  watchTaps(onTap) {
+    const report = (
+      response: Notifications.NotificationResponse | null,
+    ): void => {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      onTap(
+        response.notification.request.content.data?.subject as NoticeSubject,
+      );
+    };
+    report(Notifications.getLastNotificationResponse());
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,74 @@
+import type { NoticeSubject, Notifier } from '@barbershop/core/notifier';
+import { randomUUID } from 'expo-crypto';
+import { deviceNotifications, type Message } from './device-notifications';
+import { toast } from './toast';
+
+const REMEMBERED_MESSAGES = 100;
+
+/** It fires with the app closed, so it must stay true if the booking has changed unseen. */
+const REMINDER = {
+  title: 'Check your appointment',
+  body: 'You booked a visit for about this time tomorrow. Tap to see its latest details.',
+};
+
+let onToastTap: ((subject: NoticeSubject) => void) | undefined;
+
+export function watchNoticeTaps(
+  onTap: (subject: NoticeSubject) => void,
+): () => void {
+  onToastTap = onTap;
+  const stop = deviceNotifications?.watchTaps(onTap);
+  return () => {
+    onToastTap = undefined;
+    stop?.();
+  };
+}
+
+/** Needs no push vendor: records messages in memory and raises them on this device. */
+class LocalNotifier implements Notifier {
+  messages: (Message & { userId: string })[] = [];
+  private token = '';
+
+  get allowed(): boolean {
+    return this.token !== '';
+  }
+
+  async register(): Promise<string> {
+    const allowed = await deviceNotifications?.allow();
+    this.token = allowed ? this.token || `local-${randomUUID()}` : '';
+    return this.token;
+  }
+
+  async send(
+    userId: string,
+    title: string,
+    body: string,
+    subject: NoticeSubject,
+  ): Promise<void> {
+    this.messages = [...this.messages, { userId, title, body, subject }].slice(
+      -REMEMBERED_MESSAGES,
+    );
+    if (this.allowed)
+      await deviceNotifications?.raise({ title, body, subject });
+    else
+      toast.info(title, {
+        body,
+        action: { label: 'Open', onPress: () => onToastTap?.(subject) },
+      });
+  }
+
+  async scheduleReminder(appointmentId: string, at: Date): Promise<void> {
+    await deviceNotifications?.schedule(appointmentId, at, {
+      ...REMINDER,
+      subject: { kind: 'reminder', appointmentId },
+    });
+  }
+
+  async forget(): Promise<void> {
+    this.messages = [];
+    this.token = '';
+    await deviceNotifications?.clear();
+  }
+}
+
+export const notifier = new LocalNotifier();

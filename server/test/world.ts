@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { InputOf } from '@barbershop/core/contract';
 import { Refusal } from '@barbershop/core/refusal';
 import type { Role } from '@barbershop/core/status';
 import { afterAll, beforeEach } from 'vitest';
@@ -11,25 +10,10 @@ import { insertProfile } from '../models/profiles';
 import { startSession } from '../models/sessions';
 import { httpClient } from './http-client';
 import { startMemoryBackend } from './memory-backend';
+import { seedingWith, START } from './seeding';
 import { testDatabase } from './test-database';
 
-/** Every test starts on this Monday, at 08:00 in the default shop's zone, which is UTC. */
-export const START = '2027-01-11T08:00:00.000Z';
-
-/** An instant in January 2027: `at(12, '09:00')` is Tuesday morning. */
-export function at(day: number, time: string) {
-  return new Date(
-    `2027-01-${String(day).padStart(2, '0')}T${time}Z`,
-  ).toISOString();
-}
-
-export function everyDay(startTime: string, endTime: string) {
-  return [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
-    weekday,
-    startTime,
-    endTime,
-  }));
-}
+export { at, everyDay, START } from './seeding';
 
 /** What a call was refused with. Fails if it was not refused. */
 export async function refusal(call: Promise<unknown>) {
@@ -77,49 +61,13 @@ export async function startWorld(settings?: Partial<BackendSettings>) {
     return { id, email, token, api: httpClient(origin, token) };
   }
 
-  /** A barber whose shop opens 09:00 to 17:00 daily, with one 30-minute service. */
-  async function shop(
-    options: Partial<InputOf<'openShop'>> & {
-      barberName?: string;
-      service?: Partial<InputOf<'offerService'>>;
-      blocks?: InputOf<'setHours'>['blocks'];
-    } = {},
-  ) {
-    const barber = await account('barber', options.barberName ?? 'Bo Barber');
-    const { api } = barber;
-    const { id: shopId } = await api.openShop({
-      name: 'Corner Cuts',
-      address: '1 High Street',
-      lat: 38.9,
-      lng: -77.03,
-      timeZone: 'UTC',
-      currency: 'USD',
-      ...options,
-    });
-    const terms = {
-      name: 'Haircut',
-      durationMin: 30,
-      priceCents: 2000,
-      points: 10,
-      ...options.service,
-    };
-    const { id: serviceId } = await api.offerService({ ...terms, shopId });
-    await api.setHours({
-      shopId,
-      blocks: options.blocks ?? everyDay('09:00', '17:00'),
-    });
-    return { ...barber, shopId, serviceId };
-  }
-
   return {
     backend,
     origin,
     setClock,
-    account,
-    shop,
+    ...seedingWith(account),
     nobody: httpClient(origin),
     as: (token: string) => httpClient(origin, token),
-    customer: (fullName = 'Cam Customer') => account('customer', fullName),
     sql: async (text: string, values?: unknown[]) =>
       (await pool.query(text, values)).rows,
   };

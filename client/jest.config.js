@@ -1,0 +1,33 @@
+process.env.TZ = 'UTC';
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        babel,
+        { ...babelOptions, plugins: ['dynamic-import-node'] },
+      ],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|supercluster|kdbush)',
+    ],
+    moduleNameMapper: {
+      '^@/services/api$': '<rootDir>/test/harness/memory-api.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+};

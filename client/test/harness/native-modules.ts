@@ -1,0 +1,159 @@
+import { phone as mockPhone } from './phone';
+
+function mockPermission(name: keyof typeof mockPhone.permissions) {
+  return async () => {
+    const granted = mockPhone.permissions[name];
+    return {
+      granted,
+      status: granted ? 'granted' : 'denied',
+      canAskAgain: granted,
+    };
+  };
+}
+
+function mockListen(listeners: Set<Function>, listener: Function) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-haptics', () => ({ selectionAsync: async () => {} }));
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Circle: 'Circle',
+  PROVIDER_GOOGLE: 'google',
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'en-US', regionCode: 'US', measurementSystem: 'us' },
+  ],
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
+}));
+
+// Nothing has a size in a test, and a list of no height would draw no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: sized(3000),
+    measureFirstChildLayout: sized(3000),
+    measureItemLayout: sized(100),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: () => {},
+  addEventListener: (listener: Function) => {
+    listener({ isConnected: mockPhone.connected });
+    return mockListen(mockPhone.networkListeners, listener);
+  },
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockPhone.keychain.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) =>
+    void mockPhone.keychain.set(key, value),
+  deleteItemAsync: async (key: string) => void mockPhone.keychain.delete(key),
+}));
+
+jest.mock('expo-linking', () => ({
+  createURL: (path: string) => `barbershop://${path}`,
+  openURL: async (url: string) => void mockPhone.openedLinks.push(url),
+  openSettings: async () => void mockPhone.openedLinks.push('settings'),
+}));
+
+jest.mock('@/services/launch-link', () => ({
+  takeLaunchLink: async () => {
+    const link = mockPhone.launchLink;
+    mockPhone.launchLink = null;
+    return link;
+  },
+}));
+
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: async () => mockPhone.clipboard,
+  setStringAsync: async (text: string) => {
+    mockPhone.clipboard = text;
+    return true;
+  },
+}));
+
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: async (event: unknown) =>
+    void mockPhone.calendarEvents.push(event),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3, High: 4 },
+  getForegroundPermissionsAsync: mockPermission('location'),
+  requestForegroundPermissionsAsync: mockPermission('location'),
+  getCurrentPositionAsync: () =>
+    new Promise(
+      (answer) => mockPhone.position && answer({ coords: mockPhone.position }),
+    ),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  launchImageLibraryAsync: async () => {
+    if (!mockPhone.permissions.photos) throw new Error('Permission denied');
+    const photo = mockPhone.pickedPhoto;
+    return {
+      assets: photo && [
+        { uri: 'file:///photo', width: 800, height: 600, ...photo },
+      ],
+    };
+  },
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: (uri: string) => ({
+      renderAsync: async () => ({
+        saveAsync: async () => ({ uri, ...mockPhone.pickedPhoto }),
+      }),
+    }),
+  },
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  requestPermissionsAsync: mockPermission('notifications'),
+  scheduleNotificationAsync: async ({ identifier, content, trigger }: any) =>
+    trigger.date
+      ? mockPhone.scheduled.set(identifier, { at: trigger.date, content })
+      : mockPhone.notifications.push(content),
+  cancelScheduledNotificationAsync: async (id: string) =>
+    void mockPhone.scheduled.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.clear(),
+  dismissAllNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => {},
+  addNotificationResponseReceivedListener: (listener: Function) => ({
+    remove: mockListen(mockPhone.tapListeners, listener),
+  }),
+}));

@@ -1,0 +1,35 @@
+function freshPhone() {
+  return {
+    /** Null is a network state that is not known yet. Change it with `setNetwork`. */
+    connected: true as boolean | null,
+    permissions: { notifications: true, location: true, photos: true },
+    /** Null is a lookup that never answers. */
+    position: { latitude: 38.9, longitude: -77.03 } as {
+      latitude: number;
+      longitude: number;
+    } | null,
+    /** What the photo picker hands over; null is closing it. */
+    pickedPhoto: null as null | {
+      base64: string;
+      mimeType?: string;
+      fileSize?: number;
+    },
+    launchLink: null as string | null,
+    keychain: new Map<string, string>(),
+    /** Local notifications that were raised, and those scheduled by identifier. */
+    notifications: [] as { title: string; body: string; data: any }[],
+    scheduled: new Map<string, { at: Date; content: any }>(),
+    clipboard: '',
+    calendarEvents: [] as any[],
+    openedLinks: [] as string[],
+    networkListeners: new Set<Function>(),
+    tapListeners: new Set<Function>(),
+  };
+}
+
+/** What the mocked native modules read and write. Reset before each test. */
+export const phone = freshPhone();
+
+export function resetPhone() {
+  Object.assign(phone, freshPhone());
+}

@@ -26,6 +26,7 @@ const STYLES = {
   monthDay: { month: 'short', day: 'numeric' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  monthShort: { month: 'short' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

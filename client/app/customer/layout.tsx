@@ -9,6 +9,8 @@ import { ProfileMenu } from '../common/profile';
 import { Tab, TabBar, tabIcon } from '../common/tabs';
 import { LinkedStack, Stack, type Paths } from '../navigation';
 import { MyAppointments } from './appointments';
+import { Booked } from './booking/booked';
+import { Booking } from './booking/booking';
 import { Discover } from './discover';
 import { Home } from './home';
 import { Points } from './points';
@@ -61,6 +63,8 @@ export default function CustomerLayout(): ReactElement {
   return (
     <LinkedStack paths={PATHS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
+      <Stack.Screen name="Booking" component={Booking} />
+      <Stack.Screen name="Booked" component={Booked} />
       {commonRoutes}
     </LinkedStack>
   );

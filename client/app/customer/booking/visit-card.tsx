@@ -1,0 +1,48 @@
+import type { Appointment } from '@barbershop/core/contract/appointments';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactElement } from 'react';
+import { RowCard } from '@/components/card';
+import { InfoRow } from '@/components/rows';
+import { Text } from '@/components/text';
+import { TimeLabel } from '@/components/time-label';
+import { formatDuration, formatMoney } from '@/services/format';
+
+type Visit = Pick<
+  Appointment,
+  | 'startAt'
+  | 'endAt'
+  | 'shopOffsetMin'
+  | 'serviceName'
+  | 'durationMin'
+  | 'priceCents'
+  | 'currency'
+  | 'shopName'
+  | 'shopAddress'
+>;
+
+/** When, what and where, the same before and after booking. */
+export function VisitCard({ visit }: { visit: Visit }): ReactElement {
+  const { startAt, endAt, shopOffsetMin, priceCents, currency } = visit;
+  return (
+    <RowCard>
+      <InfoRow icon={Clock}>
+        <TimeLabel withDay {...{ startAt, endAt, shopOffsetMin }} />
+      </InfoRow>
+      <InfoRow
+        icon={Scissors}
+        trailing={
+          <Text variant="strong">{formatMoney(priceCents, currency)}</Text>
+        }
+      >
+        <Text color="strong">{visit.serviceName}</Text>
+        <Text variant="small">{formatDuration(visit.durationMin)}</Text>
+      </InfoRow>
+      <InfoRow icon={MapPin}>
+        <Text color="strong">{visit.shopName}</Text>
+        <Text variant="small">{visit.shopAddress}</Text>
+      </InfoRow>
+    </RowCard>
+  );
+}

@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+import { sendDueReminders } from '../jobs/reminders';
+import { at, startWorld } from './world';
+
+const world = await startWorld();
+
+async function booked(startAt: string) {
+  const barber = await world.shop();
+  const customer = await world.customer();
+  const { id } = await customer.api.requestAppointment({
+    serviceId: barber.serviceId,
+    startAt,
+  });
+  return { barber, customer, appointmentId: id };
+}
+
+/** Runs the job twice at once, as two servers would. */
+async function noticesAt(
+  instant: string,
+  { api }: Awaited<ReturnType<typeof world.customer>>,
+  kind: string,
+) {
+  world.setClock(instant);
+  await Promise.all([
+    sendDueReminders(world.backend),
+    sendDueReminders(world.backend),
+  ]);
+  return (await api.collectNotices({})).items.filter(
+    (notice) => notice.kind === kind,
+  );
+}
+
+describe('a long poll', () => {
+  test('is answered by the next notice', async () => {
+    const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
+    const [seen] = (await barber.api.collectNotices({})).items;
+    const waiting = barber.api.collectNotices({ after: seen!.id, wait: 60 });
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    await customer.api.setAppointmentStatus({
+      appointmentId,
+      status: 'cancelled',
+    });
+    expect((await waiting).items).toMatchObject([
+      { kind: 'cancelled', appointmentId },
+    ]);
+  });
+
+  test('ends empty when nothing happens', async () => {
+    const { api } = await world.customer();
+    expect(await api.collectNotices({ wait: 0.5 })).toEqual({
+      items: [],
+      next: null,
+    });
+  });
+});
+
+describe('the inbox', () => {
+  test('is newest first, and counts what is unread', async () => {
+    const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
+    await customer.api.moveAppointment({
+      appointmentId,
+      startAt: at(15, '11:00'),
+    });
+    const inbox = await barber.api.readInbox({ limit: 1 });
+    expect(inbox).toMatchObject({
+      items: [{ kind: 'moved', id: inbox.latestId }],
+      unread: 2,
+    });
+    await barber.api.markInboxRead({ upTo: inbox.latestId });
+    expect(await barber.api.readInbox({ cursor: inbox.next! })).toMatchObject({
+      items: [{ kind: 'requested', read: true }],
+      unread: 0,
+    });
+  });
+
+  test('leaves out what is toggled off, which still refreshes an open app', async () => {
+    const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
+    await customer.api.editProfile({ notifyBookings: false });
+    await barber.api.setAppointmentStatus({
+      appointmentId,
+      status: 'confirmed',
+    });
+    expect(await customer.api.readInbox({})).toMatchObject({
+      items: [],
+      unread: 0,
+    });
+    expect((await customer.api.collectNotices({})).items).toMatchObject([
+      { kind: 'confirmed', silent: true },
+    ]);
+  });
+
+  test('shows a name as typed, braces and all', async () => {
+    const { barber, customer } = await booked(at(15, '10:00'));
+    await customer.api.editProfile({ fullName: '{shop} $& <b>' });
+    expect((await barber.api.readInbox({})).items[0]!.title).toBe(
+      '{shop} $& <b> requested an appointment',
+    );
+  });
+});
+
+describe('the reminder', () => {
+  test('goes out once, 24 hours ahead, and again after a move', async () => {
+    const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
+    expect(await noticesAt(at(14, '09:59'), customer, 'reminder')).toEqual([]);
+    expect(
+      await noticesAt(at(14, '10:00'), customer, 'reminder'),
+    ).toMatchObject([{ appointmentId }]);
+    await barber.api.moveAppointment({
+      appointmentId,
+      startAt: at(17, '10:00'),
+    });
+    expect(await noticesAt(at(16, '09:59'), customer, 'reminder')).toHaveLength(
+      1,
+    );
+    expect(await noticesAt(at(16, '10:00'), customer, 'reminder')).toHaveLength(
+      2,
+    );
+  });
+
+  test('is not sent for a cancelled appointment', async () => {
+    const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
+    await barber.api.setAppointmentStatus({
+      appointmentId,
+      status: 'confirmed',
+    });
+    world.setClock(at(13, '10:00'));
+    await customer.api.setAppointmentStatus({
+      appointmentId,
+      status: 'cancelled',
+    });
+    expect(await noticesAt(at(14, '10:00'), customer, 'reminder')).toEqual([]);
+  });
+
+  test('is not sent for a booking made within 24 hours, nor after the start', async () => {
+    const [soon, missed] = [
+      await booked(at(11, '15:00')),
+      await booked(at(13, '10:00')),
+    ];
+    expect(await noticesAt(at(11, '09:00'), soon.customer, 'reminder')).toEqual(
+      [],
+    );
+    expect(
+      await noticesAt(at(13, '10:00'), missed.customer, 'reminder'),
+    ).toEqual([]);
+  });
+
+  test('is, for the barber, one summary of tomorrow', async () => {
+    const { barber, customer } = await booked(at(12, '10:00'));
+    await customer.api.requestAppointment({
+      serviceId: barber.serviceId,
+      startAt: at(12, '09:00'),
+    });
+    expect(await noticesAt(at(11, '17:59'), barber, 'summary')).toEqual([]);
+    expect(await noticesAt(at(11, '18:00'), barber, 'summary')).toMatchObject([
+      {
+        title: '2 appointments tomorrow',
+        body: expect.stringMatching(/Jan 12, 9:00/),
+      },
+    ]);
+    expect(await noticesAt(at(12, '18:00'), barber, 'summary')).toHaveLength(1);
+  });
+});

@@ -103,10 +103,12 @@ export async function streetsWithTerms(
   const distance = around
     ? sql`point(${lat}, ${lng}) <-> point(${around.lat}, ${around.lng})`
     : streets.id;
+  // Shown a long list, the planner would scan the table, which is ten times slower than the index.
+  const hasTerm = sql`${terms} && (select ${sql.param(anyOf)}::text[])`;
   return db
     .select({ name, town, area, lat, lng, houses })
     .from(streets)
-    .where(arrayOverlaps(terms, anyOf))
+    .where(hasTerm)
     .orderBy(desc(sql.join(met, sql` + `)), distance)
     .limit(MOST_CANDIDATES);
 }

@@ -122,7 +122,10 @@ function streetsLead(
   if (!reading) return true;
   if (match.differs) return false;
   if (!reading.whole) return true;
-  return houseOf(match) !== undefined || (match.complete && reading.misspelt);
+  return (
+    houseOf(match) !== undefined ||
+    (match.complete && (reading.misspelt || reading.unfinished))
+  );
 }
 
 /** A street may be both bundled and imported, or be cut in two by a square. */
@@ -152,7 +155,12 @@ export async function geocode(
   const streets = withoutRepeats(matches.map(streetPlace));
   const [first, second] =
     matches[0] && streetsLead(matches[0], readings[0])
-      ? [streets, towns.filter((town) => town.partial).slice(0, 1)]
+      ? [
+          streets,
+          houseOf(matches[0])
+            ? []
+            : towns.slice(0, towns[0]?.partial ? 1 : undefined),
+        ]
       : [towns, streets];
   const lead = Math.max(MOST_OF_FIRST_KIND, MOST_PLACES - second.length);
   return [...first.slice(0, lead), ...second].slice(0, MOST_PLACES);

@@ -15,6 +15,7 @@ export interface Reading {
   /** Nothing but numbers is left over. */
   whole: boolean;
   misspelt: boolean;
+  unfinished: boolean;
   /** A region or a country follows the name, spelt in full or as its code. */
   narrowed: boolean;
   score: number;
@@ -98,7 +99,6 @@ function readHit(
       (span.raggedStart && prominence < LEAST_AMID_WORDS.raggedStart) ||
       (raggedEnd && prominence < LEAST_AMID_WORDS.raggedEnd);
     if (elsewhere || (doubtful && !vouchedFor)) return null;
-    if (span.streetLike && span.raggedEnd && end === span.end + 1) return null;
     score +=
       (vouchedFor ? GAIN.qualifier : 0) -
       COST.wordsLeft -
@@ -113,6 +113,7 @@ function readHit(
     end,
     whole,
     misspelt: hit.typos > 0,
+    unfinished: hit.unfinished,
     narrowed: named > 0 && !guessed,
     score: score - COST.typo * Math.sqrt(hit.typos),
   };
@@ -163,6 +164,7 @@ function readArea(query: Query): Reading[] {
     end,
     whole: true,
     misspelt: false,
+    unfinished: false,
     narrowed: false,
     score: standing(query, town.id) - COST.wholeArea,
   }));

@@ -29,7 +29,9 @@ export interface StreetMatch {
 const LIKENESS = { same: 1, unfinished: 0.8, misspelt: 0.7 };
 const LEAST_SHARE_OF_NAME = 0.3;
 /** People give the nearest big town as their own. */
-const OUTSKIRTS_KM = 3;
+const OUTSKIRTS_KM = 1.5;
+/** Wide enough for a village with a famous namesake. */
+const RIVAL_TOWN_SPREAD = 2.9;
 
 function likeness(typed: Word, word: Word, mayBeUnfinished: boolean): number {
   if (typed.kind === 'number' || word.kind === 'number') {
@@ -65,7 +67,7 @@ function pairUp(typed: Word[], name: Word[]): Map<Word, [Word, number]> {
 }
 
 function isIn(street: Street, { town }: Reading): boolean {
-  return distanceKm(street, town) <= OUTSKIRTS_KM + 1.5 * reachKm(town);
+  return distanceKm(street, town) <= OUTSKIRTS_KM + 1.3 * reachKm(town);
 }
 
 /** Null unless the query can mean this street. */
@@ -85,11 +87,18 @@ export function matchStreet(
   const twinsOf = (own: Word[]): Word[] =>
     own.flatMap((word) => pairs.get(word)?.[0] ?? []);
   const [used, anchors] = [twinsOf(name), twinsOf(telling)];
+  const places = used.map((word) => words.indexOf(word));
+  const typedAsOne =
+    used.length > 1 && Math.max(...places) - Math.min(...places) < name.length;
+  // "Rua 13" is not to be found in a house number.
+  if (telling.every((word) => word.kind !== 'name') && !typedAsOne) return null;
   const wordsOfReading = ({ start, end }: Reading): Word[] =>
     words.slice(start, end).filter((word) => word.kind !== 'number');
-  const apart = readings.filter((each) =>
+  const possible = readings.filter((each) =>
     wordsOfReading(each).every((word) => !anchors.includes(word)),
   );
+  const least = (possible[0]?.score ?? 0) - RIVAL_TOWN_SPREAD;
+  const apart = possible.filter(({ score }) => score >= least);
   const isOwnTown = ({ town }: Reading): boolean =>
     nameKey(town.name) === nameKey(street.town) &&
     distanceKm(street, town) < 60;

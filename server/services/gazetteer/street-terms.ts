@@ -2,20 +2,18 @@ import { wordsOf, type Word } from './words';
 
 /**
  * Streets are indexed by terms. Two words a typo apart share one of their
- * one-letter deletions, and an unfinished word shares its opening.
+ * one-letter deletions, and an unfinished word shares its opening ("flo*").
+ * Exact words ("=flores") and the town's ("@porto") only rank what those find.
  */
 const OPENINGS = [5, 3];
 
-/** What tells a street from others: "Flores", or all of "North Street". */
+/** What tells a street from others: "Flores", or "North" for want of a name. */
 export function tellingWords(words: Word[]): Word[] {
   const names = words.filter(
     ({ kind }) => kind === 'name' || kind === 'number',
   );
   if (names.length > 0) return names;
-  const rest = words.filter(({ kind }) => kind !== 'link');
-  return rest.length > 1 && rest[0]?.kind !== 'leading'
-    ? rest.slice(0, 1)
-    : rest;
+  return words[0]?.kind === 'leading' ? words.slice(1) : words.slice(0, 1);
 }
 
 function spellings({ stem, text, kind }: Word): string[] {
@@ -40,6 +38,7 @@ export function termsOfStreet(name: string, town: string): string[] {
         ...spellings(word),
         ...openings(word),
       ]),
+      ...wordsOf(name).map((word) => `=${word.stem}`),
       ...wordsOf(town).map((word) => `@${word.text}`),
     ]),
   ];
@@ -67,8 +66,7 @@ export function streetQuery(words: Word[], townWords: Word[]): StreetQuery {
     anyOf: own.flatMap(({ terms }) => terms),
     groups: [
       ...own.map(({ word, terms }) => [...terms, `@${word.text}`]),
-      // An exact word counts twice, to rank above its look-alikes.
-      ...own.map(({ word }) => [word.stem]),
+      ...own.map(({ word }) => [`=${word.stem}`]),
       ...townWords.map((word) => [word.stem, `@${word.text}`]),
     ],
   };

@@ -42,8 +42,8 @@ function tokensOf(text: string): string[] {
 function meaningOf(token: string): Meaning {
   const ordinal = ORDINAL.exec(token)?.[1];
   if (ordinal) return { stem: ordinal, kind: 'name' };
-  const kind = /\d/.test(token) ? 'number' : 'name';
-  return MEANINGS.get(token) ?? { stem: token, kind };
+  if (/\d/.test(token)) return { stem: token, kind: 'number' };
+  return MEANINGS.get(token) ?? { stem: token, kind: 'name' };
 }
 
 export function wordsOf(text: string): Word[] {

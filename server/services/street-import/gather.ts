@@ -64,9 +64,9 @@ function streetOf(parts: StreetPart[]): IndexedStreet[] {
   };
   // The mean of a bend lies off the street, so take the point nearest to it.
   const middle = lowest(points, (point) => distanceKm(mean, point));
-  const [first] = outline;
-  if (!first?.name || !middle) return [];
-  const { name, town, area } = first;
+  const longest = lowest(outline, (part) => -part.path.length);
+  if (!longest?.name || !middle) return [];
+  const { name, town, area } = longest;
   const houses = Object.fromEntries(
     parts.flatMap(({ houseNumber, path: [lat = 0, lng = 0] }) =>
       numbersOf(houseNumber ?? '').map((number): [string, [number, number]] => [

@@ -67,6 +67,9 @@ export function partOf(
       name &&
       [
         wordsOf(name)
+          .filter(
+            (word, at, all) => word.kind !== 'link' || at === all.length - 1,
+          )
           .map((word) => word.stem)
           .join(''),
         townName,

@@ -1,3 +1,4 @@
+import { AppointmentPage } from './appointment/appointment';
 import { Stack, type Paths } from '../navigation';
 
 export const COMMON_PATHS: Paths['screens'] = {
@@ -14,6 +15,6 @@ export const COMMON_PATHS: Paths['screens'] = {
 /** The screens that both roles have. */
 export const commonRoutes = (
   <Stack.Group>
-    <></>
+    <Stack.Screen name="Appointment" component={AppointmentPage} />
   </Stack.Group>
 );

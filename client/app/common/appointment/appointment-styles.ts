@@ -1,0 +1,14 @@
+import { space, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles(() => ({
+  statusLine: { justifyContent: 'space-between' },
+  party: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  contact: { paddingVertical: space.md },
+  share: { flexGrow: 1, paddingHorizontal: space.sm },
+  weeks: { flexGrow: 1, paddingHorizontal: 2 },
+}));

@@ -1,0 +1,49 @@
+import type { Customer } from '@barbershop/core/contract/customers';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { Avatar } from '@/components/photo';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
+import { formatPhoneNumber } from '@/services/phone';
+
+interface Props {
+  customer: Customer;
+  onPress: () => void;
+}
+
+export function CustomerCard({ customer, onPress }: Props): ReactElement {
+  const { fullName, phone, guest, balance, lastVisitAt } = customer;
+  const contact = [guest && 'Guest', phone && formatPhoneNumber(phone)]
+    .filter(Boolean)
+    .join(' · ');
+  const visit = lastVisitAt
+    ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}`
+    : 'No visits yet';
+  const points = formatCount(balance, 'point');
+  return (
+    <Card
+      onPress={onPress}
+      label={[fullName, contact, visit, points].filter(Boolean).join(', ')}
+    >
+      <Row>
+        <Avatar name={fullName} photoUrl={customer.photoUrl} />
+        <Column grow>
+          <Text variant="strong" numberOfLines={2}>
+            {fullName}
+          </Text>
+          {contact !== '' && <Text variant="small">{contact}</Text>}
+          <Text variant="small">{visit}</Text>
+        </Column>
+        <Column>
+          <Text variant="strong" centered color={balance ? 'accent' : 'muted'}>
+            {balance.toLocaleString()}
+          </Text>
+          <Text variant="caption" centered>
+            {balance === 1 ? 'point' : 'points'}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

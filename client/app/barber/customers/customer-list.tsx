@@ -1,0 +1,54 @@
+import type { Customer } from '@barbershop/core/contract/customers';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { EmptyState } from '@/components/empty-state';
+import { PagedList } from '@/components/paged-list';
+import { useCustomerSearch } from '@/hooks/customers';
+import { CustomerCard } from './customer-card';
+
+interface Props {
+  /** The text of the page's search field. */
+  search: string;
+  onPick: (customer: Customer) => void;
+  /** Shown while the shop has no customers at all. */
+  empty: ReactElement;
+  header?: ReactNode;
+}
+
+/** The customers that match a search. It fills a `Page` that has `scroll={false}`. */
+export function CustomerList({
+  search,
+  onPick,
+  empty,
+  header,
+}: Props): ReactElement {
+  const customers = useCustomerSearch(search);
+  // Otherwise the last list would pass for the result of this search.
+  if (customers.isPlaceholderData && customers.isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title="Search needs a connection"
+        hint="Clear it to see the customers saved on this device."
+      />
+    );
+  }
+  const noMatch = (
+    <EmptyState
+      icon={SearchX}
+      title="No customer matches"
+      hint="Try part of a name, or a few digits of a phone number."
+    />
+  );
+  return (
+    <PagedList
+      query={customers}
+      header={header}
+      empty={search.trim() === '' ? empty : noMatch}
+      row={(customer) => (
+        <CustomerCard customer={customer} onPress={() => onPick(customer)} />
+      )}
+    />
+  );
+}

@@ -23,3 +23,13 @@ export function hoursOn(hours: Hours, date: CalendarDate): ClockRange[] {
   const weekday = weekdayOf(date);
   return joinRanges(hours.blocks.filter((block) => block.weekday === weekday));
 }
+
+/** The same ranges on each of several weekdays. */
+export function blocksOn(
+  weekdays: readonly number[],
+  ranges: readonly ClockRange[],
+): WeeklyBlock[] {
+  return weekdays.flatMap((weekday) =>
+    ranges.map((range) => ({ ...range, weekday })),
+  );
+}

@@ -20,6 +20,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   hint?: string;
   error?: string;
+  /** Marks the box only, for narrow fields whose row shows the message. */
+  hideError?: boolean;
   password?: boolean;
   /** A unit or a button at the end of the box. */
   trailing?: ReactNode;
@@ -33,6 +35,7 @@ export function Field({
   icon: Icon,
   hint,
   error,
+  hideError,
   password,
   trailing,
   style,
@@ -90,7 +93,7 @@ export function Field({
           />
         )}
       </View>
-      {error ? (
+      {error && !hideError ? (
         <Text variant="small" color="danger" role="alert">
           {error}
         </Text>

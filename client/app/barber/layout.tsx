@@ -12,7 +12,9 @@ import { ProfileMenu } from '../common/profile';
 import { Tab, TabBar, tabIcon } from '../common/tabs';
 import { LinkedStack, Stack, type Paths } from '../navigation';
 import { Agenda } from './agenda';
-import { Customers } from './customers';
+import { CustomerDetail } from './customers/customer-detail';
+import { Customers } from './customers/customers';
+import { OpeningHours } from './hours/opening-hours';
 import { ShopMenu } from './shop';
 import { ShopLocation } from './shop-location';
 import { Wizard } from './wizard';
@@ -87,6 +89,8 @@ export default function BarberLayout(): ReactElement {
       {shop?.setUp ? (
         <LinkedStack key="open" paths={PATHS}>
           <Stack.Screen name="Tabs" component={BarberTabs} />
+          <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
+          <Stack.Screen name="Hours" component={OpeningHours} />
           <Stack.Screen name="ShopLocation" component={ShopLocation} />
           {commonRoutes}
         </LinkedStack>

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/theme';
+
+export const styles = StyleSheet.create({
+  edges: { alignItems: 'flex-end' },
+  edge: { flex: 1 },
+  remove: {
+    height: size.control,
+    justifyContent: 'center',
+    marginLeft: -space.sm,
+    marginRight: -space.md,
+  },
+  add: { alignSelf: 'flex-start' },
+});

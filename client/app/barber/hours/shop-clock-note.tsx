@@ -1,0 +1,20 @@
+import Globe from 'lucide-react-native/icons/globe';
+import type { ReactElement } from 'react';
+import { Callout } from '@/components/callout';
+import { useOwnShop } from '@/hooks/own-shop';
+import { useNow } from '@/hooks/use-now';
+import { deviceOffsetAt, formatTimeOfDay } from '@/services/format';
+
+/** Shown only where the device keeps another time than the shop. */
+export function ShopClockNote(): ReactElement | null {
+  const { timeZone, shopOffsetMin } = useOwnShop();
+  const now = useNow();
+  if (shopOffsetMin === deviceOffsetAt(now)) return null;
+  return (
+    <Callout
+      tone="info"
+      icon={Globe}
+      message={`Hours are on the shop’s clock (${timeZone.replaceAll('_', ' ')}), where it is now ${formatTimeOfDay(now, shopOffsetMin)}.`}
+    />
+  );
+}

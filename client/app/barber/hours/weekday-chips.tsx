@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Chip } from '@/components/chip';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { formatWeekday } from '@/services/format';
+import { WEEK } from './hours-text';
+
+interface Props {
+  label: string;
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  /** A weekday that is not on offer. */
+  except?: number;
+}
+
+export function WeekdayChips({
+  label,
+  value,
+  onChange,
+  except,
+}: Props): ReactElement {
+  return (
+    <Column gap="sm" role="group" aria-label={label}>
+      <Text variant="label">{label}</Text>
+      <Row gap="sm" wrap>
+        {WEEK.filter((weekday) => weekday !== except).map((weekday) => (
+          <Chip
+            key={weekday}
+            toggles
+            label={formatWeekday(weekday, 'weekdayShort')}
+            spokenLabel={formatWeekday(weekday)}
+            selected={value.includes(weekday)}
+            onPress={() =>
+              onChange(
+                value.includes(weekday)
+                  ? value.filter((other) => other !== weekday)
+                  : [...value, weekday],
+              )
+            }
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

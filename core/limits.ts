@@ -10,6 +10,7 @@ export const LIMITS = {
   passwordMaxBytes: 72,
   priceCents: 1_000_000_000,
   points: 100_000,
+  balance: 1_000_000_000,
   durationMin: { min: 5, max: 480 },
   slotStepMin: { min: 5, max: 240 },
   cutoffHours: 720,

@@ -25,6 +25,7 @@ const KEPT_CALLS: CallName[] = [
   'listCustomers',
   'readCustomer',
   'readLedger',
+  'listPointsCards',
   'readInbox',
 ];
 

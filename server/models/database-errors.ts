@@ -1,3 +1,4 @@
+import { alreadyUndone, balanceTooLarge } from '@barbershop/core/points';
 import { conflict, type Refusal } from '@barbershop/core/refusal';
 import { slotTaken } from '@barbershop/core/slots';
 import { DrizzleQueryError } from 'drizzle-orm';
@@ -24,7 +25,9 @@ export function idReused(): Refusal {
 const CONSTRAINT_REFUSALS: Record<string, () => Refusal> = {
   appointments_no_overlap: slotTaken,
   appointments_pkey: idReused,
+  points_one_undo_per_redemption: alreadyUndone,
   receipts_pkey: idReused,
+  shop_customers_balance_limit: balanceTooLarge,
   shops_one_per_barber: () =>
     conflict('shop_exists', 'You already have a shop'),
 };

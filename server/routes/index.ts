@@ -7,6 +7,8 @@ import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
+import { pointsRoutes } from './points';
+import { pointsProgramRoutes } from './points-program';
 import { profileRoutes } from './profile';
 import type { Routes } from './route';
 import { serviceRoutes } from './services';
@@ -29,4 +31,6 @@ export const routes: Partial<Routes> = {
   ...appointmentRoutes,
   ...customerRoutes,
   ...inviteRoutes,
+  ...pointsRoutes,
+  ...pointsProgramRoutes,
 };

@@ -1,30 +1,28 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { postPoints } from '../models/points';
-import { storedNotifier } from '../services/notifier';
+import type { Posted } from '@barbershop/core/contract/points';
+import { postPoints, type NewEntry } from '../models/points';
+import { tellOfPoints } from '../services/points-notices';
 import type { Turn } from './appointment-changes';
 
+/** Writes one transaction with its notice. `balance` must have been read during this turn. */
+export async function enterInLedger(
+  turn: Turn,
+  { customerId, balance }: { customerId: string; balance: number },
+  entry: NewEntry,
+): Promise<Posted> {
+  const link = { shopId: turn.shop.id, customerId };
+  const transactionId = await postPoints(turn.tx, link, entry, turn.now);
+  await tellOfPoints(turn, link, entry, balance);
+  return { balance: balance + entry.delta, transactionId };
+}
+
 export async function awardVisit(
-  { tx, now }: Turn,
+  turn: Turn,
   visit: Appointment,
 ): Promise<void> {
-  const { id: appointmentId, shopId, customerId, points, serviceName } = visit;
-  await postPoints(tx, {
-    shopId,
-    customerId,
-    appointmentId,
-    delta: points,
+  await enterInLedger(turn, visit, {
     reason: 'visit',
-    createdAt: now,
+    delta: visit.points,
+    appointmentId: visit.id,
   });
-  await storedNotifier(tx, now).send(
-    customerId,
-    `You earned ${points} points at {shop}`,
-    serviceName,
-    {
-      kind: 'points_earned',
-      appointmentId,
-      shopId,
-      customerId,
-    },
-  );
 }

@@ -13,6 +13,7 @@ import {
   searchShops,
 } from '../models/shops';
 import { regionAt } from '../services/gazetteer/region';
+import { applyThreshold } from './points-program';
 import type { Routes } from './route';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
@@ -60,7 +61,7 @@ export const shopRoutes = {
 
   readShop: ({ shopId }, context) => readShop(context.db, context, shopId),
 
-  editShop: ({ shopId, timeZone, ...changes }, context) =>
+  editShop: ({ shopId, timeZone, keepProgress, ...changes }, context) =>
     context.transaction(async (tx) => {
       assertCurrency(changes.currency);
       await lockShop(tx, shopId);
@@ -82,7 +83,9 @@ export const shopRoutes = {
         ...changes,
         ...(timeZone && zoneSettings(timeZone, context.now)),
       });
-      return readShop(tx, context, shopId);
+      const after = await readShop(tx, context, shopId);
+      await applyThreshold(tx, { before, after, keepProgress }, context.now);
+      return after;
     }),
 
   async followShop({ shopId }, { db, caller, now }) {

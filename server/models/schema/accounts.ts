@@ -48,6 +48,9 @@ export const profiles = pgTable(
     index()
       .on(table.photoId)
       .where(sql`photo_id is not null`),
+    index('profiles_deleted')
+      .on(table.id)
+      .where(sql`deletion_requested_at is not null`),
     index('profiles_to_purge')
       .on(table.id)
       .where(sql`deletion_requested_at is not null and purged_at is null`),

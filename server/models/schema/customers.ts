@@ -1,4 +1,5 @@
 import { LINK_SOURCES } from '@barbershop/core/contract/customers';
+import { LIMITS } from '@barbershop/core/limits';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -45,6 +46,11 @@ export const shopCustomers = pgTable(
     primaryKey({ columns: [table.shopId, table.customerId] }),
     index().on(table.customerId),
     check('shop_customers_balance', sql`balance >= 0`),
+    // Two balances at the limit still add up within an integer.
+    check(
+      'shop_customers_balance_limit',
+      sql.raw(`balance <= ${LIMITS.balance}`),
+    ),
   ],
 );
 

@@ -2,11 +2,13 @@ import { POINTS_REASONS } from '@barbershop/core/contract/points';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  check,
   foreignKey,
   index,
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -30,6 +32,8 @@ export const pointsTransactions = pgTable(
     delta: integer().notNull(),
     reason: pointsReason().notNull(),
     note: text(),
+    /** The redemption that this adjustment gives back. */
+    undoesId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -42,5 +46,27 @@ export const pointsTransactions = pgTable(
     uniqueIndex('points_one_visit_per_appointment')
       .on(table.appointmentId)
       .where(sql`reason = 'visit'`),
+    uniqueIndex('points_one_undo_per_redemption')
+      .on(table.undoesId)
+      .where(sql`undoes_id is not null`),
+    check(
+      'points_transactions_sign',
+      sql`case reason when 'visit' then delta >= 0 when 'redeem' then delta < 0 else delta <> 0 end`,
+    ),
   ],
+);
+
+/**
+ * The chart's totals, kept by the ledger's trigger. A period is a whole month, except that
+ * the hours in which some zone's month turns go by quarter hours, so it suits every zone.
+ */
+export const pointsPeriods = pgTable(
+  'points_periods',
+  {
+    shopId: uuid().notNull(),
+    startAt: instant().notNull(),
+    earned: bigint({ mode: 'number' }).notNull(),
+    redeemed: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.shopId, table.startAt] })],
 );

@@ -1,0 +1,50 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '@/hooks/navigation';
+import { usePagedCall } from '@/hooks/use-call';
+import { Button } from '../button';
+import { Card } from '../card';
+import { QueryState } from '../query-state';
+import { PointsActions } from './points-actions';
+import { RewardProgress } from './reward-progress';
+
+interface Props {
+  shopId: string;
+  customerId: string;
+}
+
+/** A customer's points on the barber's side. It reads them itself, ready for the history. */
+export function CustomerPointsPanel({
+  shopId,
+  customerId,
+}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const link = { shopId, customerId };
+  const ledger = usePagedCall('readLedger', link, { background: true });
+  return (
+    <Card>
+      <QueryState query={ledger}>
+        {(card) => (
+          <>
+            <RewardProgress
+              balance={card.balance}
+              threshold={card.pointsRewardThreshold}
+              rewardName={card.rewardDescription}
+              visitsToGo={card.visitsToGo}
+            />
+            <PointsActions card={card}>
+              <Button
+                compact
+                variant="outline"
+                icon={ReceiptText}
+                label="History"
+                spokenLabel="Points history"
+                onPress={() => navigation.navigate('Ledger', link)}
+              />
+            </PointsActions>
+          </>
+        )}
+      </QueryState>
+    </Card>
+  );
+}

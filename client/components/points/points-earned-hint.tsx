@@ -1,0 +1,40 @@
+import { unlocksReward } from '@barbershop/core/points';
+import Gift from 'lucide-react-native/icons/gift';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@/theme';
+import { Row } from '../stack';
+import { Text } from '../text';
+import { formatPoints } from './points-words';
+
+interface Props {
+  /** What the service earns. */
+  points: number;
+  /** What the customer holds before it. */
+  balance: number;
+  threshold: number;
+}
+
+/** "Earns 10 points, which unlocks your reward". Shows nothing for a service without points. */
+export function PointsEarnedHint({
+  points,
+  balance,
+  threshold,
+}: Props): ReactElement | null {
+  const { colors } = useTheme();
+  if (points === 0) return null;
+  const unlocks = unlocksReward(balance, points, threshold);
+  const Icon = unlocks ? Gift : Sparkles;
+  const earns = `Earns ${formatPoints(points)}`;
+  return (
+    <Row gap="xs">
+      <Icon size={14} color={colors.accent} />
+      <Text variant="caption" color="accent" style={styles.words}>
+        {unlocks ? `${earns}, which unlocks your reward` : earns}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });

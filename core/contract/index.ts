@@ -3,6 +3,7 @@ import { accountCalls } from './accounts';
 import { appointmentCalls } from './appointments';
 import { availabilityCalls } from './availability';
 import { customerCalls } from './customers';
+import { discoveryCalls } from './discovery';
 import { inviteCalls } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls } from './photos';
@@ -27,6 +28,7 @@ export const contract = {
   ...appointmentCalls,
   ...customerCalls,
   ...inviteCalls,
+  ...discoveryCalls,
   ...pointsCalls,
 };
 

@@ -1,5 +1,5 @@
 import anyAscii from 'any-ascii';
-import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const MAX_KEY_CHARS = 400;
 
@@ -13,11 +13,14 @@ export function searchKey(text: string): string {
     .slice(0, MAX_KEY_CHARS);
 }
 
+/** A `like` pattern for each word. Punctuation alone gives one that no search key matches. */
+export function wordPatterns(query: string): string[] {
+  const key = searchKey(query);
+  return key || !query ? key.split(' ').map((word) => `%${word}%`) : ['?'];
+}
+
 /** Whether a column of search keys holds every word of `query`. No words match everything. */
 export function hasEveryWord(keys: SQLWrapper, query: string): SQL {
-  const words = searchKey(query).split(' ').filter(Boolean);
-  return (
-    and(...words.map((word) => like(sql`${keys}`, `%${word}%`))) ??
-    sql`${query === ''}`
-  );
+  const tests = wordPatterns(query).map((word) => like(sql`${keys}`, word));
+  return sql`(${sql.join(tests, sql` and `)})`;
 }

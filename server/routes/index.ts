@@ -3,6 +3,7 @@ import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './booking';
 import { customerRoutes } from './customers';
+import { discoveryRoutes } from './discovery';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
@@ -31,6 +32,7 @@ export const routes: Partial<Routes> = {
   ...appointmentRoutes,
   ...customerRoutes,
   ...inviteRoutes,
+  ...discoveryRoutes,
   ...pointsRoutes,
   ...pointsProgramRoutes,
 };

@@ -48,6 +48,7 @@ export const shops = pgTable(
   },
   (table) => [
     index().on(table.nextSummaryAt),
+    index('shops_position').using('gist', sql`point(lng, lat)`),
     index()
       .on(table.photoId)
       .where(sql`photo_id is not null`),

@@ -1,0 +1,172 @@
+import { DAY_MS, MINUTE_MS } from '@barbershop/core/calendar-date';
+import type { Listing, ShopPin } from '@barbershop/core/contract/discovery';
+import {
+  dateMeant,
+  isOpenNow,
+  nextFree,
+  type NextFree,
+} from '@barbershop/core/next-free';
+import {
+  BOOKING_WINDOW_DAYS,
+  reachOf,
+  type Reach,
+} from '@barbershop/core/slots';
+import { instantAt, offsetAt } from '@barbershop/core/zone';
+import type { Db } from '../models/database';
+import {
+  readCandidates,
+  readSchedules,
+  readZonesIn,
+  type Candidate,
+  type Wanted,
+  type ZoneDay,
+} from '../models/discovery';
+import type { NearbyKey } from '../models/nearby';
+import { photoUrlOf } from '../models/photos';
+
+export interface Found {
+  shop: Candidate;
+  reach: Reach;
+  next: NextFree<Candidate['offers'][number]> | null;
+}
+
+/** Most shops have a free time this soon, so their later appointments are never read. */
+const FIRST_LOOK_MS = 3 * DAY_MS;
+const WHOLE_WINDOW_MS = (BOOKING_WINDOW_DAYS + 1) * DAY_MS;
+
+export function keyOf({ shop }: Pick<Found, 'shop'>): NearbyKey {
+  return [shop.distanceKm, shop.searchName, shop.id];
+}
+
+/** Two queries at most, however many shops. */
+async function findAnyDay(
+  db: Db,
+  wanted: Wanted,
+  after: NearbyKey | null,
+  limit: number,
+  now: Date,
+): Promise<Found[]> {
+  const start = now.getTime();
+  const end = start + FIRST_LOOK_MS;
+  const shops = await readCandidates(db, wanted, after, limit, { start, end });
+  const found = shops.map((shop): Found => {
+    const reach = reachOf('customer', shop.timeZone, now);
+    const next = nextFree(shop, shop.offers.slice(0, 1), reach);
+    return { shop, reach, next: next && next.slot.end <= end ? next : null };
+  });
+
+  const unsure = found.filter(({ next }) => !next);
+  if (unsure.length === 0) return found;
+  const schedules = await readSchedules(
+    db,
+    unsure.map(({ shop }) => shop.id),
+    { start, end: start + WHOLE_WINDOW_MS },
+  );
+  for (const each of unsure) {
+    const schedule = schedules.get(each.shop.id);
+    each.next = schedule
+      ? nextFree(schedule, each.shop.offers, each.reach)
+      : null;
+  }
+  return found;
+}
+
+/** None where the day is past, or beyond the booking window. */
+function dayIn(timeZone: string, freeOn: string, now: Date): ZoneDay[] {
+  const reach = reachOf('customer', timeZone, now);
+  const date = dateMeant(freeOn, reach);
+  if (date < reach.today || date > reach.lastDate) return [];
+  // Around a clock change, the earlier reading is the one that loses no slot.
+  const offset = Math.min(
+    offsetAt(timeZone, reach.earliest - DAY_MS),
+    offsetAt(timeZone, reach.earliest + DAY_MS),
+  );
+  const fromMinute = Math.floor(
+    (reach.earliest - Date.parse(date)) / MINUTE_MS + offset,
+  );
+  return [{ timeZone, date, fromMinute }];
+}
+
+/** Reads on, in growing batches, until enough shops have a slot or none is left. */
+async function findOnDay(
+  db: Db,
+  wanted: Wanted & { freeOn: string },
+  after: NearbyKey | null,
+  limit: number,
+  now: Date,
+): Promise<Found[]> {
+  const days = (await readZonesIn(db, wanted)).flatMap((zone) =>
+    dayIn(zone, wanted.freeOn, now),
+  );
+  if (days.length === 0) return [];
+  const midnights = days.map(({ timeZone, date }) =>
+    instantAt(timeZone, date, 0),
+  );
+  const window = {
+    start: Math.min(...midnights),
+    end: Math.max(...midnights) + 1.1 * DAY_MS,
+  };
+
+  const found: Found[] = [];
+  for (let from = after, growth = 2; ; growth *= 2) {
+    const size = Math.ceil((limit - found.length) * growth * 0.6);
+    const shops = await readCandidates(
+      db,
+      { ...wanted, days },
+      from,
+      size,
+      window,
+    );
+    for (const shop of shops) {
+      const reach = reachOf('customer', shop.timeZone, now);
+      const date = dateMeant(wanted.freeOn, reach);
+      const next = nextFree(shop, shop.offers, reach, [date, date]);
+      if (next && found.push({ shop, reach, next }) === limit) return found;
+      from = keyOf({ shop });
+    }
+    if (shops.length < size) return found;
+  }
+}
+
+/** The nearest `limit` shops that pass every filter, each with its next free time. */
+export function findShops(
+  db: Db,
+  wanted: Wanted,
+  after: NearbyKey | null,
+  limit: number,
+  now: Date,
+): Promise<Found[]> {
+  const { freeOn } = wanted;
+  return freeOn
+    ? findOnDay(db, { ...wanted, freeOn }, after, limit, now)
+    : findAnyDay(db, wanted, after, limit, now);
+}
+
+export function pinOf({ shop }: Found): ShopPin {
+  const { id, name, lat, lng, currency, offers } = shop;
+  return {
+    id,
+    name,
+    lat,
+    lng,
+    currency,
+    fromPriceCents: Math.min(...offers.map((offer) => offer.priceCents)),
+  };
+}
+
+export function listingOf(found: Found, now: Date): Listing {
+  const { shop, reach, next } = found;
+  return Object.assign(pinOf(found), {
+    barberName: shop.barberName,
+    photoUrl: photoUrlOf(shop.photoId),
+    address: shop.address,
+    approximate: shop.approximate,
+    pointsRewardThreshold: shop.pointsRewardThreshold,
+    rewardDescription: shop.rewardDescription,
+    distanceKm: shop.distanceKm,
+    openNow: isOpenNow(shop, reach, now),
+    nextFreeAt: next && new Date(next.slot.start).toISOString(),
+    nextFreeService: next && next.service,
+    shopOffsetMin: offsetAt(shop.timeZone, next?.slot.start ?? now.getTime()),
+  });
+}

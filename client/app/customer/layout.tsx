@@ -12,7 +12,8 @@ import { MyAppointments } from './appointments';
 import { Booked } from './booking/booked';
 import { Booking } from './booking/booking';
 import { Discover } from './discover';
-import { Home } from './home';
+import { Home } from './home/home';
+import { Invite } from './invite';
 import { Points } from './points';
 
 const PATHS: Paths = {
@@ -65,6 +66,7 @@ export default function CustomerLayout(): ReactElement {
       <Stack.Screen name="Tabs" component={CustomerTabs} />
       <Stack.Screen name="Booking" component={Booking} />
       <Stack.Screen name="Booked" component={Booked} />
+      <Stack.Screen name="Invite" component={Invite} />
       {commonRoutes}
     </LinkedStack>
   );

@@ -6,6 +6,7 @@ import { cutoffOf } from '@barbershop/core/status';
 import type { ReactElement, ReactNode } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Callout } from '@/components/callout';
+import { PointsEarnedHint } from '@/components/points/points-earned-hint';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useCall } from '@/hooks/use-call';
@@ -78,7 +79,13 @@ export function BookingSummary({
           shopName: shop.name,
           shopAddress: shop.address,
         }}
-      />
+      >
+        <PointsEarnedHint
+          points={service.points}
+          balance={shop.balance}
+          threshold={shop.pointsRewardThreshold}
+        />
+      </VisitCard>
       <Text variant="small">
         {whatHappensNext(shop, moving !== undefined)}
         {!warnings.includes('inside_cutoff') &&

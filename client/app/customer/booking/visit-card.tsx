@@ -2,7 +2,7 @@ import type { Appointment } from '@barbershop/core/contract/appointments';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { RowCard } from '@/components/card';
 import { InfoRow } from '@/components/rows';
 import { Text } from '@/components/text';
@@ -22,8 +22,14 @@ type Visit = Pick<
   | 'shopAddress'
 >;
 
+interface Props {
+  visit: Visit;
+  /** Goes under the service. */
+  children?: ReactNode;
+}
+
 /** When, what and where, the same before and after booking. */
-export function VisitCard({ visit }: { visit: Visit }): ReactElement {
+export function VisitCard({ visit, children }: Props): ReactElement {
   const { startAt, endAt, shopOffsetMin, priceCents, currency } = visit;
   return (
     <RowCard>
@@ -38,6 +44,7 @@ export function VisitCard({ visit }: { visit: Visit }): ReactElement {
       >
         <Text color="strong">{visit.serviceName}</Text>
         <Text variant="small">{formatDuration(visit.durationMin)}</Text>
+        {children}
       </InfoRow>
       <InfoRow icon={MapPin}>
         <Text color="strong">{visit.shopName}</Text>

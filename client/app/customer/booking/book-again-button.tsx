@@ -1,0 +1,23 @@
+import type { Appointment } from '@barbershop/core/contract/appointments';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { useAppNavigation } from '@/hooks/navigation';
+
+export function BookAgainButton({
+  visit: { shopId, serviceId, shopName, serviceName },
+}: {
+  visit: Appointment;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={RotateCcw}
+      label="Book again"
+      spokenLabel={`Book again: ${serviceName} at ${shopName}`}
+      onPress={() => navigation.navigate('Booking', { shopId, serviceId })}
+    />
+  );
+}

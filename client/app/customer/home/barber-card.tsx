@@ -1,0 +1,59 @@
+import type { Shop } from '@barbershop/core/contract/shops';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Avatar } from '@/components/photo';
+import { RewardProgress } from '@/components/points/reward-progress';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useAppNavigation } from '@/hooks/navigation';
+import { styles } from './home-styles';
+
+export function BarberCard({ shop }: { shop: Shop }): ReactElement {
+  const navigation = useAppNavigation();
+  const { id: shopId, name, barberName, address, balance } = shop;
+  const bookable = shop.hasHours && shop.fromPriceCents !== null;
+  return (
+    <Card>
+      <Row>
+        <Touchable
+          aria-label={[name, barberName, address].join(', ')}
+          onPress={() => navigation.navigate('ShopPage', { shopId })}
+          style={styles.shopLink}
+        >
+          <Avatar square name={name} photoUrl={shop.photoUrl} />
+          <Column grow>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="small" numberOfLines={1}>
+              {bookable ? barberName : 'Not taking bookings'}
+            </Text>
+            {!shop.following && (
+              <Text variant="small" numberOfLines={2}>
+                {address}
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+        {bookable && (
+          <Button
+            compact
+            label="Book"
+            spokenLabel={`Book at ${name}`}
+            onPress={() => navigation.navigate('Booking', { shopId })}
+          />
+        )}
+      </Row>
+      {(shop.following || balance > 0) && (
+        <RewardProgress
+          compact
+          balance={balance}
+          threshold={shop.pointsRewardThreshold}
+          rewardName={shop.rewardDescription}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Search from 'lucide-react-native/icons/search';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { Card, RowCard } from '@/components/card';
+import { QueryState } from '@/components/query-state';
+import { MenuRow } from '@/components/rows';
+import { Column, Row, Section } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useMyAppointments } from '@/hooks/my-appointments';
+import { useAppNavigation, useOpenTab } from '@/hooks/navigation';
+import { useCall } from '@/hooks/use-call';
+import { formatDay } from '@/services/format';
+import { BookAgainButton } from '../booking/book-again-button';
+import { BarberCard } from './barber-card';
+import { NextAppointment } from './next-appointment';
+
+export function HomeOverview({
+  onSearch,
+}: {
+  onSearch: () => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const shops = useCall('listMyShops', {});
+  const { upcoming, past } = useMyAppointments();
+  const next = upcoming.data?.items.at(0);
+  const lastVisit = past.data?.items.find(
+    ({ status, shopClosed }) => status === 'completed' && !shopClosed,
+  );
+
+  const invite = (
+    <MenuRow
+      icon={Ticket}
+      label="Enter invite code"
+      hint="If your barber gave you one"
+      onPress={() => navigation.navigate('Invite')}
+    />
+  );
+
+  return (
+    <Column gap="xl">
+      {next && <NextAppointment appointment={next} />}
+      {lastVisit && (
+        <Card>
+          <Row>
+            <Column grow>
+              <Text variant="caption">
+                Last visit, {formatDay(lastVisit.startAt, 'monthDay')}
+              </Text>
+              <Text variant="strong" numberOfLines={2}>
+                {lastVisit.serviceName}
+              </Text>
+              <Text variant="small" numberOfLines={1}>
+                {lastVisit.shopName}
+              </Text>
+            </Column>
+            <BookAgainButton visit={lastVisit} />
+          </Row>
+        </Card>
+      )}
+      <QueryState query={shops}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <Section title="My barbers">
+              {items.map((shop) => (
+                <BarberCard key={shop.id} shop={shop} />
+              ))}
+              <RowCard>{invite}</RowCard>
+            </Section>
+          ) : (
+            <Section title="Find your barber">
+              <Text>
+                Barbers that you book or follow stay here, with your points.
+              </Text>
+              <RowCard>
+                <MenuRow
+                  icon={Compass}
+                  label="Discover barbers nearby"
+                  hint="With prices and their next free time"
+                  onPress={() => openTab('Discover')}
+                />
+                <MenuRow
+                  icon={Search}
+                  label="Search by name"
+                  hint="For a barber that you already know"
+                  onPress={onSearch}
+                />
+                {invite}
+              </RowCard>
+            </Section>
+          )
+        }
+      </QueryState>
+    </Column>
+  );
+}

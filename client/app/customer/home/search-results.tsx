@@ -1,0 +1,35 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/empty-state';
+import { PagedList } from '@/components/paged-list';
+import { useAppNavigation } from '@/hooks/navigation';
+import { usePagedCall } from '@/hooks/use-call';
+import { useDebounced } from '@/hooks/use-debounced';
+import { BarberCard } from './barber-card';
+
+export function SearchResults({ typed }: { typed: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const q = useDebounced(typed);
+  const found = usePagedCall(
+    'searchShops',
+    { q, limit: 20 },
+    { keepPrevious: true, background: true },
+  );
+  return (
+    <PagedList
+      query={found}
+      row={(shop) => <BarberCard shop={shop} />}
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title="No shop or barber by that name"
+          hint="Check the spelling. Some barbers can only be found by invite."
+          action={{
+            label: 'Enter invite code',
+            onPress: () => navigation.navigate('Invite'),
+          }}
+        />
+      }
+    />
+  );
+}

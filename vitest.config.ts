@@ -1,8 +1,30 @@
-import { defineConfig } from 'vitest/config';
+import {
+  defineConfig,
+  type TestProjectInlineConfiguration,
+} from 'vitest/config';
+
+const COMMANDS = 'server/test/commands/**/*.test.ts';
+const POSTGRES = 'server/test/postgres/**/*.test.ts';
+
+const project = (
+  name: string,
+  include: string,
+  exclude: string[] = [],
+): TestProjectInlineConfiguration => ({
+  extends: true,
+  test: { name, include: [include], exclude },
+});
 
 export default defineConfig({
   test: {
-    include: ['core/**/*.test.ts', 'server/**/*.test.ts'],
+    projects: [
+      project('core', 'core/**/*.test.ts'),
+      // On PGlite, and again on PostgreSQL under `npm run test:postgres`.
+      project('server', 'server/**/*.test.ts', [COMMANDS, POSTGRES]),
+      // These start dist/cli.js, so they need `npm run build:server`.
+      project('commands', COMMANDS),
+      project('postgres', POSTGRES),
+    ],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     // Far from UTC and off the hour, so that a rule that leans on the host's zone fails.

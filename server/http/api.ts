@@ -1,53 +1,43 @@
-import { promisify } from 'node:util';
 import { CALL_NAMES, contract, type CallName } from '@barbershop/core/contract';
 import { API_ROOT, file, type Call } from '@barbershop/core/contract/call';
-import { LIMITS } from '@barbershop/core/limits';
-import { Refusal } from '@barbershop/core/refusal';
-import express, { type Express, type RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import type * as z from 'zod';
 import type { Backend } from '../backend';
 import { dispatch } from '../routes/dispatch';
-
-const readJson = promisify(express.json({ limit: '512kb' }));
-const readPhotoJson = promisify(
-  express.json({ limit: LIMITS.photoBytes * 1.5 }),
-);
+import { answerBytes, answerJson, answerNothing, FOR_GOOD } from './answer';
+import { bodyReader } from './body';
 
 function answering(backend: Backend, name: CallName): RequestHandler {
   const call: Call = contract[name];
-  const readBody = 'base64' in call.input.shape ? readPhotoJson : readJson;
+  const readBody = bodyReader(call);
   return async (request, response) => {
     const result = await dispatch(backend, name, {
       token: /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
       address: request.ip ?? '',
-      async readInput() {
-        if (call.method === 'GET')
-          return { ...request.query, ...request.params };
-        await readBody(request, response);
-        if (Array.isArray(request.body))
-          throw new Refusal(
-            400,
-            'unreadable',
-            'The body must be a JSON object',
-          );
-        return { ...request.body, ...request.params };
-      },
+      readInput: () =>
+        call.method === 'GET'
+          ? { ...request.query, ...request.params }
+          : readBody(request, response).then((body) => ({
+              ...body,
+              ...request.params,
+            })),
       hangUp() {
+        if (response.closed) return AbortSignal.abort();
         const left = new AbortController();
         response.once('close', () => left.abort());
         return left.signal;
       },
     });
     if (result === undefined) {
-      response.status(204).end();
+      answerNothing(response);
     } else if (call.output === file) {
       const { contentType, bytes } = result as z.infer<typeof file>;
-      response
-        .type(contentType)
-        .set('Cache-Control', 'private, max-age=31536000, immutable')
-        .end(bytes);
+      answerBytes(response, 200, bytes, {
+        'Content-Type': contentType,
+        'Cache-Control': `private, ${FOR_GOOD}`,
+      });
     } else {
-      response.json(result);
+      answerJson(response, 200, result);
     }
   };
 }

@@ -1,15 +1,25 @@
 import { DAY_MS } from '@barbershop/core/calendar-date';
 import type { Backend } from '../backend';
+import { checkpoint, vacuumChangedTables } from '../models/connection/upkeep';
 import { dropExpiredRows } from './expiry';
 import { sendDueReminders } from './reminders';
 
 export interface Job {
   everyMs: number;
   /** Safe to run early, twice, or on two servers at once. */
-  run(backend: Backend): Promise<void>;
+  run(backend: Backend, stopping: AbortSignal): Promise<void>;
 }
 
 export const jobs = {
   reminders: { everyMs: 15_000, run: sendDueReminders },
   expiry: { everyMs: DAY_MS, run: dropExpiredRows },
+} satisfies Record<string, Job>;
+
+/** What a PostgreSQL server does for itself, or has its operator do. */
+export const embeddedJobs = {
+  checkpoint: { everyMs: 60_000, run: ({ database }) => checkpoint(database) },
+  vacuum: {
+    everyMs: 10_000,
+    run: ({ database }) => vacuumChangedTables(database),
+  },
 } satisfies Record<string, Job>;

@@ -18,6 +18,26 @@ export function sqlStateOf(error: unknown): string | undefined {
   return databaseErrorOf(error)?.code;
 }
 
+/** Lost connections, a server that is stopping or starting, and one that is out of room. */
+const OUTAGE_STATES = /^(08|57P0|53)/;
+const NETWORK_CODES =
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/;
+/** The driver gives these no code. */
+const DRIVER_MESSAGES =
+  /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
+
+/** Whether the database could not be reached, so that the same call may work later. */
+export function isOutage(error: unknown): boolean {
+  const cause = unwrapped(error);
+  if (!(cause instanceof Error)) return false;
+  const { code = '', syscall, message } = cause as NodeJS.ErrnoException;
+  return cause instanceof pg.DatabaseError
+    ? OUTAGE_STATES.test(code)
+    : syscall === 'connect' ||
+        NETWORK_CODES.test(code) ||
+        DRIVER_MESSAGES.test(message);
+}
+
 export function idReused(): Refusal {
   return conflict('id_reused', 'This id was already used for a different call');
 }

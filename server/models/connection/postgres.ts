@@ -1,6 +1,24 @@
 import pg from 'pg';
 import { databaseOver, type Database } from '../database';
 
+export const APPLICATION_NAME = 'barbershop';
+
+/** The query that meets a lost connection reports it, and the pool makes a new one. */
+function outlive(): void {}
+
 export function postgresDatabase(connectionString: string): Database {
-  return databaseOver(new pg.Pool({ connectionString, pipeline: true }));
+  const pool = new pg.Pool({
+    connectionString,
+    application_name: APPLICATION_NAME,
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+    // A connection holds its prepared statements, so it is worth keeping.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
+  pool
+    .on('error', outlive)
+    .on('connect', (client) => client.on('error', outlive));
+  return databaseOver(pool);
 }

@@ -1,0 +1,28 @@
+// Exports the app for browsers, with a Brotli and a gzip copy beside each file that shrinks.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { packageRoot } from '../server/paths';
+import { runExpo } from './expo';
+
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+const output = join(packageRoot, 'dist/web');
+
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+// The web build calls the server that serves it, whatever address is set for phones.
+runExpo(['export', '--platform', 'web', '--output-dir', output], {
+  EXPO_PUBLIC_API_URL: '',
+  EXPO_NO_DOTENV: '1',
+});
+const names = await readdir(output, { recursive: true });
+await Promise.all(
+  names
+    .filter((name) => COMPRESSIBLE.test(name))
+    .map((name) => compress(join(output, name))),
+);

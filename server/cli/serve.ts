@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
+import { assembleBackend } from '../backend';
+import { httpApp } from '../http/app';
+import { embeddedJobs, jobs } from '../jobs';
+import { scheduleJobs } from '../jobs/schedule';
+import type { Database } from '../models/database';
+import { OperatorError } from '../operator-error';
+import { log } from '../services/log';
+import type { Settings } from './settings';
+
+const GRACE_MS = 10_000;
+/** Longer than a reverse proxy keeps an idle connection, so that it never reuses a closed one. */
+const KEEP_ALIVE_MS = 125_000;
+
+async function listen({ port, host }: Settings): Promise<Server> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
+  await once(server.listen(port, host), 'listening').catch(
+    ({ code }: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        code === 'EADDRINUSE'
+          ? `Port ${port} is in use. Stop what is using it, or set PORT.`
+          : `Cannot listen on port ${port} of ${host} (${code}). Check HOST and PORT.`,
+      );
+    },
+  );
+  return server;
+}
+
+function addressOf(server: Server): string {
+  const { address, port } = server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/** The listeners stay, because under npm one Ctrl-C arrives twice. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
+/** Takes no new connection, and closes each open one once its call is answered. */
+async function drain(server: Server): Promise<void> {
+  server.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  await once(server.close(), 'close');
+  clearInterval(sweep);
+}
+
+/** Serves the API and the web app, and runs the jobs, until told to stop. */
+export async function serve(
+  settings: Settings,
+  database: Database,
+): Promise<void> {
+  const stopped = stopSignal();
+  const server = await listen(settings);
+  const address = addressOf(server);
+  const backend = assembleBackend(database, {
+    ...settings,
+    publicUrl: settings.publicUrl ?? address,
+  });
+  server.on(
+    'request',
+    httpApp(backend).set('trust proxy', settings.trustProxy),
+  );
+  const stopJobs = scheduleJobs(
+    backend,
+    settings.databaseUrl ? jobs : { ...jobs, ...embeddedJobs },
+  );
+  console.log(`Barbershop Booking is running at ${address}`);
+  if (!settings.publicUrl && ['0.0.0.0', '::'].includes(settings.host)) {
+    log.warn('Set PUBLIC_URL, or links will open only on this machine');
+  }
+
+  await stopped;
+  const finished = Promise.all([drain(server), stopJobs()]);
+  backend.noticeWatch.stop();
+  await Promise.race([finished, setTimeout(GRACE_MS)]);
+  server.closeAllConnections();
+}

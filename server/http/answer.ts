@@ -1,0 +1,39 @@
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
+
+/** Written out and not left to helmet, which would set a dozen headers on every call. */
+const API_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'X-Content-Type-Options': 'nosniff',
+};
+
+export const FOR_GOOD = 'max-age=31536000, immutable';
+
+export function answerNothing(response: ServerResponse): void {
+  response.writeHead(204, API_HEADERS).end();
+}
+
+export function answerBytes(
+  response: ServerResponse,
+  status: number,
+  body: string | Uint8Array,
+  headers: OutgoingHttpHeaders,
+): void {
+  response
+    .writeHead(status, {
+      ...API_HEADERS,
+      'Content-Length': Buffer.byteLength(body),
+      ...headers,
+    })
+    .end(body);
+}
+
+const JSON_TYPE = { 'Content-Type': 'application/json; charset=utf-8' };
+
+export function answerJson(
+  response: ServerResponse,
+  status: number,
+  body: unknown,
+): void {
+  answerBytes(response, status, JSON.stringify(body), JSON_TYPE);
+}

@@ -18,6 +18,8 @@ export interface Reading {
   unfinished: boolean;
   /** A region or a country follows the name, spelt in full or as its code. */
   narrowed: boolean;
+  /** Narrowed, and clearly set off from the words before it. */
+  firm: boolean;
   score: number;
 }
 
@@ -36,6 +38,7 @@ const COST = {
   wordsLeftAfter: 2.5,
   ragged: 1.5,
   wholeArea: 1.5,
+  alsoRegion: 0.5,
 };
 const GAIN = { extraWord: 0.7, qualifier: 2, nextDoor: 3 };
 const HALF_GAIN_KM = 150;
@@ -46,8 +49,8 @@ const CONVINCING = 4;
 const LEAST_AMID_WORDS = { raggedStart: 3.3, raggedEnd: 4.3 };
 const HITS_PER_SPAN = { last: 24, qualified: 400 };
 const SPANS_TO_RESPELL = 6;
-/** Short alternate names include airport codes, which anything is a typo away from. */
-const ALTERNATE_TYPO_LETTERS = 6;
+/** A shorter word is a typo away from many names, airport codes among them. */
+const SURE_TYPO_LETTERS = 6;
 /** Smaller towns are suggested from the fourth letter on, or when near. */
 const EARLY_SUGGESTION = { letters: 4, population: 20_000, degrees: 1 };
 
@@ -79,14 +82,16 @@ function readHit(
   const isWord = (word: Word): boolean => word.kind !== 'number';
   const after = words.slice(end).filter(isWord);
   const whole = !after.length && !words.slice(0, span.start).some(isWord);
+  const narrowed = named > 0 && !guessed;
   let score =
     prominence +
+    (narrowed && !after.length ? GAIN.qualifier : 0) +
     GAIN.extraWord * (span.end - span.start - 1) -
     (hit.unfinished ? unfinishedCost(span.key) : 0) -
     (guessed ? COST.guessedQualifier : 0);
 
   if (!whole) {
-    const vouchedFor = named > 0 && !guessed && !after.length;
+    const vouchedFor = narrowed && !after.length;
     const raggedEnd = span.raggedEnd && end === span.end;
     const inexact = hit.typos > 0 || hit.unfinished;
     const elsewhere = after.some((_, from) =>
@@ -99,11 +104,10 @@ function readHit(
       (span.raggedStart && prominence < LEAST_AMID_WORDS.raggedStart) ||
       (raggedEnd && prominence < LEAST_AMID_WORDS.raggedEnd);
     if (elsewhere || (doubtful && !vouchedFor)) return null;
-    score +=
-      (vouchedFor ? GAIN.qualifier : 0) -
-      COST.wordsLeft -
-      (after.length ? COST.wordsLeftAfter : 0) -
-      (span.raggedStart ? COST.ragged : 0) -
+    score -=
+      COST.wordsLeft +
+      (after.length ? COST.wordsLeftAfter : 0) +
+      (span.raggedStart ? COST.ragged : 0) +
       (raggedEnd ? COST.ragged : 0);
   }
   return {
@@ -114,7 +118,12 @@ function readHit(
     whole,
     misspelt: hit.typos > 0,
     unfinished: hit.unfinished,
-    narrowed: named > 0 && !guessed,
+    narrowed,
+    firm:
+      narrowed &&
+      !span.raggedStart &&
+      (whole || !span.streetLike) &&
+      (hit.typos === 0 || span.key.length >= SURE_TYPO_LETTERS),
     score: score - COST.typo * Math.sqrt(hit.typos),
   };
 }
@@ -166,8 +175,30 @@ function readArea(query: Query): Reading[] {
     misspelt: false,
     unfinished: false,
     narrowed: false,
+    firm: false,
     score: standing(query, town.id) - COST.wholeArea,
   }));
+}
+
+function namesItsRegion(
+  { town, start, nameEnd }: Reading,
+  words: Word[],
+): boolean {
+  return town.area.names.includes(joined(words.slice(start, nameEnd)));
+}
+
+/** In "Mattituck, New York" the village comes first, however large the city. */
+function withRegionsSecond(readings: Reading[]): Reading[] {
+  const firm = readings.filter((reading) => reading.firm);
+  return readings.map((reading) => {
+    const outer = firm.filter(
+      ({ nameEnd, end }) => nameEnd <= reading.start && end >= reading.end,
+    );
+    if (outer.length === 0) return reading;
+    const ceiling =
+      Math.max(...outer.map(({ score }) => score)) - COST.alsoRegion;
+    return { ...reading, score: Math.min(reading.score, ceiling) };
+  });
 }
 
 /** Every town that the query may name, likeliest first. */
@@ -186,7 +217,10 @@ export function readingsOf(
     ...readArea(query),
   ];
   const convinced = readings.some(
-    ({ score, whole }) => score + (whole ? 0 : COST.wordsLeft) >= CONVINCING,
+    (reading) =>
+      reading.score + (reading.whole ? 0 : COST.wordsLeft) >= CONVINCING &&
+      (reading.whole ||
+        !(reading.unfinished || namesItsRegion(reading, words))),
   );
   if (!convinced) {
     const suspects = spans
@@ -198,10 +232,10 @@ export function readingsOf(
       const hits = atlas.names
         .misspelt(span.key)
         .filter(
-          (hit) => !hit.alternate || span.key.length >= ALTERNATE_TYPO_LETTERS,
+          (hit) => !hit.alternate || span.key.length >= SURE_TYPO_LETTERS,
         );
       readings.push(...readHits(query, span, hits));
     }
   }
-  return readings.sort((a, b) => b.score - a.score);
+  return withRegionsSecond(readings).sort((a, b) => b.score - a.score);
 }

@@ -91,7 +91,11 @@ export function matchStreet(
   const typedAsOne =
     used.length > 1 && Math.max(...places) - Math.min(...places) < name.length;
   // "Rua 13" is not to be found in a house number.
-  if (telling.every((word) => word.kind !== 'name') && !typedAsOne) return null;
+  if (
+    anchors.every((word) => word.kind !== 'name') &&
+    !(typedAsOne && share === 1)
+  )
+    return null;
   const wordsOfReading = ({ start, end }: Reading): Word[] =>
     words.slice(start, end).filter((word) => word.kind !== 'number');
   const possible = readings.filter((each) =>
@@ -109,7 +113,15 @@ export function matchStreet(
   const ownTown = wordsOf(street.town);
   const townPairs = pairUp(spare, ownTown);
   const namesTown = townPairs.size === ownTown.length;
-  if (!reading && apart.length > 0) return null;
+  const areaWords = wordsOf(street.area).map((word) => word.text);
+  const pointsElsewhere = ({ narrowed, nameEnd, end }: Reading): boolean =>
+    narrowed &&
+    words
+      .slice(nameEnd, end)
+      .some((word) => word.kind !== 'number' && !areaWords.includes(word.text));
+  // The gazetteer may lack the street's village, and know only namesakes of it.
+  const elsewhere = namesTown ? apart.some(pointsElsewhere) : apart.length > 0;
+  if (!reading && elsewhere) return null;
 
   const placed = reading
     ? wordsOfReading(reading)

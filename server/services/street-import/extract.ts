@@ -87,7 +87,7 @@ export async function* blocksOf(
   file: string,
   onRead: (bytes: number) => void,
 ): AsyncGenerator<OsmItem[]> {
-  const source = createReadStream(file);
+  const source = createReadStream(file, { highWaterMark: 512 * 1024 });
   const parser = new GuardedParser({ withTags: TAGS }, { highWaterMark: 1 });
   // A failure of either stream reaches the loop below.
   for await (const block of pipeline(source, parser, () => {})) {

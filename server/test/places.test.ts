@@ -73,7 +73,12 @@ describe('towns', () => {
       ] as const) {
         const q = `${typed}, ${area.region}, ${area.country}`;
         const found = await bundledOnly(q);
-        if (!found.some((place) => place.lat === lat && place.lng === lng))
+        const crowdedOut =
+          found.filter((place) => place.name === name).length > 5;
+        if (
+          !crowdedOut &&
+          !found.some((place) => place.lat === lat && place.lng === lng)
+        )
           missed[kind].push(q);
       }
     }

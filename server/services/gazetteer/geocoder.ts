@@ -2,9 +2,10 @@ import type { Place } from '@barbershop/core/contract/places';
 import { distanceKm, type Point } from '@barbershop/core/distance';
 import { bundledStreetsFor } from './bundled-streets';
 import { openAtlas } from './qualifiers';
-import { nearnessGain, readingsOf, type Reading } from './readings';
+import { nearnessGain, type Reading } from './reading';
 import { matchStreet, type Street, type StreetMatch } from './street-match';
 import { streetQuery, type StreetQuery } from './street-terms';
+import { readingsOf } from './town-search';
 import { areaLabel } from './towns';
 import { wordsOf, type Word } from './words';
 

@@ -1,5 +1,5 @@
 import { distanceKm, type Point } from '@barbershop/core/distance';
-import type { Reading } from './readings';
+import type { Reading } from './reading';
 import { tellingWords } from './street-terms';
 import { reachKm } from './towns';
 import { isStreetType, isTypoOf, nameKey, wordsOf, type Word } from './words';

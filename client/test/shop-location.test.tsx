@@ -1,17 +1,9 @@
 import { act, fireEvent, render } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { ShopMap } from '@/components/map';
 import { currentPosition } from '@/services/location';
 import { fillIn, openApp, phone, screen, seed, tap } from './harness';
 
 const MAP = "Map for placing the shop's pin";
-
-function setMapsKey(hasMapsKey: boolean) {
-  Object.defineProperty(Constants, 'expoConfig', {
-    value: { extra: { hasMapsKey } },
-    configurable: true,
-  });
-}
 
 function dropPin(latitude: number, longitude: number) {
   fireEvent(screen.getByLabelText('Shop pin'), 'dragEnd', {
@@ -29,10 +21,12 @@ async function openLocation() {
   };
 }
 
-beforeEach(() => setMapsKey(true));
+beforeEach(() => {
+  phone.hasMapsKey = true;
+});
 
 test('without a Maps key no map is mounted, and an address still places the shop', async () => {
-  setMapsKey(false);
+  phone.hasMapsKey = false;
   const saved = await openLocation();
   expect(screen.queryByLabelText(MAP)).toBeNull();
   await fillIn('Address', '1745 t st se, washington');

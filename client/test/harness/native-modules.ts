@@ -32,13 +32,38 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics', () => ({ selectionAsync: async () => {} }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Circle: 'Circle',
-  PROVIDER_GOOGLE: 'google',
-}));
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  function MapView({ ref, ...props }: any) {
+    useImperativeHandle(ref, () => ({
+      animateToRegion() {},
+      animateCamera() {},
+    }));
+    return createElement('MapView', props);
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Circle: 'Circle',
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const extra = {
+    get hasMapsKey() {
+      return mockPhone.hasMapsKey;
+    },
+  };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { extra } },
+  };
+});
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [

@@ -14,6 +14,7 @@ function freshPhone() {
       mimeType?: string;
       fileSize?: number;
     },
+    hasMapsKey: false,
     launchLink: null as string | null,
     keychain: new Map<string, string>(),
     /** Local notifications that were raised, and those scheduled by identifier. */

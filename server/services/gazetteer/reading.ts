@@ -118,7 +118,7 @@ export function readHit(
       narrowed &&
       !span.raggedStart &&
       (whole || !span.streetLike) &&
-      (hit.typos === 0 || span.key.length >= SURE_TYPO_LETTERS),
+      (whole || hit.typos === 0 || span.key.length >= SURE_TYPO_LETTERS),
     score: score - COST.typo * Math.sqrt(hit.typos),
   };
 }

@@ -10,7 +10,7 @@ import {
   type Reading,
 } from './reading';
 import { spansOf, type Span } from './spans';
-import { joined, nameKey, type Word } from './words';
+import { joined, nameKey, typosAllowed, type Word } from './words';
 
 /** A town of 10,000 under its own name: no need to suspect a typo. */
 const CONVINCING = 4;
@@ -71,11 +71,31 @@ function readArea(query: Query): Reading[] {
   }));
 }
 
-function namesItsRegion(
-  { town, start, nameEnd }: Reading,
-  words: Word[],
-): boolean {
-  return town.area.names.includes(joined(words.slice(start, nameEnd)));
+/** The spans worth trying as misspelt, which is the dearest search. */
+function suspectSpans(
+  { atlas }: Query,
+  spans: Span[],
+  readings: Reading[],
+): Span[] {
+  const convincing = readings.filter(
+    ({ score, whole }) => score + (whole ? 0 : COST.wordsLeft) >= CONVINCING,
+  );
+  if (convincing.some(({ whole }) => whole)) return [];
+  const raggedEdgesAllowed = convincing.length > 0 ? 0 : 1;
+  return spans
+    .filter(
+      ({ key, streetLike, raggedStart, raggedEnd }) =>
+        !streetLike &&
+        typosAllowed(key) > 0 &&
+        !atlas.decisiveAreas.has(key) &&
+        Number(raggedStart) + Number(raggedEnd) <= raggedEdgesAllowed,
+    )
+    .sort(
+      (a, b) =>
+        Number(a.raggedStart || a.raggedEnd) -
+        Number(b.raggedStart || b.raggedEnd),
+    )
+    .slice(0, SPANS_TO_RESPELL);
 }
 
 /** In "Mattituck, New York" the village comes first, however large the city. */
@@ -107,26 +127,11 @@ export function readingsOf(
     ]),
     ...readArea(query),
   ];
-  const convinced = readings.some(
-    (reading) =>
-      reading.score + (reading.whole ? 0 : COST.wordsLeft) >= CONVINCING &&
-      (reading.whole ||
-        !(reading.unfinished || namesItsRegion(reading, words))),
-  );
-  if (!convinced) {
-    const suspects = spans
-      .filter((span) => !span.streetLike && span.key.length > 3)
-      .filter((span) => !atlas.decisiveAreas.has(span.key))
-      .filter((span) => !span.raggedStart || !span.raggedEnd)
-      .slice(0, SPANS_TO_RESPELL);
-    for (const span of suspects) {
-      const hits = atlas.names
-        .misspelt(span.key)
-        .filter(
-          (hit) => !hit.alternate || span.key.length >= SURE_TYPO_LETTERS,
-        );
-      readings.push(...readHits(query, span, hits));
-    }
+  for (const span of suspectSpans(query, spans, readings)) {
+    const hits = atlas.names
+      .misspelt(span.key)
+      .filter((hit) => !hit.alternate || span.key.length >= SURE_TYPO_LETTERS);
+    readings.push(...readHits(query, span, hits));
   }
   return withRegionsSecond(readings).sort((a, b) => b.score - a.score);
 }

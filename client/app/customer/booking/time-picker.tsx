@@ -17,7 +17,7 @@ import type { TimeChoice } from '@/hooks/time-choice';
 import { deviceOffsetAt, formatCalendarDate } from '@/services/format';
 import { callNumber } from '@/services/phone';
 import { DayStrip, markOf } from './day-strip';
-import { SlotGroups } from './slot-groups';
+import { SlotGroups } from '@/components/slot-groups';
 
 interface Props {
   shop: Shop;

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import type { Slot } from '@barbershop/core/contract/slots';
 import type { ReactElement } from 'react';
-import { SlotGrid } from '@/components/slot-grid';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { SlotGrid } from './slot-grid';
+import { Column } from './stack';
+import { Text } from './text';
 import { dateOf, formatDay } from '@/services/format';
 
 interface Props {

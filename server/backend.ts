@@ -7,6 +7,8 @@ export interface BackendSettings {
   publicUrl: string;
   dataDir: string;
   smtpUrl?: string | undefined;
+  /** The sender's address; no-reply at the public host unless given. */
+  mailFrom?: string | undefined;
 }
 
 /** All that routes and jobs run on. Nothing here knows of HTTP. */

@@ -105,6 +105,14 @@ export const accountCalls = {
     input: z.object({ code: mailedCode }),
     output: nothing,
   },
+  resendConfirmation: {
+    method: 'POST',
+    path: '/me/confirmation',
+    access: 'account',
+    summary: 'Mail the link that confirms your address again',
+    input: noInput,
+    output: nothing,
+  },
   readProfile: {
     method: 'GET',
     path: '/me',

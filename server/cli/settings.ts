@@ -56,6 +56,7 @@ const environment = z.object({
     /^smtps?$/,
     'smtps://user:password@mail.example.com',
   ).optional(),
+  MAIL_FROM: z.email('must be an email address').optional(),
   TRUST_PROXY: proxies.default(0),
 });
 
@@ -66,6 +67,7 @@ export interface Settings {
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   smtpUrl: string | undefined;
+  mailFrom: string | undefined;
   trustProxy: number | string[];
 }
 
@@ -93,6 +95,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,
   };
 }

@@ -2,6 +2,8 @@ import { DAY_MS } from '@barbershop/core/calendar-date';
 import type { Backend } from '../backend';
 import { checkpoint, vacuumChangedTables } from '../models/connection/upkeep';
 import { dropExpiredRows } from './expiry';
+import { mailUncollectedNotices } from './notice-mail';
+import { purgeDeletedAccounts } from './purge';
 import { sendDueReminders } from './reminders';
 
 export interface Job {
@@ -12,6 +14,8 @@ export interface Job {
 
 export const jobs = {
   reminders: { everyMs: 15_000, run: sendDueReminders },
+  noticeMail: { everyMs: 15_000, run: mailUncollectedNotices },
+  purge: { everyMs: DAY_MS, run: purgeDeletedAccounts },
   expiry: { everyMs: DAY_MS, run: dropExpiredRows },
 } satisfies Record<string, Job>;
 

@@ -1,8 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { changeLink, isLink, recountVisits, type Link } from './customers';
+import { isLink, recountVisits, type Link } from './customers';
 import type { Db } from './database';
 import { inLedgerOf } from './points';
-import { changeProfile } from './profiles';
 import {
   appointments,
   pointsTransactions,
@@ -38,29 +37,6 @@ export async function mergeGuest(
   await tx.delete(shopCustomers).where(isLink(guest));
   await tx.delete(profiles).where(eq(profiles.id, guest.customerId));
   await recountVisits(tx, isLink(account));
-}
-
-/** Leaves only anonymous history. */
-export async function blankGuest(
-  tx: Db,
-  guest: Link,
-  now: Date,
-): Promise<void> {
-  await changeProfile(tx, guest.customerId, {
-    fullName: '',
-    phone: null,
-    deletionRequestedAt: now,
-    purgedAt: now,
-  });
-  await changeLink(tx, guest, { notes: null, listed: false });
-  await tx
-    .update(appointments)
-    .set({ note: null })
-    .where(eq(appointments.customerId, guest.customerId));
-  await tx
-    .update(pointsTransactions)
-    .set({ note: null })
-    .where(inLedgerOf(guest));
 }
 
 /** False once the guest has joined an account or been erased. */

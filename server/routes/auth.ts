@@ -3,6 +3,7 @@ import { Refusal } from '@barbershop/core/refusal';
 import type { Db } from '../models/database';
 import { findAccount, insertProfile, readProfile } from '../models/profiles';
 import { endSession, startSession } from '../models/sessions';
+import { mailFirstConfirmation } from '../services/link-mail';
 import { hashPassword, passwordMatches } from '../services/passwords';
 import type { Routes } from './route';
 
@@ -24,7 +25,7 @@ export const authRoutes = {
   ) {
     await backend.limits.signUpsByAddress.spend(address);
     const passwordHash = await hashPassword(password);
-    return transaction(async (tx) => {
+    const signedIn = await transaction(async (tx) => {
       const id = await insertProfile(tx, {
         email,
         passwordHash,
@@ -35,6 +36,8 @@ export const authRoutes = {
       const message = 'This email already has an account';
       throw new Refusal(409, 'email_taken', message, { email: message });
     });
+    await mailFirstConfirmation(backend, email);
+    return signedIn;
   },
 
   async signIn({ email, password }, { backend: { limits }, db, address, now }) {

@@ -8,7 +8,7 @@ import {
   searchCustomers,
   type Link,
 } from '../models/customers';
-import { blankGuest } from '../models/guests';
+import { blankProfiles } from '../models/erasure';
 import { changeProfile } from '../models/profiles';
 import { once } from '../models/receipts';
 import { lockShop } from '../models/shops';
@@ -84,6 +84,6 @@ export const customerRoutes = {
     withCustomer(context, link, async (turn, customer) => {
       assertGuest(customer);
       await cancelUpcoming(turn, customer.id);
-      await blankGuest(turn.tx, link, turn.now);
+      await blankProfiles(turn.tx, [customer.id], turn.now);
     }),
 } satisfies Partial<Routes>;

@@ -4,8 +4,11 @@ import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './booking';
 import { customerRoutes } from './customers';
 import { discoveryRoutes } from './discovery';
+import { deletionRoutes } from './deletion';
 import { inviteRoutes } from './invites';
+import { mailedLinkRoutes } from './mailed-links';
 import { noticeRoutes } from './notices';
+import { passwordRoutes } from './password';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { pointsRoutes } from './points';
@@ -20,6 +23,9 @@ import { systemRoutes } from './system';
 export const routes: Partial<Routes> = {
   ...systemRoutes,
   ...authRoutes,
+  ...mailedLinkRoutes,
+  ...passwordRoutes,
+  ...deletionRoutes,
   ...profileRoutes,
   ...photoRoutes,
   ...noticeRoutes,

@@ -68,6 +68,8 @@ const PER_PROCESS = {
 const SHARED = {
   wrongPasswordsByEmail: [10, 15 * MINUTE, 'Too many wrong passwords'],
   wrongPasswordsByAddress: [200, 15 * MINUTE, 'Too many wrong passwords'],
+  linksByEmail: [5, 15 * MINUTE, 'Too many emails to this address'],
+  linksByAddress: [200, HOUR, 'Too many emails from this network'],
   wrongInvitesByUser: [10, 15 * MINUTE, 'Too many wrong codes'],
   wrongInvitesByAddress: [200, 15 * MINUTE, 'Too many wrong codes'],
 } satisfies Record<string, Allowance>;

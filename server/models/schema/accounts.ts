@@ -65,6 +65,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => profiles.id),
     lastUsedAt: instant().notNull(),
+    /** Set by a mailed link: until then, a new password needs no old one. */
+    mayResetUntil: instant(),
   },
   (table) => [index().on(table.profileId)],
 );

@@ -1,7 +1,7 @@
 import {
+  CommonActions,
   DarkTheme,
   DefaultTheme,
-  getActionFromState,
   getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
@@ -19,7 +19,7 @@ import {
 import type { StackRoutes } from '@/hooks/navigation';
 import { takeLaunchLink } from '@/services/launch-link';
 import { watchNoticeTaps } from '@/services/notifier';
-import { holdLink, takeHeldLink } from '@/services/pending-link';
+import { holdLink, takePendingLinks } from '@/services/pending-link';
 import { useTheme } from '@/theme';
 import { noticeTarget } from './common/notice-target';
 
@@ -76,15 +76,12 @@ export function LinkedStack({
 
   useEffect(() => {
     if (!ready || holdsLinks) return;
-    void takeHeldLink().then((path) => {
-      const state = path && getStateFromPath(path, paths);
-      const action =
-        state &&
-        getActionFromState(
-          state,
-          paths as Parameters<typeof getActionFromState>[1],
-        );
-      if (action) container.dispatch(action);
+    void takePendingLinks().then((links) => {
+      for (const link of links) {
+        const route = getStateFromPath(link, paths)?.routes.at(-1);
+        if (route)
+          container.dispatch(CommonActions.navigate(route.name, route.params));
+      }
     });
     return watchNoticeTaps((subject) =>
       container.dispatch(noticeTarget(subject)),

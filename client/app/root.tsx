@@ -11,7 +11,12 @@ import { ToastHost } from '@/components/toast-host';
 import { useConnectionWatch } from '@/hooks/connection';
 import { useNotices } from '@/hooks/notices';
 import { queryClient } from '@/hooks/query-client';
-import { restoreSession, suspendSession, useSession } from '@/hooks/session';
+import {
+  restoreSession,
+  sessionToken,
+  suspendSession,
+  useSession,
+} from '@/hooks/session';
 import { useCall } from '@/hooks/use-call';
 import { AccentRole, FONT_FILES, useTheme } from '@/theme';
 import { NewcomerLayout, SignedOutLayout } from './auth/layout';
@@ -53,7 +58,7 @@ export function App(): ReactElement {
           <View style={{ flex: 1, justifyContent: 'center' }}>
             {ready &&
               (profile ? (
-                <SignedIn key={profile.id} profile={profile} />
+                <SignedIn key={sessionToken()} profile={profile} />
               ) : (
                 <SignedOutLayout />
               ))}

@@ -63,7 +63,8 @@ export type StackRoutes = {
   Inbox: undefined;
   EditDetails: undefined;
   Notifications: undefined;
-  Password: { cleared?: 'yes' } | undefined;
+  /** After a mailed link, which may have cleared the old password. */
+  Password: { after?: 'link' | 'clearing' } | undefined;
   Credits: undefined;
   DeleteAccount: undefined;
   SignInLink: { code?: string } | undefined;

@@ -11,8 +11,16 @@ export function heldLink(): Promise<string | null> {
   return AsyncStorage.getItem(KEY);
 }
 
-export async function takeHeldLink(): Promise<string | null> {
-  const path = await heldLink();
+let afterSignIn: string | null = null;
+
+/** Opens on top of any held link. */
+export function openAfterSignIn(path: string): void {
+  afterSignIn = path;
+}
+
+export async function takePendingLinks(): Promise<string[]> {
+  const paths = [await heldLink(), afterSignIn];
+  afterSignIn = null;
   await AsyncStorage.removeItem(KEY);
-  return path;
+  return paths.filter((path) => path !== null);
 }

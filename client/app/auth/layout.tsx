@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkedStack, Stack, type Paths } from '../navigation';
+import { MAIL_PATHS, mailRoutes } from './mail-layout';
 import { RoleChoice } from './role-choice';
 import { SignIn } from './sign-in';
 import { SignUp } from './sign-up';
@@ -7,12 +8,12 @@ import { Welcome } from './welcome';
 
 const SIGNED_OUT_PATHS: Paths = {
   initialRouteName: 'Welcome',
-  screens: { Welcome: '', SignUp: 'sign-up', SignIn: 'sign-in' },
+  screens: { ...MAIL_PATHS, Welcome: '', SignUp: 'sign-up', SignIn: 'sign-in' },
 };
 
 const NEWCOMER_PATHS: Paths = {
   initialRouteName: 'RoleChoice',
-  screens: { RoleChoice: 'role' },
+  screens: { ...MAIL_PATHS, RoleChoice: 'role' },
 };
 
 export function SignedOutLayout(): ReactElement {
@@ -21,6 +22,7 @@ export function SignedOutLayout(): ReactElement {
       <Stack.Screen name="Welcome" component={Welcome} />
       <Stack.Screen name="SignUp" component={SignUp} />
       <Stack.Screen name="SignIn" component={SignIn} />
+      {mailRoutes}
     </LinkedStack>
   );
 }
@@ -30,6 +32,7 @@ export function NewcomerLayout(): ReactElement {
   return (
     <LinkedStack paths={NEWCOMER_PATHS} holdsLinks>
       <Stack.Screen name="RoleChoice" component={RoleChoice} />
+      {mailRoutes}
     </LinkedStack>
   );
 }

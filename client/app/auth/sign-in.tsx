@@ -1,5 +1,6 @@
 import { contract } from '@barbershop/core/contract';
 import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
@@ -17,6 +18,8 @@ export function SignIn({ navigation }: RouteProps<'SignIn'>): ReactElement {
   });
   const signIn = useWrite('signIn', { form, onDone: beginSession });
   const submit = form.handleSubmit(signIn.run);
+  const askForLink = (): void =>
+    navigation.navigate('RequestLink', { email: form.getValues('email') });
   return (
     <AuthPage title="Welcome back" hint="Sign in to see your appointments.">
       <FormField
@@ -37,6 +40,18 @@ export function SignIn({ navigation }: RouteProps<'SignIn'>): ReactElement {
         onSubmitEditing={() => submit()}
       />
       <WriteButton write={signIn} label="Sign in" onPress={submit} />
+      <Button
+        variant="outline"
+        icon={Mail}
+        label="Email me a link"
+        onPress={askForLink}
+      />
+      <Button
+        variant="plain"
+        compact
+        label="Forgot your password?"
+        onPress={askForLink}
+      />
       <Button
         variant="plain"
         compact

@@ -1,0 +1,95 @@
+import type { Notice } from '@barbershop/core/contract/notices';
+import type { NoticeKind } from '@barbershop/core/notifier';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Gift from 'lucide-react-native/icons/gift';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { IconTile } from '@/components/icon-tile';
+import { Page } from '@/components/page';
+import { PagedList } from '@/components/paged-list';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useInbox } from '@/hooks/inbox';
+import { useAppNavigation } from '@/hooks/navigation';
+import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
+import type { Tone } from '@/theme';
+import { noticeTarget } from './notice-target';
+
+const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
+  requested: [CalendarClock, 'warning'],
+  moved: [CalendarClock, 'warning'],
+  booked: [CalendarCheck, 'success'],
+  confirmed: [CalendarCheck, 'success'],
+  completed: [CalendarCheck, 'info'],
+  cancelled: [CalendarX, 'danger'],
+  no_show: [CalendarX, 'neutral'],
+  reminder: [AlarmClock, 'accent'],
+  summary: [AlarmClock, 'accent'],
+  customer_joined: [UserRoundPlus, 'accent'],
+  points_earned: [Gift, 'info'],
+  reward_ready: [Gift, 'success'],
+  points_redeemed: [Gift, 'info'],
+  points_adjusted: [Gift, 'neutral'],
+};
+
+function NoticeCard({
+  notice,
+  isNew,
+}: {
+  notice: Notice;
+  isNew: boolean;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { kind, title, body, createdAt } = notice;
+  const [icon, tone] = LOOKS[kind];
+  return (
+    <Card onPress={() => navigation.dispatch(noticeTarget(notice))}>
+      <Row>
+        <IconTile icon={icon} tone={tone} />
+        <Column grow gap="xs">
+          <Text variant="label" color="strong">
+            {title}
+          </Text>
+          {body !== '' && (
+            <Text variant="small" color="body">
+              {body}
+            </Text>
+          )}
+          <Row gap="sm" wrap>
+            <Text variant="caption">{`${formatRelativeDate(dateOf(createdAt), dateOf(new Date()))}, ${formatTimeOfDay(createdAt)}`}</Text>
+            {isNew && <Badge label="New" tone="accent" />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function Inbox(): ReactElement {
+  const { notices, newIds } = useInbox();
+  return (
+    <Page title="Inbox" scroll={false}>
+      <PagedList
+        query={notices}
+        row={(notice) => (
+          <NoticeCard notice={notice} isNew={newIds.includes(notice.id)} />
+        )}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title="Nothing yet"
+            hint="News of your appointments will appear here."
+          />
+        }
+      />
+    </Page>
+  );
+}

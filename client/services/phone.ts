@@ -17,7 +17,7 @@ export function formatPhoneNumber(phone: string): string {
   return national.replace(/\D/g, '') === phone ? national : phone;
 }
 
-function openOrSay(url: string, failure: string): Promise<unknown> {
+export function openOrSay(url: string, failure: string): Promise<unknown> {
   return openURL(url).catch(() => toast.error(failure));
 }
 

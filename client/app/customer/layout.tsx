@@ -11,10 +11,11 @@ import { LinkedStack, Stack, type Paths } from '../navigation';
 import { MyAppointments } from './appointments';
 import { Booked } from './booking/booked';
 import { Booking } from './booking/booking';
-import { Discover } from './discover';
+import { Discover } from './discover/discover';
 import { Home } from './home/home';
 import { Invite } from './invite';
 import { Points } from './points';
+import { ShopPage } from './shop-page/shop-page';
 
 const PATHS: Paths = {
   initialRouteName: 'Tabs',
@@ -64,6 +65,7 @@ export default function CustomerLayout(): ReactElement {
   return (
     <LinkedStack paths={PATHS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
+      <Stack.Screen name="ShopPage" component={ShopPage} />
       <Stack.Screen name="Booking" component={Booking} />
       <Stack.Screen name="Booked" component={Booked} />
       <Stack.Screen name="Invite" component={Invite} />

@@ -1,0 +1,15 @@
+import { space, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles(({ shadow }) => ({
+  map: { height: 220 },
+  overMap: {
+    position: 'absolute',
+    top: space.sm,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  searchHere: { boxShadow: shadow },
+  grow: { flex: 1 },
+}));

@@ -1,0 +1,125 @@
+import {
+  MOST_CHOSEN_SHOPS,
+  type ShopPin,
+} from '@barbershop/core/contract/discovery';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ListingCard } from '@/components/listing-card';
+import { canShowMap, ShopMap, type Circle } from '@/components/map';
+import { QueryState } from '@/components/query-state';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import type { SearchArea } from '@/hooks/search-area';
+import { useCall } from '@/hooks/use-call';
+import { formatMoney } from '@/services/format';
+import { useStyles } from './discover-styles';
+import type { Search } from './filters';
+
+interface ChosenProps {
+  search: Search;
+  ids: string[];
+  onClose: () => void;
+}
+
+/** Read by id, since a far pin's card may be many pages down the list. */
+function ChosenShops({ search, ids, onClose }: ChosenProps): ReactElement {
+  const styles = useStyles();
+  const shown = ids.slice(0, MOST_CHOSEN_SHOPS);
+  const cards = useCall(
+    'discoverShops',
+    { ...search, shopIds: shown.join(), limit: shown.length },
+    { background: true },
+  );
+  const count =
+    shown.length < ids.length ? `${shown.length} of ${ids.length}` : ids.length;
+  return (
+    <Column gap="sm" role="region" aria-label="Chosen on the map">
+      <Row>
+        <Text variant="strong" style={styles.grow}>
+          {ids.length > 1 ? `${count} shops at this pin` : 'At this pin'}
+        </Text>
+        <IconButton variant="plain" icon={X} label="Close" onPress={onClose} />
+      </Row>
+      <QueryState query={cards}>
+        {({ items }) =>
+          items.map((listing) => (
+            <ListingCard key={listing.id} listing={listing} />
+          ))
+        }
+      </QueryState>
+    </Column>
+  );
+}
+
+interface Props {
+  area: SearchArea;
+  search: Search;
+  pins: ShopPin[];
+  onSearchView: (view: Circle) => void;
+}
+
+export function ResultsMap({
+  area,
+  search,
+  pins,
+  onSearchView,
+}: Props): ReactElement | null {
+  const styles = useStyles();
+  // Each is tied to the area that it was made in, and lapses with it.
+  const [moved, setMoved] = useState<{ area: SearchArea; view: Circle }>();
+  const [choice, setChoice] = useState<{
+    area: SearchArea;
+    ids: Set<string>;
+  }>();
+  if (!canShowMap()) return null;
+  const chosenIds =
+    choice?.area === area
+      ? pins.map(({ id }) => id).filter((id) => choice.ids.has(id))
+      : [];
+
+  return (
+    <>
+      <View>
+        <ShopMap
+          label="Map of nearby shops"
+          focus={area}
+          showRadius
+          pins={pins.map(({ id, name, lat, lng, fromPriceCents, currency }) => {
+            const caption = formatMoney(fromPriceCents, currency).replace(
+              /[.,]0{2}(?!\d)/,
+              '',
+            );
+            return { id, lat, lng, caption, label: `${name}, from ${caption}` };
+          })}
+          chosenId={chosenIds.length === 1 ? chosenIds[0] : null}
+          onChoose={(ids) => setChoice({ area, ids: new Set(ids) })}
+          onViewMove={(view) => setMoved({ area, view })}
+          style={styles.map}
+        />
+        {moved?.area === area && (
+          <View style={styles.overMap}>
+            <Button
+              compact
+              variant="outline"
+              icon={RotateCw}
+              label="Search this area"
+              onPress={() => onSearchView(moved.view)}
+              style={styles.searchHere}
+            />
+          </View>
+        )}
+      </View>
+      {chosenIds.length > 0 && (
+        <ChosenShops
+          search={search}
+          ids={chosenIds}
+          onClose={() => setChoice(undefined)}
+        />
+      )}
+    </>
+  );
+}

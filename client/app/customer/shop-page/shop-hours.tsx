@@ -1,0 +1,105 @@
+import { dateAfter, weekdayOf } from '@barbershop/core/calendar-date';
+import { joinRanges, type ClockRange } from '@barbershop/core/clock-time';
+import type { Shop } from '@barbershop/core/contract/shops';
+import type { Hours } from '@barbershop/core/hours';
+import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { QueryState } from '@/components/query-state';
+import { Row, Section } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useCall } from '@/hooks/use-call';
+import { useNow } from '@/hooks/use-now';
+import {
+  formatCalendarDate,
+  formatShopTime,
+  formatWeekday,
+} from '@/services/format';
+import { specialDatesOf } from '../../barber/hours/day-edits';
+import { describeRanges, WEEK } from '../../barber/hours/hours-text';
+import { styles } from './shop-page-styles';
+
+interface LineProps {
+  day: string;
+  ranges: readonly ClockRange[];
+  isToday?: boolean;
+}
+
+function HoursLine({ day, ranges, isToday }: LineProps): ReactElement {
+  const usualInk = ranges.length > 0 ? 'body' : 'muted';
+  const look = isToday
+    ? ({ variant: 'label', color: 'accent' } as const)
+    : ({ variant: 'small', color: usualInk } as const);
+  return (
+    <Row accessible style={styles.hoursLine}>
+      <Text {...look} style={styles.hoursDay}>
+        {day}
+      </Text>
+      <Text {...look} style={styles.hoursRanges}>
+        {describeRanges(joinRanges(ranges), '\n')}
+      </Text>
+    </Row>
+  );
+}
+
+function ComingExceptions({
+  shop,
+  hours,
+}: {
+  shop: Shop;
+  hours: Hours;
+}): ReactElement | null {
+  const horizon = dateAfter(shop.today, BOOKING_WINDOW_DAYS);
+  const coming = specialDatesOf(hours).filter(({ date }) => date < horizon);
+  if (coming.length === 0) return null;
+  return (
+    <Card>
+      <Text variant="label" color="strong">
+        Special dates
+      </Text>
+      {coming.map(({ date, until, closed, ranges }) => (
+        <HoursLine
+          key={date}
+          day={[...new Set([date, until])]
+            .map((each) => formatCalendarDate(each))
+            .join(' – ')}
+          ranges={closed ? [] : ranges}
+          isToday={date === shop.today}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function ShopHours({ shop }: { shop: Shop }): ReactElement {
+  const shopTime = formatShopTime(useNow(), shop.shopOffsetMin);
+  return (
+    <Section title="Opening hours">
+      {shopTime && (
+        <Text variant="small">On the shop’s clock. It is now {shopTime}.</Text>
+      )}
+      <QueryState query={useCall('readHours', { shopId: shop.id })}>
+        {(hours) => (
+          <>
+            <Card>
+              {WEEK.map((weekday) => (
+                <HoursLine
+                  key={weekday}
+                  day={formatWeekday(weekday)}
+                  ranges={hours.blocks.filter(
+                    (block) => block.weekday === weekday,
+                  )}
+                  isToday={
+                    weekday === weekdayOf(shop.today) &&
+                    hours.exceptions[0]?.date !== shop.today
+                  }
+                />
+              ))}
+            </Card>
+            <ComingExceptions shop={shop} hours={hours} />
+          </>
+        )}
+      </QueryState>
+    </Section>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Listing } from '@barbershop/core/contract/discovery';
+import type { Shop } from '@barbershop/core/contract/shops';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '@/services/format';
+import { space, useTheme } from '@/theme';
+import { Card } from './card';
+import { Avatar } from './photo';
+import { formatPoints } from './points/points-words';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props {
+  shop: Shop | Listing;
+  /** The line under the name. */
+  status: ReactNode;
+  onPress?: () => void;
+  /** Goes under the rest, and may be a button. */
+  children?: ReactNode;
+}
+
+export function ShopCard({
+  shop,
+  status,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const Summary = onPress ? Touchable : View;
+  return (
+    <Card style={styles.card}>
+      <Summary {...(onPress && { onPress })} style={styles.summary}>
+        <Avatar square size={72} name={shop.name} photoUrl={shop.photoUrl} />
+        <Column grow style={styles.lines}>
+          <Text variant="strong" numberOfLines={2}>
+            {shop.name}
+          </Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="small">{status}</Text>
+            {shop.fromPriceCents !== null && (
+              <Text variant="label" color="strong">
+                From {formatMoney(shop.fromPriceCents, shop.currency)}
+              </Text>
+            )}
+          </Row>
+          <Row gap="xs">
+            <Gift size={14} color={colors.muted} />
+            <Text variant="caption" numberOfLines={2} style={styles.reward}>
+              {shop.rewardDescription} at{' '}
+              {formatPoints(shop.pointsRewardThreshold)}
+            </Text>
+          </Row>
+        </Column>
+      </Summary>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  lines: { gap: space.xs },
+  facts: { justifyContent: 'space-between', rowGap: 0, columnGap: space.sm },
+  reward: { flexShrink: 1 },
+});

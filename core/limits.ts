@@ -17,6 +17,7 @@ export const LIMITS = {
   servicesPerShop: 100,
   rangesPerDay: 12,
   rangeDays: 400,
+  barberWindowDays: 366,
   pageSize: 500,
   ownBookingsPerShop: 5,
   photoBytes: 5 * 1024 * 1024,

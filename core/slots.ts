@@ -7,13 +7,13 @@ import {
 } from './calendar-date';
 import { minuteOfDay } from './clock-time';
 import { hoursOn, type Hours } from './hours';
+import { LIMITS } from './limits';
 import { conflict, Refusal } from './refusal';
 import { overlaps, type Span } from './spans';
 import type { Role } from './status';
 import { dateIn, instantAt } from './zone';
 
 export const BOOKING_WINDOW_DAYS = 30;
-export const BARBER_WINDOW_DAYS = 366;
 const MINIMUM_NOTICE_MS = 30 * MINUTE_MS;
 
 export interface ZonedHours extends Hours {
@@ -39,7 +39,7 @@ export function reachOf(role: Role, timeZone: string, now: Date): Reach {
     ? {
         today,
         earliest: now.getTime(),
-        lastDate: dateAfter(today, BARBER_WINDOW_DAYS),
+        lastDate: dateAfter(today, LIMITS.barberWindowDays),
       }
     : {
         today,

@@ -1,8 +1,8 @@
 import { dateAfter, MINUTE_MS } from './calendar-date';
 import type { HoursChange } from './contract/availability';
 import type { Hours } from './hours';
+import { LIMITS } from './limits';
 import {
-  BARBER_WINDOW_DAYS,
   freeSlots,
   openSpansAround,
   reachOf,
@@ -66,7 +66,7 @@ function nearestSlot(schedule: Schedule, booked: Span, now: Date): Span | null {
     );
   const distance = (slot: Span): number => Math.abs(slot.start - booked.start);
 
-  for (let days = 0; days <= BARBER_WINDOW_DAYS; days++) {
+  for (let days = 0; days <= LIMITS.barberWindowDays; days++) {
     const found = slotsAt(days);
     if (found.length === 0) continue;
     // A slot one date further out can still be nearer in hours.

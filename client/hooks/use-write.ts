@@ -22,7 +22,7 @@ import { useOffline } from './connection';
 import { keepAnswer, refresh } from './query-client';
 import { sessionToken } from './session';
 
-const OFFLINE_REASON = 'You are offline. Changes need a connection.';
+export const OFFLINE_REASON = 'You are offline. Changes need a connection.';
 
 export interface WriteOptions<
   Name extends CallName,

@@ -12,7 +12,8 @@ export { formatMoney } from '@barbershop/core/money';
 
 type Instant = Date | string | number;
 
-const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+export const USES_24_HOURS = Boolean(getCalendars()[0].uses24hourClock);
+const hourCycle = USES_24_HOURS ? 'h23' : 'h12';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit', hourCycle },

@@ -5,7 +5,8 @@ import type {
   StrandedDecision,
 } from '@barbershop/core/contract/availability';
 import { conflict } from '@barbershop/core/refusal';
-import { BARBER_WINDOW_DAYS, type Schedule } from '@barbershop/core/slots';
+import { LIMITS } from '@barbershop/core/limits';
+import type { Schedule } from '@barbershop/core/slots';
 import { spanOf } from '@barbershop/core/spans';
 import {
   isStranded,
@@ -40,7 +41,7 @@ function readComingSchedule(
 ): Promise<ShopSchedule> {
   const window = {
     start: now.getTime(),
-    end: now.getTime() + 2 * BARBER_WINDOW_DAYS * DAY_MS,
+    end: now.getTime() + 2 * LIMITS.barberWindowDays * DAY_MS,
   };
   return readSchedule(db, { shopId, callerId: caller.id }, window);
 }

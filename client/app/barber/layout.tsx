@@ -5,13 +5,16 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/page';
 import { MissingAnswer } from '@/components/query-state';
+import { useWaitingBadge } from '@/hooks/agenda';
 import { OwnShop } from '@/hooks/own-shop';
 import { useCall } from '@/hooks/use-call';
 import { COMMON_PATHS, commonRoutes } from '../common/layout';
 import { ProfileMenu } from '../common/profile';
 import { Tab, TabBar, tabIcon } from '../common/tabs';
 import { LinkedStack, Stack, type Paths } from '../navigation';
-import { Agenda } from './agenda';
+import { Agenda } from './agenda/agenda';
+import { BarberMove } from './book/barber-move';
+import { BookSomeoneIn } from './book/book-someone-in';
 import { CustomerDetail } from './customers/customer-detail';
 import { Customers } from './customers/customers';
 import { OpeningHours } from './hours/opening-hours';
@@ -49,12 +52,13 @@ const PATHS: Paths = {
 };
 
 function BarberTabs(): ReactElement {
+  const tabBarBadge = useWaitingBadge();
   return (
     <TabBar>
       <Tab.Screen
         name="Agenda"
         component={Agenda}
-        options={tabIcon(CalendarDays)}
+        options={{ ...tabIcon(CalendarDays), tabBarBadge }}
       />
       <Tab.Screen
         name="Customers"
@@ -89,6 +93,8 @@ export default function BarberLayout(): ReactElement {
       {shop?.setUp ? (
         <LinkedStack key="open" paths={PATHS}>
           <Stack.Screen name="Tabs" component={BarberTabs} />
+          <Stack.Screen name="NewAppointment" component={BookSomeoneIn} />
+          <Stack.Screen name="BarberMove" component={BarberMove} />
           <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
           <Stack.Screen name="Hours" component={OpeningHours} />
           <Stack.Screen name="ShopLocation" component={ShopLocation} />

@@ -9,6 +9,7 @@ export const useStyles = themedStyles(() => ({
     paddingVertical: space.md,
   },
   contact: { paddingVertical: space.md },
+  points: { paddingTop: space.xs, gap: space.sm },
   share: { flexGrow: 1, paddingHorizontal: space.sm },
   weeks: { flexGrow: 1, paddingHorizontal: 2 },
 }));

@@ -2,12 +2,13 @@ import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { Role, Status } from '@barbershop/core/status';
 import { useState } from 'react';
 import { confirm, type Question } from '@/components/confirm-dialog';
+import { formatPoints } from '@/components/points/points-words';
 import {
   useWrite,
   type WriteOptions,
   type WriteState,
 } from '@/hooks/use-write';
-import { formatCount, formatDayAndTime } from '@/services/format';
+import { formatDayAndTime } from '@/services/format';
 import { toast } from '@/services/toast';
 
 export interface StatusChange extends WriteState {
@@ -28,7 +29,7 @@ function questionBefore(
     case 'completed':
       return {
         title: `Complete ${customerName}’s visit?`,
-        message: `${what} ${points > 0 ? `Awards ${formatCount(points, 'point')}. ` : ''}${final}`,
+        message: `${what} ${points > 0 ? `Awards ${formatPoints(points)}. ` : ''}${final}`,
         confirmLabel: 'Complete visit',
       };
     case 'no_show':
@@ -67,7 +68,7 @@ function announce({
     toast.success('Visit completed', {
       body:
         points > 0
-          ? `${customerName} earned ${formatCount(points, 'point')} and now has ${balance.toLocaleString()}`
+          ? `${customerName} earned ${formatPoints(points)} and now has ${balance.toLocaleString()}`
           : undefined,
     });
 }

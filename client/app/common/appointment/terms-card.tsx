@@ -7,10 +7,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { RowCard } from '@/components/card';
+import { formatPoints } from '@/components/points/points-words';
 import { InfoRow } from '@/components/rows';
 import { Text } from '@/components/text';
 import { saveToCalendar } from '@/hooks/calendar';
-import { formatCount, formatDuration, formatMoney } from '@/services/format';
+import { formatDuration, formatMoney } from '@/services/format';
 
 /** The terms as they were at booking, whatever the service has become since. */
 export function TermsCard({
@@ -40,9 +41,7 @@ export function TermsCard({
           <Text variant="small">{formatDuration(durationMin)}</Text>
         </InfoRow>
         {isLive(status) && points > 0 && (
-          <InfoRow
-            icon={Star}
-          >{`Earns ${formatCount(points, 'point')}`}</InfoRow>
+          <InfoRow icon={Star}>{`Earns ${formatPoints(points)}`}</InfoRow>
         )}
         {note && (
           <InfoRow icon={StickyNote} label="Note">

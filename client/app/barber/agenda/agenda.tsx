@@ -1,0 +1,144 @@
+import type { CalendarDate } from '@barbershop/core/calendar-date';
+import { calendarDate } from '@barbershop/core/contract/fields';
+import { LIMITS } from '@barbershop/core/limits';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { IconButton } from '@/components/icon-button';
+import { InboxBell } from '@/components/inbox-bell';
+import { Page } from '@/components/page';
+import { QueryState } from '@/components/query-state';
+import { Segments } from '@/components/segments';
+import { WeekPicker } from '@/components/week/week-picker';
+import type { TileMark } from '@/components/week/week-tiles';
+import { useAgendaWeek, useWaiting } from '@/hooks/agenda';
+import type { RouteProps } from '@/hooks/navigation';
+import { refresh } from '@/hooks/query-client';
+import { useNow } from '@/hooks/use-now';
+import { dateOf, formatCount } from '@/services/format';
+import { firstOfWeek } from '@/services/week';
+import { useStyles } from './agenda-styles';
+import { planWeek, soonestStart, totalsOf, type DayPlan } from './day-plan';
+import { DayView } from './day-view';
+import { Waiting } from './waiting';
+import { WeekView } from './week-view';
+
+const VIEWS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+] as const;
+
+function tileMarkOf(day: DayPlan | undefined): TileMark {
+  if (!day) return {};
+  const { count } = totalsOf([day]);
+  const closed = day.open?.length === 0;
+  if (count === 0 && closed)
+    return { closed, note: 'Closed', spokenNote: 'closed' };
+  return {
+    closed,
+    note: count || undefined,
+    spokenNote: formatCount(count, 'appointment'),
+  };
+}
+
+export function Agenda({
+  route,
+  navigation,
+}: RouteProps<'Agenda'>): ReactElement {
+  const styles = useStyles();
+  const [view, setView] = useState<'day' | 'week'>('day');
+  const now = useNow();
+  const today = dateOf(now);
+  const date = calendarDate.safeParse(route.params?.date).data ?? today;
+  const first = firstOfWeek(date);
+  const { appointments, openings } = useAgendaWeek(date);
+  // Read here in both views, so that turning to an unsaved week on a weak signal never counts as a blank screen.
+  const requests = useWaiting('needs_answer').data;
+  const soonest = soonestStart(now);
+  const days = useMemo(
+    () =>
+      appointments.data
+        ? planWeek(
+            first,
+            appointments.data.items,
+            openings.data?.items,
+            soonest,
+          )
+        : [],
+    [first, appointments.data, openings.data, soonest],
+  );
+  const planOf = (wanted: CalendarDate): DayPlan | undefined =>
+    days.find((day) => day.date === wanted);
+  const day = planOf(date);
+
+  /** Today is left unnamed, so that an agenda left open turns over at midnight. */
+  function turnTo(wanted: CalendarDate): void {
+    navigation.setParams({ date: wanted === today ? undefined : wanted });
+  }
+
+  return (
+    <Page
+      title="Agenda"
+      scroll={view === 'day'}
+      onRefresh={refresh}
+      action={
+        <>
+          {date !== today && (
+            <Button
+              compact
+              variant="plain"
+              label="Today"
+              style={styles.today}
+              onPress={() => turnTo(today)}
+            />
+          )}
+          <InboxBell />
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label="New appointment"
+            onPress={() => navigation.navigate('NewAppointment', { date })}
+          />
+        </>
+      }
+      header={
+        <WeekPicker
+          date={date}
+          today={today}
+          overGrid={view === 'week'}
+          markOf={(tile) => tileMarkOf(planOf(tile))}
+          onTurn={turnTo}
+          onPick={(picked) => {
+            turnTo(picked);
+            setView('day');
+          }}
+          trailing={
+            <View style={styles.views}>
+              <Segments options={VIEWS} value={view} onChange={setView} />
+            </View>
+          }
+        />
+      }
+    >
+      {view === 'day' && <Waiting requests={requests} />}
+      <QueryState query={appointments}>
+        {({ next }) => (
+          <>
+            {next && (
+              <Callout
+                tone="warning"
+                message={`Only the first ${LIMITS.pageSize} appointments of this week are shown.`}
+              />
+            )}
+            {view === 'week' && <WeekView first={first} days={days} />}
+            {view === 'day' && day && (
+              <DayView key={date} day={day} today={today} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

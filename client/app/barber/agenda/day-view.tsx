@@ -1,0 +1,145 @@
+import type { CalendarDate } from '@barbershop/core/calendar-date';
+import { isLive } from '@barbershop/core/status';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useOwnShop } from '@/hooks/own-shop';
+import { useNow } from '@/hooks/use-now';
+import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
+import { DayHoursSheet } from '../hours/day-hours-sheet';
+import type { Booking, DayPlan } from './day-plan';
+import { Entry, Gap, NowLine } from './entries';
+import { Fold } from './fold';
+import { TotalsLine } from './totals-line';
+
+/** More finished visits than this are folded, so that today opens near the line for now. */
+const MOST_EARLIER_SHOWN = 2;
+
+function entryOf({ appointment, outsideHours }: Booking): ReactElement {
+  return (
+    <Entry
+      key={appointment.id}
+      appointment={appointment}
+      outsideHours={outsideHours}
+    />
+  );
+}
+
+function hoursInWords({ open }: DayPlan): string | null {
+  if (!open) return null;
+  if (open.length === 0) return 'Closed';
+  return `Open ${open.map(({ start, end }) => `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`).join(', ')}`;
+}
+
+function Timeline({ day }: { day: DayPlan }): ReactElement {
+  const now = useNow();
+  const isToday = day.date === dateOf(now);
+  const finished = day.bookings.filter(
+    ({ end, appointment }) =>
+      !isLive(appointment.status) && end <= now.getTime(),
+  );
+  const folded =
+    isToday && finished.length > MOST_EARLIER_SHOWN ? finished : [];
+  const lines = [
+    ...day.bookings
+      .filter((booking) => !folded.includes(booking))
+      .map((booking) => ({ at: booking.start, line: entryOf(booking) })),
+    ...(isToday && day.bookings.length > 0
+      ? [{ at: now.getTime(), line: <NowLine key="now" now={now} /> }]
+      : []),
+    // A gap starts no earlier than now, though the plan's clock may be a tick behind this one.
+    ...day.gaps.map((gap) => ({
+      at: Math.max(gap.start, now.getTime()),
+      line: <Gap key={gap.start} {...gap} />,
+    })),
+  ].sort((a, b) => a.at - b.at);
+
+  return (
+    <Column gap="sm">
+      {folded.length > 0 && (
+        <Fold label={`Finished earlier (${folded.length})`}>
+          {folded.map(entryOf)}
+        </Fold>
+      )}
+      {lines.map(({ line }) => line)}
+      {day.cancelled.length > 0 && (
+        <Fold label={`Cancelled (${day.cancelled.length})`}>
+          {day.cancelled.map((appointment) => (
+            <Entry key={appointment.id} appointment={appointment} />
+          ))}
+        </Fold>
+      )}
+    </Column>
+  );
+}
+
+export function DayView({
+  day,
+  today,
+}: {
+  day: DayPlan;
+  today: CalendarDate;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { shopOffsetMin } = useOwnShop();
+  const [changingHours, setChangingHours] = useState(false);
+  const { date, open } = day;
+  const hours = hoursInWords(day);
+  const ahead = date >= today;
+  const bookIt = {
+    label: 'Book someone in',
+    onPress: () => navigation.navigate('NewAppointment', { date }),
+  };
+  return (
+    <Column gap="sm">
+      <Column gap="xs">
+        <Row gap="sm">
+          <Column grow>
+            <Text variant="section">{formatRelativeDate(date, today)}</Text>
+            {hours && <Text variant="caption">{hours}</Text>}
+          </Column>
+          {ahead && (
+            <Button
+              compact
+              variant="outline"
+              icon={Clock}
+              label="Hours"
+              spokenLabel="Hours: block time, add hours or close"
+              onPress={() => setChangingHours(true)}
+            />
+          )}
+        </Row>
+        <TotalsLine days={[day]} />
+      </Column>
+      {day.bookings.length === 0 && (
+        <EmptyState
+          icon={CalendarCheck}
+          title={
+            date === today
+              ? 'No appointments today'
+              : 'No appointments on this day'
+          }
+          hint={
+            day.gaps.length > 0
+              ? 'Tap a free stretch to book someone in.'
+              : undefined
+          }
+          action={ahead && day.gaps.length === 0 ? bookIt : undefined}
+        />
+      )}
+      <Timeline day={day} />
+      {changingHours && (
+        // Hours belong to the shop's dates, which far from the shop are not the device's.
+        <DayHoursSheet
+          date={open?.[0] ? dateOf(open[0].start, shopOffsetMin) : date}
+          onClose={() => setChangingHours(false)}
+        />
+      )}
+    </Column>
+  );
+}

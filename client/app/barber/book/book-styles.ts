@@ -1,0 +1,14 @@
+import { size, space, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles(() => ({
+  match: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  anyTime: { alignItems: 'flex-start' },
+  now: { minHeight: size.control, justifyContent: 'center' },
+  typed: { flex: 1 },
+}));

@@ -1,0 +1,96 @@
+import type { CalendarDate } from '@barbershop/core/calendar-date';
+import { createContext, useContext, type ReactElement } from 'react';
+import type { DateData } from 'react-native-calendars';
+// The row that WeekCalendar pages through. Its pager throws in a browser once the screen is hidden.
+import Week from 'react-native-calendars/src/expandableCalendar/week';
+import { FIRST_WEEKDAY, formatCalendarDate } from '@/services/format';
+import { firstOfWeek } from '@/services/week';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { useStyles } from './week-styles';
+
+export interface TileMark {
+  /** A count, or one short word such as "Closed". */
+  note?: number | string;
+  spokenNote?: string;
+  closed?: boolean;
+  disabled?: boolean;
+}
+
+export interface WeekTilesProps {
+  date: CalendarDate;
+  today: CalendarDate;
+  /** True above the week grid, where the tiles head its columns and none is chosen. */
+  overGrid?: boolean;
+  markOf: (date: CalendarDate) => TileMark;
+  onPick: (date: CalendarDate) => void;
+}
+
+/** The library memoises its days, so they read what changes from here. */
+const Tiles = createContext<WeekTilesProps | null>(null);
+const CLEAR = { calendarBackground: 'transparent' };
+
+function Tile({ date }: { date?: DateData }): ReactElement | null {
+  const styles = useStyles();
+  const tiles = useContext(Tiles);
+  if (!date || !tiles) return null;
+  const day = date.dateString;
+  const { note, spokenNote, closed, disabled } = tiles.markOf(day);
+  const selected = day === tiles.date && !tiles.overGrid;
+  const counted = typeof note === 'number';
+  const small = {
+    variant: 'caption',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.2,
+  } as const;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={[formatCalendarDate(day, 'long'), spokenNote]
+        .filter(Boolean)
+        .join(', ')}
+      disabled={disabled}
+      onPress={() => tiles.onPick(day)}
+      style={[
+        styles.tile,
+        closed && styles.quiet,
+        day === tiles.today && styles.today,
+        selected && styles.selected,
+      ]}
+    >
+      <Text {...small} color={selected ? 'onAccent' : 'muted'}>
+        {formatCalendarDate(day, 'weekdayShort')}
+      </Text>
+      <Text
+        variant="strong"
+        color={selected ? 'onAccent' : closed ? 'muted' : 'strong'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {date.day}
+      </Text>
+      <Text
+        {...small}
+        color={selected ? 'onAccent' : counted ? 'accent' : 'muted'}
+        style={counted ? styles.count : styles.note}
+      >
+        {note}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function WeekTiles(props: WeekTilesProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tiles value={props}>
+      <Week
+        current={firstOfWeek(props.date)}
+        firstDay={FIRST_WEEKDAY}
+        dayComponent={Tile}
+        theme={CLEAR}
+        style={styles.week}
+      />
+    </Tiles>
+  );
+}

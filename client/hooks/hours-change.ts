@@ -4,6 +4,7 @@ import type {
   StrandedDecision,
 } from '@barbershop/core/contract/availability';
 import { useRef, useState } from 'react';
+import { allWrites } from './all-writes';
 import { useOwnShop } from './own-shop';
 import { useWrite, type WriteState } from './use-write';
 
@@ -70,9 +71,6 @@ export function useHoursChange(onSaved: () => void): HoursChangeFlow {
     },
     stranded: review?.stranded ?? null,
     overtaken,
-    busy: preview.busy || apply.busy,
-    blocked: apply.blocked,
-    problem: apply.problem ?? preview.problem,
-    canRetry: apply.canRetry || preview.canRetry,
+    ...allWrites(apply, preview),
   };
 }

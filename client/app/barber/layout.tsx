@@ -18,9 +18,11 @@ import { BookSomeoneIn } from './book/book-someone-in';
 import { CustomerDetail } from './customers/customer-detail';
 import { Customers } from './customers/customers';
 import { OpeningHours } from './hours/opening-hours';
-import { ShopMenu } from './shop';
+import { Services } from './services/services';
+import { ShopMenu } from './shop/shop-menu';
+import { ShopSettings } from './shop/shop-settings';
 import { ShopLocation } from './shop-location';
-import { Wizard } from './wizard';
+import { Wizard } from './wizard/wizard';
 
 const WIZARD_PATHS: Paths = {
   initialRouteName: 'Wizard',
@@ -97,6 +99,8 @@ export default function BarberLayout(): ReactElement {
           <Stack.Screen name="BarberMove" component={BarberMove} />
           <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
           <Stack.Screen name="Hours" component={OpeningHours} />
+          <Stack.Screen name="Services" component={Services} />
+          <Stack.Screen name="ShopSettings" component={ShopSettings} />
           <Stack.Screen name="ShopLocation" component={ShopLocation} />
           {commonRoutes}
         </LinkedStack>

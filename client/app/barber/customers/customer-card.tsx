@@ -1,9 +1,12 @@
 import type { Customer } from '@barbershop/core/contract/customers';
+import { rewardsReady } from '@barbershop/core/points';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Avatar } from '@/components/photo';
+import { RewardReadyBadge } from '@/components/points/reward-ready-badge';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useOwnShop } from '@/hooks/own-shop';
 import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
 import { formatPhoneNumber } from '@/services/phone';
 
@@ -21,10 +24,14 @@ export function CustomerCard({ customer, onPress }: Props): ReactElement {
     ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}`
     : 'No visits yet';
   const points = formatCount(balance, 'point');
+  const threshold = useOwnShop().pointsRewardThreshold;
+  const reward = rewardsReady(balance, threshold) > 0 && 'reward ready';
   return (
     <Card
       onPress={onPress}
-      label={[fullName, contact, visit, points].filter(Boolean).join(', ')}
+      label={[fullName, contact, visit, points, reward]
+        .filter(Boolean)
+        .join(', ')}
     >
       <Row>
         <Avatar name={fullName} photoUrl={customer.photoUrl} />
@@ -34,6 +41,7 @@ export function CustomerCard({ customer, onPress }: Props): ReactElement {
           </Text>
           {contact !== '' && <Text variant="small">{contact}</Text>}
           <Text variant="small">{visit}</Text>
+          <RewardReadyBadge balance={balance} threshold={threshold} />
         </Column>
         <Column>
           <Text variant="strong" centered color={balance ? 'accent' : 'muted'}>

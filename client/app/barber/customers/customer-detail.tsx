@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
+import { CustomerPointsPanel } from '@/components/points/customer-points-panel';
 import { MissingAnswer } from '@/components/query-state';
 import { Text } from '@/components/text';
 import type { RouteProps } from '@/hooks/navigation';
@@ -64,6 +65,7 @@ export function CustomerDetail({
           <>
             <CustomerSummary customer={customer} />
             <PrivateNotes customer={customer} />
+            <CustomerPointsPanel shopId={shopId} customerId={customerId} />
             <Text variant="section">History</Text>
           </>
         }

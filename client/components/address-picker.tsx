@@ -1,6 +1,6 @@
 import type { Place } from '@barbershop/core/contract/places';
 import { shopDetails } from '@barbershop/core/contract/shops';
-import { distanceKm, type Point } from '@barbershop/core/distance';
+import type { Point } from '@barbershop/core/distance';
 import { LIMITS } from '@barbershop/core/limits';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -13,10 +13,10 @@ import {
 import { Button } from './button';
 import { Callout } from './callout';
 import { canShowMap, ShopMap, type Circle } from './map';
+import { PinAdvice } from './pin-advice';
 import { PinRegion } from './pin-region';
 import { PlaceSearch } from './place-search';
 import { Column } from './stack';
-import { Text } from './text';
 
 export interface ShopAddress {
   /** As typed. */
@@ -85,6 +85,13 @@ function viewAround({ pin, approximate }: ShopAddress): Circle {
     : WORLD;
 }
 
+/** The full address, offered when a suggestion was picked before its town was typed. */
+function completionOf(place: Place, typed: string): string | null {
+  if (place.partial || place.precision === 'city') return null;
+  const full = `${place.name}, ${place.area.split(',')[0]}`;
+  return typed.trim().length <= place.name.length ? full : null;
+}
+
 export function AddressPicker({
   value,
   onChange,
@@ -129,13 +136,7 @@ export function AddressPicker({
     place(pin, farOut, farOut ? Math.max(VIEW_KM.city, viewKm / 8) : undefined);
   }
 
-  const completion =
-    picked &&
-    !picked.partial &&
-    picked.precision !== 'city' &&
-    picked.label !== value.address
-      ? picked.label
-      : null;
+  const completion = picked && completionOf(picked, value.address);
   return (
     <Column gap="md">
       <PlaceSearch
@@ -189,41 +190,13 @@ export function AddressPicker({
         onViewMove={({ radiusKm }) => setViewKm(radiusKm)}
         style={styles.map}
       />
-      <PinAdvice value={value} picked={picked} />
+      <PinAdvice
+        pin={value.pin}
+        approximate={value.approximate}
+        picked={picked}
+      />
       {value.pin && <PinRegion pin={value.pin} showRegion={showRegion} />}
     </Column>
-  );
-}
-
-function PinAdvice({
-  value: { pin, approximate },
-  picked,
-}: {
-  value: ShopAddress;
-  picked: Place | null;
-}): ReactElement | null {
-  const untouched = pin && picked && distanceKm(pin, picked) === 0;
-  const fix = canShowMap()
-    ? 'Drag the pin to your door, or tap the map.'
-    : 'Use your position while you are at the shop.';
-  if (pin && approximate) {
-    return (
-      <Callout
-        tone="warning"
-        title={untouched ? 'Only the city was found' : 'The pin is approximate'}
-        message={`${fix} Until then, customers see the location as approximate.`}
-      />
-    );
-  }
-  if (untouched && picked.precision === 'street')
-    return (
-      <Callout message={`The pin is in the middle of the street. ${fix}`} />
-    );
-  if (!canShowMap()) return null;
-  return (
-    <Text variant="small">
-      {pin ? fix : 'Search for the address, or tap the map to place the pin.'}
-    </Text>
   );
 }
 

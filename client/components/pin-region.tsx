@@ -1,3 +1,4 @@
+import type { Surroundings } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
@@ -6,6 +7,10 @@ import type { ReactElement } from 'react';
 import { useSurroundings } from '@/hooks/places';
 import { RowCard } from './card';
 import { InfoRow } from './rows';
+
+function nearness({ town }: Surroundings): string {
+  return town ? `Near ${town}` : 'Far from any town';
+}
 
 /** Says in words where a pin is, which is all that a phone without a map has. */
 export function PinRegion({
@@ -20,7 +25,7 @@ export function PinRegion({
   return (
     <RowCard>
       <InfoRow icon={MapPin} label={`Pin at ${coordinates}`}>
-        {data ? (data.town ?? 'Far from any town') : 'Placed'}
+        {data ? nearness(data) : 'Placed'}
       </InfoRow>
       {showRegion && data && (
         <InfoRow icon={Clock} label="Time zone">

@@ -120,6 +120,13 @@ export function formatShopTime(
   return `${day}${formatTimeOfDay(instant, shopOffsetMin)} shop time`;
 }
 
+export function formatDistance(km: number): string {
+  const metres = Math.round(km * 100) * 10;
+  return metres < 1000
+    ? `${metres} m`
+    : `${(Math.round(km * 10) / 10).toLocaleString()} km`;
+}
+
 export function formatDuration(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   if (hours === 0) return `${minutes} min`;

@@ -1,10 +1,10 @@
 const LIGHT = {
   water: '#CFE3F5',
-  land: '#F1F3EE',
-  builtUp: '#E6E6E1',
+  land: '#EDF2E8',
+  builtUp: '#E9E4DA',
   coast: '#B4CFE8',
   border: '#B8BCC8',
-  grid: 'rgba(75, 85, 99, 0.09)',
+  grid: 'rgba(255, 255, 255, 0.75)',
   casing: '#D5D8DC',
   road: '#FFFFFF',
   majorRoad: '#FDE9B8',
@@ -14,9 +14,9 @@ const LIGHT = {
 };
 
 const DARK: typeof LIGHT = {
-  water: '#0C1A30',
+  water: '#102B4C',
   land: '#1A2332',
-  builtUp: '#222D40',
+  builtUp: '#273348',
   coast: '#2A4365',
   border: '#4B5872',
   grid: 'rgba(209, 213, 219, 0.07)',

@@ -31,4 +31,16 @@ program
     await withDatabase(settings, (database) => serve(settings, database));
   });
 
+program
+  .command('import-streets')
+  .description("add a region's streets and house numbers from OpenStreetMap")
+  .argument('<file>', 'an .osm.pbf extract')
+  .action(async (file: string) => {
+    const settings = readSettings(process.env);
+    const { importStreetsFrom } = await import('./import-streets');
+    await withDatabase(settings, (database) =>
+      importStreetsFrom(file, database),
+    );
+  });
+
 await runCommand(() => program.parseAsync());

@@ -4,6 +4,8 @@ import type {
   Viewport,
 } from '@barbershop/core/contract/places';
 import {
+  boxAround,
+  KM_PER_DEGREE,
   splitAtAntimeridian,
   wrapLongitude,
   type Box,
@@ -20,6 +22,7 @@ export type RoadSource = (
 ) => Promise<BaseMap['roads']>;
 
 const MOST_TOWNS = 150;
+const SURROUNDINGS_KM = 15;
 const HOUSES_FROM_ZOOM = 14;
 const ROADS_FROM_ZOOM: [RoadClass, number][] = [
   ['major', 10],
@@ -28,6 +31,22 @@ const ROADS_FROM_ZOOM: [RoadClass, number][] = [
 ];
 /** A wider box than this many pixels gets coarser detail than its zoom asks for. */
 const WIDEST_VIEW_PX = 4096;
+
+/** Close up, the towns just out of view are what tells where the view is. */
+function surroundingsIfClose({
+  south,
+  west,
+  north,
+  east,
+}: Viewport): Box | null {
+  const span = Math.max(north - south, east - west);
+  if (span * KM_PER_DEGREE > 2 * SURROUNDINGS_KM) return null;
+  const centre = {
+    lat: (south + north) / 2,
+    lng: wrapLongitude((west + east) / 2),
+  };
+  return boxAround(centre, SURROUNDINGS_KM);
+}
 
 async function housesIn(box: Box): Promise<BaseMap['houses']> {
   const holds = ({ lat, lng }: Point): boolean =>
@@ -64,7 +83,7 @@ export async function baseMapOf(
     land: pathsIn(await openLand(), view, 2 * degreesPerPixel),
     borders: pathsIn(await openBorders(), view, 2 * degreesPerPixel),
     towns: (await openTowns())
-      .inBox(box, MOST_TOWNS)
+      .inBox(surroundingsIfClose(view) ?? box, MOST_TOWNS)
       .map(({ name, lat, lng, population }) => ({
         name,
         lat,

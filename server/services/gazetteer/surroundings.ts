@@ -22,10 +22,10 @@ export async function surroundingsOf(
     const area = towns.areas.find((each) => each.timeZone === timeZone);
     return { town: null, timeZone, currency: area?.currency ?? 'USD' };
   }
-  const { timeZone, currency, country, region } = nearest.area;
-  const sameRegion = nearby.filter(
-    ({ area }) => area.country === country && area.region === region,
+  const { timeZone, currency, country } = nearest.area;
+  const sameZone = nearby.filter(
+    ({ area }) => area.country === country && area.timeZone === timeZone,
   );
-  const town = likeliestTown(sameRegion, point) ?? nearest;
+  const town = likeliestTown(sameZone, point) ?? nearest;
   return { town: `${town.name}, ${areaLabel(town)}`, timeZone, currency };
 }

@@ -12,7 +12,7 @@ const ROAD_WIDTHS: [RoadClass, number][] = [
 ];
 const BUILT_UP_FROM_ZOOM = 7;
 const PEOPLE_PER_SQUARE_KM = 3500;
-const GRID_PX = 64;
+const GRID_PX = 32;
 
 interface Ground {
   map: L.Map;

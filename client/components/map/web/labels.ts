@@ -2,6 +2,7 @@ import type { BaseMap } from '@barbershop/core/contract/places';
 import L from 'leaflet';
 import { inView, latLngsOf } from './geometry';
 import { iconOf, spanOf } from './icons';
+import { signpostsOf } from './signposts';
 
 interface Label {
   text: string;
@@ -13,6 +14,9 @@ interface Label {
 }
 
 const STREET_NAMES_FROM_ZOOM = 14.5;
+const SIGNPOSTS_FROM_ZOOM = 13;
+const SIGNPOST_INSET_PX = 36;
+const CITY_POPULATION = 100_000;
 const STREET_FONT = 11;
 const LETTER_WIDTH = 0.58;
 /** A label claims discs of this radius along its text. */
@@ -22,11 +26,11 @@ const widthOf = (text: string, fontSize: number): number =>
   text.length * fontSize * LETTER_WIDTH;
 
 function townLabels(map: L.Map, { towns }: BaseMap): Label[] {
-  return towns.map((town, rank) => {
-    const isCity = rank === 0 || town.population > 300_000;
+  return towns.map((town) => {
+    const isCity = town.population > CITY_POPULATION;
     return {
       text: town.name,
-      at: map.latLngToContainerPoint(inView(map, town)),
+      at: map.latLngToContainerPoint(inView(map, town)).add([0, 9]),
       fontSize: isCity ? 13 : 11,
       angle: 0,
       classes: isCity ? ['town', 'city'] : ['town'],
@@ -83,6 +87,42 @@ function houseLabels(map: L.Map, { houses }: BaseMap): Label[] {
   }));
 }
 
+function signpostLabels(map: L.Map, base: BaseMap): Label[] {
+  if (base.roads.length > 0 || map.getZoom() < SIGNPOSTS_FROM_ZOOM) return [];
+  const middle = map.getSize().divideBy(2);
+  return signpostsOf(map, base).map(({ text, toward }) => {
+    const room = middle.subtract([
+      widthOf(text, STREET_FONT) / 2 + CLEARANCE_PX + 4,
+      SIGNPOST_INSET_PX,
+    ]);
+    const reach = Math.min(
+      middle.x / Math.abs(toward.x),
+      middle.y / Math.abs(toward.y),
+    );
+    const within = (pixels: number, most: number): number =>
+      Math.max(-most, Math.min(most, pixels * reach));
+    return {
+      text,
+      at: middle.add([within(toward.x, room.x), within(toward.y, room.y)]),
+      fontSize: STREET_FONT,
+      angle: 0,
+      classes: ['signpost'],
+    };
+  });
+}
+
+/** Where the scale, the zoom buttons and the credits lie. */
+function controlsOf(map: L.Map): L.Bounds[] {
+  const { x, y } = map.getSize();
+  const credits = L.bounds([0, y - 22], [x, y]);
+  if (!map.options.keyboard) return [credits];
+  return [
+    credits,
+    L.bounds([0, 0], [84, 32]),
+    L.bounds([x - 58, y - 122], [x, y]),
+  ];
+}
+
 function footprint({ text, at, fontSize, angle }: Label): L.Point[] {
   const reach = Math.round(widthOf(text, fontSize) / 2 / CLEARANCE_PX);
   const step = L.point(Math.cos(angle), Math.sin(angle)).multiplyBy(
@@ -111,13 +151,15 @@ function markerOf(
 
 /** The names that fit in view without touching, the most important first. */
 export function labelsOf(map: L.Map, base: BaseMap): L.Marker[] {
-  const view = L.bounds([0, 0], map.getSize());
+  const view = L.bounds([4, 8], map.getSize().subtract([4, 8]));
+  const controls = controlsOf(map);
   const claimed: L.Point[] = [];
   const written = new Set<string>();
   const isFree = (spot: L.Point): boolean =>
     view.contains(spot) &&
+    !controls.some((control) => control.contains(spot)) &&
     claimed.every((other) => other.distanceTo(spot) > 2 * CLEARANCE_PX);
-  return [townLabels, streetLabels, houseLabels]
+  return [townLabels, streetLabels, houseLabels, signpostLabels]
     .flatMap((labels) => labels(map, base))
     .flatMap((label) => {
       const spots = footprint(label);

@@ -47,6 +47,14 @@
   font-family: var(--bold);
 }
 
+.map-label.signpost > span {
+  padding: 3px 8px;
+  border-radius: 10px;
+  background: var(--card);
+  box-shadow: var(--shadow);
+  text-shadow: none;
+}
+
 .map-cluster {
   display: flex !important;
   align-items: center;

@@ -17,7 +17,7 @@ export interface Camera {
   viewport: Viewport;
 }
 
-const CREDIT = 'GeoNames · Natural Earth · © OpenStreetMap contributors';
+const CREDIT = '© OpenStreetMap · GeoNames · Natural Earth';
 
 function mapIn(element: HTMLElement, still: boolean): L.Map {
   const map = L.map(element, {

@@ -179,6 +179,27 @@ describe('confirming', () => {
     expect(await screen.findByText('Booking confirmed')).toBeOnTheScreen();
   });
 
+  test('another service keeps the chosen time and brings its own price', async () => {
+    const { shop, customer, booked } = await openBooking();
+    const { shopId, serviceId } = shop;
+    await shop.api.offerService({
+      shopId,
+      name: 'Shave',
+      durationMin: 15,
+      priceCents: 900,
+      points: 0,
+    });
+    await openApp(customer, `/shops/${shopId}/book?serviceId=${serviceId}`);
+    await tap('9:15 AM');
+    await tap(/^Change service/);
+    await tap(/^Shave/);
+    await tap('Confirm booking');
+    await screen.findByText('Request sent');
+    expect(await booked()).toMatchObject([
+      { startAt: at(11, '09:15'), priceCents: 900 },
+    ]);
+  });
+
   test('a lost race shows fresh times and keeps the note', async () => {
     const { shop, open, booked } = await openBooking();
     await open();

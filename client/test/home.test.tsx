@@ -75,7 +75,13 @@ describe('Home', () => {
     await screen.findByText('No shop or barber by that name');
     await fillIn('Search shop or barber', ' JOAO ');
     await tap('Book at Navalha');
-    expect(await screen.findByText('Book a time')).toBeOnTheScreen();
+    await tap('2:00 PM');
+    await tap('Confirm booking');
+    await tap('Done');
+    await screen.findByText('My barbers');
+    expect(screen.getByLabelText('Search shop or barber')).toHaveDisplayValue(
+      '',
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -14,7 +14,7 @@ export function BookAgainButton({
     <Button
       compact
       variant="secondary"
-      icon={RotateCcw}
+      icon={Repeat}
       label="Book again"
       spokenLabel={`Book again: ${serviceName} at ${shopName}`}
       onPress={() => navigation.navigate('Booking', { shopId, serviceId })}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 /** Leaves the last row of times in sight, as a hint that they are still there. */
@@ -6,20 +6,25 @@ const PEEK = 72;
 
 interface Following {
   scrollRef: RefObject<ScrollView | null>;
+  /** For a summary that is keyed by its time, and so is laid out anew for each. */
   onSummaryLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Scrolls to the summary when a time is chosen, and back up when that time is lost. */
+/** Scrolls to the summary once for each chosen time, and back up when that time is lost. */
 export function useFollowChoice(startAt: string | undefined): Following {
   const scrollRef = useRef<ScrollView>(null);
-  const [summary, setSummary] = useState({ y: 0, height: 0 });
+  const followed = useRef<string>(undefined);
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      y: startAt ? Math.max(0, summary.y - PEEK) : 0,
-    });
-  }, [startAt, summary]);
+    if (startAt || !followed.current) return;
+    followed.current = undefined;
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [startAt]);
   return {
     scrollRef,
-    onSummaryLayout: ({ nativeEvent }) => setSummary(nativeEvent.layout),
+    onSummaryLayout: ({ nativeEvent: { layout } }) => {
+      if (followed.current === startAt) return;
+      followed.current = startAt;
+      scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - PEEK) });
+    },
   };
 }

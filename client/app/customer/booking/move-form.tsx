@@ -11,7 +11,11 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useSlotWrite } from '@/hooks/slot-write';
 import { useTimeChoice } from '@/hooks/time-choice';
 import { useNow } from '@/hooks/use-now';
-import { formatDayAndTime, formatMoney } from '@/services/format';
+import {
+  formatDayAndTime,
+  formatMoney,
+  formatShopTime,
+} from '@/services/format';
 import { toast } from '@/services/toast';
 import { ConfirmBar } from './confirm-bar';
 import { useFollowChoice } from './follow-choice';
@@ -36,6 +40,10 @@ export function MoveForm({ shop, appointment }: Props): ReactElement {
   const { slot } = move;
   const { scrollRef, onSummaryLayout } = useFollowChoice(slot?.startAt);
   const refusal = changeRefusal(appointment, 'customer', useNow());
+  const shopTime = formatShopTime(
+    appointment.startAt,
+    appointment.shopOffsetMin,
+  );
 
   if (refusal && !move.unanswered) {
     return (
@@ -67,7 +75,7 @@ export function MoveForm({ shop, appointment }: Props): ReactElement {
     >
       <Callout
         icon={CalendarClock}
-        title={`${serviceName}, now on ${formatDayAndTime(appointment.startAt)}`}
+        title={`${serviceName}, now on ${formatDayAndTime(appointment.startAt)}${shopTime ? ` (${shopTime})` : ''}`}
         message={
           shop.autoConfirm
             ? 'A new time is confirmed at once, at the same price.'
@@ -82,6 +90,7 @@ export function MoveForm({ shop, appointment }: Props): ReactElement {
       />
       {slot && (
         <BookingSummary
+          key={slot.startAt}
           shop={shop}
           service={{ ...appointment, id: serviceId, name: serviceName }}
           slot={slot}

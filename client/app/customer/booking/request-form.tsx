@@ -106,6 +106,7 @@ export function RequestForm({
       )}
       {service && slot && (
         <BookingSummary
+          key={slot.startAt}
           shop={shop}
           service={service}
           slot={slot}

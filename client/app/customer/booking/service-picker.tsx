@@ -2,7 +2,6 @@ import type { Service } from '@barbershop/core/contract/services';
 import type { Shop } from '@barbershop/core/contract/shops';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -18,20 +17,58 @@ interface Props {
   onChange: () => void;
 }
 
-function detailsOf({ durationMin, points }: Service): string {
+interface CardProps {
+  service: Service;
+  currency: string;
+  selected?: boolean;
+  /** Stands for the whole list, which a tap opens again. */
+  folded?: boolean;
+  onPress?: () => void;
+}
+
+function ServiceCard({
+  service,
+  currency,
+  selected,
+  folded,
+  onPress,
+}: CardProps): ReactElement {
+  const { name, durationMin, points, priceCents } = service;
+  const price = formatMoney(priceCents, currency);
   const earned = points > 0 ? ` · ${formatCount(points, 'point')}` : '';
-  return formatDuration(durationMin) + earned;
+  const details = formatDuration(durationMin) + earned;
+  const spoken = [name, details, price].join(', ');
+  return (
+    <Card
+      label={folded ? `Change service: ${spoken}` : spoken}
+      selected={selected}
+      onPress={onPress}
+    >
+      <Row>
+        <Column grow>
+          <Text variant="strong">{name}</Text>
+          <Text variant="small">{details}</Text>
+        </Column>
+        {folded && onPress ? (
+          <Text variant="label" color="accent">
+            Change
+          </Text>
+        ) : (
+          <Text variant="strong">{price}</Text>
+        )}
+      </Row>
+    </Card>
+  );
 }
 
 /** Folds down to the chosen service, which brings the times into view. */
 export function ServicePicker({
-  shop,
+  shop: { currency },
   services,
   choice,
   onChange,
 }: Props): ReactElement {
   const [reopened, setReopened] = useState(false);
-  const folded = reopened ? undefined : choice.service;
   if (services.length === 0) {
     return (
       <EmptyState
@@ -41,50 +78,38 @@ export function ServicePicker({
       />
     );
   }
+  if (choice.service && !reopened) {
+    return (
+      <ServiceCard
+        folded
+        service={choice.service}
+        currency={currency}
+        onPress={services.length > 1 ? () => setReopened(true) : undefined}
+      />
+    );
+  }
+
+  function choose(service: Service): void {
+    setReopened(false);
+    if (service.id === choice.service?.id) return;
+    choice.choose(service);
+    onChange();
+  }
   return (
-    <Section
-      title={folded ? 'Service' : 'Choose a service'}
-      action={
-        folded &&
-        services.length > 1 && (
-          <Button
-            compact
-            variant="plain"
-            label="Change"
-            spokenLabel="Change service"
-            onPress={() => setReopened(true)}
-          />
-        )
-      }
-    >
+    <Section title="Choose a service">
       {choice.withdrawn && (
         <Callout tone="warning" message="That service is no longer offered." />
       )}
       <Column role="radiogroup" aria-label="Services" gap="sm">
-        {(folded ? [folded] : services).map((service) => {
-          const price = formatMoney(service.priceCents, shop.currency);
-          return (
-            <Card
-              key={service.id}
-              label={[service.name, detailsOf(service), price].join(', ')}
-              selected={service.id === choice.service?.id}
-              onPress={() => {
-                setReopened(folded !== undefined && services.length > 1);
-                if (service.id === choice.service?.id) return;
-                choice.choose(service);
-                onChange();
-              }}
-            >
-              <Row>
-                <Column grow>
-                  <Text variant="strong">{service.name}</Text>
-                  <Text variant="small">{detailsOf(service)}</Text>
-                </Column>
-                <Text variant="strong">{price}</Text>
-              </Row>
-            </Card>
-          );
-        })}
+        {services.map((service) => (
+          <ServiceCard
+            key={service.id}
+            service={service}
+            currency={currency}
+            selected={service.id === choice.service?.id}
+            onPress={() => choose(service)}
+          />
+        ))}
       </Column>
     </Section>
   );

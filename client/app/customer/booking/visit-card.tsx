@@ -7,7 +7,7 @@ import { RowCard } from '@/components/card';
 import { InfoRow } from '@/components/rows';
 import { Text } from '@/components/text';
 import { TimeLabel } from '@/components/time-label';
-import { formatDuration, formatMoney } from '@/services/format';
+import { formatDay, formatDuration, formatMoney } from '@/services/format';
 
 type Visit = Pick<
   Appointment,
@@ -34,7 +34,8 @@ export function VisitCard({ visit, children }: Props): ReactElement {
   return (
     <RowCard>
       <InfoRow icon={Clock}>
-        <TimeLabel withDay {...{ startAt, endAt, shopOffsetMin }} />
+        <Text color="strong">{formatDay(startAt, 'long')}</Text>
+        <TimeLabel {...{ startAt, endAt, shopOffsetMin }} />
       </InfoRow>
       <InfoRow
         icon={Scissors}

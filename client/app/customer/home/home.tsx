@@ -1,18 +1,30 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { InboxBell } from '@/components/inbox-bell';
 import { Page } from '@/components/page';
 import { SearchField } from '@/components/search-field';
+import type { RouteProps } from '@/hooks/navigation';
 import { refresh } from '@/hooks/query-client';
 import { useProfile } from '@/hooks/session';
 import { HomeOverview } from './overview';
 import { SearchResults } from './search-results';
 
-export function Home(): ReactElement {
+/** After these, Home has something new to show in place of the search. */
+const ENDS_A_SEARCH = ['Booked', 'Invite'];
+
+export function Home({ navigation }: RouteProps<'Home'>): ReactElement {
   const [firstName] = useProfile().fullName.split(' ');
   const searchField = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const searching = typed.trim() !== '';
+  useEffect(
+    () =>
+      navigation.getParent()?.addListener('state', ({ data: { state } }) => {
+        if (state.routes.some(({ name }) => ENDS_A_SEARCH.includes(name)))
+          setTyped('');
+      }),
+    [navigation],
+  );
   return (
     <Page
       title={`Hi, ${firstName}`}

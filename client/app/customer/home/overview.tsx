@@ -2,6 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
 import { Card, RowCard } from '@/components/card';
 import { QueryState } from '@/components/query-state';
 import { MenuRow } from '@/components/rows';
@@ -13,6 +14,7 @@ import { useCall } from '@/hooks/use-call';
 import { formatDay } from '@/services/format';
 import { BookAgainButton } from '../booking/book-again-button';
 import { BarberCard } from './barber-card';
+import { styles } from './home-styles';
 import { NextAppointment } from './next-appointment';
 
 export function HomeOverview({
@@ -29,17 +31,10 @@ export function HomeOverview({
     ({ status, shopClosed }) => status === 'completed' && !shopClosed,
   );
 
-  const invite = (
-    <MenuRow
-      icon={Ticket}
-      label="Enter invite code"
-      hint="If your barber gave you one"
-      onPress={() => navigation.navigate('Invite')}
-    />
-  );
+  const enterCode = (): void => navigation.navigate('Invite');
 
   return (
-    <Column gap="xl">
+    <Column gap="lg">
       {next && <NextAppointment appointment={next} />}
       {lastVisit && (
         <Card>
@@ -51,7 +46,7 @@ export function HomeOverview({
               <Text variant="strong" numberOfLines={2}>
                 {lastVisit.serviceName}
               </Text>
-              <Text variant="small" numberOfLines={1}>
+              <Text variant="small" numberOfLines={2}>
                 {lastVisit.shopName}
               </Text>
             </Column>
@@ -62,11 +57,21 @@ export function HomeOverview({
       <QueryState query={shops}>
         {({ items }) =>
           items.length > 0 ? (
-            <Section title="My barbers">
+            <Section
+              title="My barbers"
+              action={
+                <Button
+                  compact
+                  variant="plain"
+                  label="Enter invite code"
+                  style={styles.flush}
+                  onPress={enterCode}
+                />
+              }
+            >
               {items.map((shop) => (
                 <BarberCard key={shop.id} shop={shop} />
               ))}
-              <RowCard>{invite}</RowCard>
             </Section>
           ) : (
             <Section title="Find your barber">
@@ -77,16 +82,21 @@ export function HomeOverview({
                 <MenuRow
                   icon={Compass}
                   label="Discover barbers nearby"
-                  hint="With prices and their next free time"
+                  hint="See prices and free times"
                   onPress={() => openTab('Discover')}
                 />
                 <MenuRow
                   icon={Search}
                   label="Search by name"
-                  hint="For a barber that you already know"
+                  hint="For one you already know"
                   onPress={onSearch}
                 />
-                {invite}
+                <MenuRow
+                  icon={Ticket}
+                  label="Enter invite code"
+                  hint="If your barber gave you one"
+                  onPress={enterCode}
+                />
               </RowCard>
             </Section>
           )

@@ -1,7 +1,6 @@
 import type { Listing } from '@barbershop/core/contract/discovery';
 import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -47,28 +46,24 @@ function NextFreeTime({ listing, preview }: Props): ReactElement {
     );
   }
   const when = `${formatRelativeDate(dateOf(startAt), today)} at ${formatTimeOfDay(startAt)}`;
-  const what = [
-    service.name,
-    formatMoney(service.priceCents, listing.currency),
-    formatShopTime(startAt, listing.shopOffsetMin),
-  ].filter(Boolean);
+  const what = `${service.name} · ${formatMoney(service.priceCents, listing.currency)}`;
+  const shopTime = formatShopTime(startAt, listing.shopOffsetMin);
   const words = (
-    <>
-      <Clock size={18} color={colors.accent} />
-      <Column grow>
-        <Text variant="label" color="accent">
-          Next free: {when}
+    <Column grow>
+      <Text variant="label" color="accent">
+        Next free: {when}
+      </Text>
+      {[shopTime, what].filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" color="body" numberOfLines={2}>
+          {line}
         </Text>
-        <Text variant="caption" color="body" numberOfLines={2}>
-          {what.join(' · ')}
-        </Text>
-      </Column>
-    </>
+      ))}
+    </Column>
   );
   if (preview) return <View style={styles.next}>{words}</View>;
   return (
     <Touchable
-      aria-label={`Next free: ${when}, ${what.join(', ')}. Book at ${listing.name}`}
+      aria-label={`Next free: ${when}, ${what}. Book at ${listing.name}`}
       onPress={() =>
         navigation.navigate('Booking', {
           shopId: listing.id,

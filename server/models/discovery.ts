@@ -45,7 +45,7 @@ export interface Candidate extends Schedule, Omit<ShopPin, 'fromPriceCents'> {
   approximate: boolean;
   pointsRewardThreshold: number;
   rewardDescription: string;
-  /** The services that pass the filters, in the shop's order. */
+  /** The services that pass the filters: those that the text names, then in the shop's order. */
   offers: Offer[];
 }
 
@@ -133,7 +133,8 @@ const candidatesNear = prepared('candidates_near', (db) =>
       pointsRewardThreshold: sql<number>`shops.points_reward_threshold`,
       rewardDescription: sql<string>`shops.reward_description`,
       offers: sql<Offer[]>`(select json_agg(offer) from (
-        select id, name, duration_min as "durationMin", price_cents as "priceCents" ${offered} order by position) offer)`,
+        select id, name, duration_min as "durationMin", price_cents as "priceCents" ${offered}
+        order by search_name like all(${words}) desc, position) offer)`,
     })
     .from(matching),
 );

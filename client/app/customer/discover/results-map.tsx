@@ -2,6 +2,7 @@ import {
   MOST_CHOSEN_SHOPS,
   type ShopPin,
 } from '@barbershop/core/contract/discovery';
+import { distanceKm } from '@barbershop/core/distance';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -18,6 +19,13 @@ import { useCall } from '@/hooks/use-call';
 import { formatMoney } from '@/services/format';
 import { useStyles } from './discover-styles';
 import type { Search } from './filters';
+
+const SAME_SPOT_KM = 0.1;
+
+/** A wider cluster needs no cards, since the map zooms in on it. */
+function atOneSpot(pins: ShopPin[]): boolean {
+  return pins.every((pin) => distanceKm(pin, pins[0] ?? pin) <= SAME_SPOT_KM);
+}
 
 interface ChosenProps {
   search: Search;
@@ -76,10 +84,9 @@ export function ResultsMap({
     ids: Set<string>;
   }>();
   if (!canShowMap()) return null;
-  const chosenIds =
-    choice?.area === area
-      ? pins.map(({ id }) => id).filter((id) => choice.ids.has(id))
-      : [];
+  const tapped =
+    choice?.area === area ? pins.filter(({ id }) => choice.ids.has(id)) : [];
+  const chosenIds = atOneSpot(tapped) ? tapped.map(({ id }) => id) : [];
 
   return (
     <>

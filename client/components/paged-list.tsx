@@ -12,6 +12,8 @@ interface Props<Item> {
   empty: ReactElement;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
+  /** What a pull asks for again, where that is more than the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 function Gap(): ReactElement {
@@ -24,6 +26,7 @@ export function PagedList<Item extends { id: string | number }>({
   row,
   empty,
   header,
+  onRefresh = query.refetch,
 }: Props<Item>): ReactElement {
   return (
     <FlashList
@@ -44,7 +47,7 @@ export function PagedList<Item extends { id: string | number }>({
       }
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={usePullToRefresh(query.refetch)}
+      refreshControl={usePullToRefresh(onRefresh)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -18,6 +18,8 @@ import { BookSomeoneIn } from './book/book-someone-in';
 import { CustomerDetail } from './customers/customer-detail';
 import { Customers } from './customers/customers';
 import { OpeningHours } from './hours/opening-hours';
+import { PointsOverview } from './points/points-overview';
+import { PointsProgram } from './points/points-program';
 import { Services } from './services/services';
 import { ShopMenu } from './shop/shop-menu';
 import { ShopSettings } from './shop/shop-settings';
@@ -97,6 +99,8 @@ export default function BarberLayout(): ReactElement {
           <Stack.Screen name="Tabs" component={BarberTabs} />
           <Stack.Screen name="NewAppointment" component={BookSomeoneIn} />
           <Stack.Screen name="BarberMove" component={BarberMove} />
+          <Stack.Screen name="PointsProgram" component={PointsProgram} />
+          <Stack.Screen name="PointsOverview" component={PointsOverview} />
           <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
           <Stack.Screen name="Hours" component={OpeningHours} />
           <Stack.Screen name="Services" component={Services} />

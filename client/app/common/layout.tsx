@@ -7,6 +7,7 @@ import { EditDetails } from './edit-details';
 import { Inbox } from './inbox';
 import { NotificationSettings } from './notification-settings';
 import { Password } from './password';
+import { Ledger } from './ledger/ledger';
 
 export const COMMON_PATHS: Paths['screens'] = {
   ...MAIL_PATHS,
@@ -31,5 +32,6 @@ export const commonRoutes = (
     <Stack.Screen name="Credits" component={Credits} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
     {mailRoutes}
+    <Stack.Screen name="Ledger" component={Ledger} />
   </Stack.Group>
 );

@@ -5,8 +5,8 @@ import { usePagedCall } from '@/hooks/use-call';
 import { Button } from '../button';
 import { Card } from '../card';
 import { QueryState } from '../query-state';
+import { CardStanding } from './card-standing';
 import { PointsActions } from './points-actions';
-import { RewardProgress } from './reward-progress';
 
 interface Props {
   shopId: string;
@@ -26,12 +26,7 @@ export function CustomerPointsPanel({
       <QueryState query={ledger}>
         {(card) => (
           <>
-            <RewardProgress
-              balance={card.balance}
-              threshold={card.pointsRewardThreshold}
-              rewardName={card.rewardDescription}
-              visitsToGo={card.visitsToGo}
-            />
+            <CardStanding card={card} />
             <PointsActions card={card}>
               <Button
                 compact

@@ -1,4 +1,4 @@
-import { pointsToGo, rewardsReady } from '@barbershop/core/points';
+import { pointsToGo, rewardsReady, visitsToGo } from '@barbershop/core/points';
 import { formatCount } from '@/services/format';
 
 export function formatPoints(points: number): string {
@@ -20,12 +20,17 @@ export function readyWords(rewards: number): string {
 export function outlookWords(
   balance: number,
   threshold: number,
-  visitsToGo?: number | null,
+  visits?: number | null,
 ): string {
   const rewards = rewardsReady(balance, threshold);
   if (rewards > 0) return readyWords(rewards);
   const toGo = `${formatPoints(pointsToGo(balance, threshold))} to go`;
-  return visitsToGo
-    ? `${toGo} · about ${formatCount(visitsToGo, 'more visit')}`
-    : toGo;
+  return visits ? `${toGo} · about ${formatCount(visits, 'more visit')}` : toGo;
+}
+
+/** "A reward every 10 visits", for a service that earns `pointsPerVisit`. */
+export function paceWords(threshold: number, pointsPerVisit: number): string {
+  const visits = visitsToGo(0, threshold, pointsPerVisit);
+  if (visits === null) return 'Earns no points';
+  return `A reward every ${visits === 1 ? 'visit' : formatCount(visits, 'visit')}`;
 }

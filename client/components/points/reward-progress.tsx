@@ -1,9 +1,10 @@
 import { isRewardReady } from '@barbershop/core/points';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ON_GRADIENT, type } from '@/theme';
+import { type } from '@/theme';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
+import { onPanel } from './gradient-panel';
 import { formatPoints, outlookWords } from './points-words';
 import { ProgressBar } from './progress-bar';
 
@@ -46,7 +47,7 @@ export function RewardProgress({
     );
   }
 
-  const ink = onGradient && styles.onGradient;
+  const ink = onGradient && onPanel;
   return (
     <Column gap="sm">
       <Row wrap gap="sm" style={styles.figures}>
@@ -78,5 +79,4 @@ export function RewardProgress({
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'baseline' },
-  onGradient: { color: ON_GRADIENT.strong },
 });

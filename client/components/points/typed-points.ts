@@ -13,7 +13,7 @@ export function typedPoints(label: string): z.ZodType<number, string> {
         .replace(/^\+\s*/, ''),
     )
     .min(1, { error: `${label} is required`, abort: true })
-    .regex(/^[^-−]/, { error: `${label} must be above 0`, abort: true })
+    .regex(/^[^-−]/, { error: `${label} cannot be negative`, abort: true })
     .regex(WHOLE, `${label} must be a whole number`)
     .transform((text) => Number(text.replace(/\D/g, '')));
 }

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+
+export const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  figure: { flex: 1, minWidth: 'auto' },
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flex: 1,
+    gap: 0,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+  },
+});

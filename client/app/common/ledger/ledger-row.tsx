@@ -1,0 +1,78 @@
+import type { LedgerEntry } from '@barbershop/core/contract/points';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Diff from 'lucide-react-native/icons/diff';
+import Gift from 'lucide-react-native/icons/gift';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
+import { formatDelta } from '@/components/points/points-words';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useAppNavigation } from '@/hooks/navigation';
+import { formatDay } from '@/services/format';
+import { useTheme, type Tone } from '@/theme';
+import { styles } from './ledger-row-styles';
+
+const KINDS: Record<
+  LedgerEntry['reason'],
+  { word: string; icon: LucideIcon; tone: Tone }
+> = {
+  visit: { word: 'Visit', icon: Scissors, tone: 'accent' },
+  redeem: { word: 'Reward', icon: Gift, tone: 'info' },
+  adjust: { word: 'Adjustment', icon: Diff, tone: 'neutral' },
+};
+
+interface Props {
+  entry: LedgerEntry;
+  /** A button under the entry. */
+  children?: ReactNode;
+}
+
+export function LedgerRow({ entry, children }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { appointmentId, delta } = entry;
+  const { word, icon, tone } = KINDS[entry.reason];
+  const title = entry.serviceName ?? entry.note ?? word;
+  const kind = entry.undone ? `${word}, undone` : word;
+  const day = formatDay(entry.createdAt, 'dated');
+  const balance = `Balance ${entry.balanceAfter.toLocaleString()}`;
+  return (
+    <Card
+      style={styles.card}
+      label={[title, kind, day, formatDelta(delta), balance].join(', ')}
+      onPress={
+        appointmentId
+          ? () => navigation.navigate('Appointment', { appointmentId })
+          : undefined
+      }
+    >
+      <Row>
+        <IconTile size={36} icon={entry.undoesId ? Undo2 : icon} tone={tone} />
+        <Column grow>
+          <Row gap="xs">
+            <Text variant="label" color="strong" style={styles.title}>
+              {title}
+            </Text>
+            {appointmentId && <ChevronRight size={14} color={colors.muted} />}
+          </Row>
+          <Text variant="caption">{`${kind} · ${day}`}</Text>
+        </Column>
+        <Column style={styles.amounts}>
+          <Text
+            variant="strong"
+            color={delta > 0 ? 'success' : 'strong'}
+            style={entry.undone && styles.undone}
+          >
+            {formatDelta(delta)}
+          </Text>
+          <Text variant="caption">{balance}</Text>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ON_GRADIENT, radius, space, useTheme } from '@/theme';
+
+/** A card in the role's gradient. Its text takes `onPanel`. */
+export function GradientPanel({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { gradient } = useTheme();
+  return (
+    <LinearGradient
+      colors={gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.panel, { backgroundColor: gradient[1] }]}
+    >
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md, padding: space.lg, borderRadius: radius.card },
+  ink: { color: ON_GRADIENT.strong },
+});
+
+export const onPanel = styles.ink;

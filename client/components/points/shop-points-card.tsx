@@ -1,0 +1,60 @@
+import type { PointsCard } from '@barbershop/core/contract/points';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { ON_GRADIENT, useTheme } from '@/theme';
+import { Card } from '../card';
+import { Avatar } from '../photo';
+import { Column, Row } from '../stack';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { CardStanding, ClaimHint, isClaimable } from './card-standing';
+import { GradientPanel, onPanel } from './gradient-panel';
+import { formatPoints, outlookWords } from './points-words';
+
+interface Props {
+  card: PointsCard;
+  onPress: () => void;
+}
+
+/** A customer's card at one shop. It turns to the gradient once a reward is ready. */
+export function ShopPointsCard({ card, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { shopName, balance, pointsRewardThreshold, visitsToGo } = card;
+  const ready = isClaimable(card);
+  const outlook = card.shopClosed
+    ? []
+    : [
+        card.rewardDescription,
+        outlookWords(balance, pointsRewardThreshold, visitsToGo),
+      ];
+  const label = [shopName, formatPoints(balance), ...outlook].join(', ');
+  const content = (
+    <>
+      <Row>
+        <Avatar square size={40} name={shopName} photoUrl={card.shopPhotoUrl} />
+        <Column grow>
+          <Text variant="strong" numberOfLines={2} style={ready && onPanel}>
+            {shopName}
+          </Text>
+        </Column>
+        <ChevronRight
+          size={20}
+          color={ready ? ON_GRADIENT.strong : colors.muted}
+        />
+      </Row>
+      <CardStanding card={card} onGradient={ready} />
+    </>
+  );
+  return ready ? (
+    <Touchable aria-label={label} onPress={onPress}>
+      <GradientPanel>
+        {content}
+        <ClaimHint />
+      </GradientPanel>
+    </Touchable>
+  ) : (
+    <Card label={label} onPress={onPress}>
+      {content}
+    </Card>
+  );
+}

@@ -43,6 +43,8 @@ const SAMPLES: Record<string, unknown> = {
   priceCents: 100,
   points: 1,
   delta: 1,
+  threshold: 150,
+  group: 'ready',
   note: 'Note',
   blocks: [],
   base64: null,

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useNow } from '@/hooks/use-now';
 import {
   dateOf,
+  formatDistance,
   formatMoney,
   formatRelativeDate,
   formatShopTime,
@@ -22,14 +23,6 @@ interface Props {
   listing: Listing;
   /** For its own barber: no distance, and nothing to tap. */
   preview?: boolean;
-}
-
-/** "350 m", "4.3 km". */
-export function formatDistance(km: number): string {
-  const metres = Math.round(km * 100) * 10;
-  return metres < 1000
-    ? `${metres} m`
-    : `${(Math.round(km * 10) / 10).toLocaleString()} km`;
 }
 
 function NextFreeTime({ listing, preview }: Props): ReactElement {

@@ -12,7 +12,7 @@ import {
   readShop,
   searchShops,
 } from '../models/shops';
-import { regionAt } from '../services/gazetteer/region';
+import { surroundingsOf } from '../services/gazetteer/surroundings';
 import { applyThreshold } from './points-program';
 import type { Routes } from './route';
 
@@ -37,7 +37,7 @@ export const shopRoutes = {
   async openShop(details, context) {
     const { db, caller, now } = context;
     assertCurrency(details.currency);
-    const region = await regionAt(details.lat, details.lng);
+    const region = await surroundingsOf(details.lat, details.lng);
     const id = await insertShop(db, {
       ...details,
       ...zoneSettings(details.timeZone ?? region.timeZone, now),

@@ -4,7 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { formatDistance } from '@/components/listing-card';
+import { formatDistance } from '@/services/format';
 import { isFiltered, type Filters } from './filters';
 
 interface Props {

@@ -13,6 +13,9 @@ export interface Signpost {
 const MOST_SIGNPOSTS = 6;
 const ARROWS = ['→', '↘', '↓', '↙', '←', '↖', '↑', '↗'];
 
+const fame = ({ population }: BaseMap['towns'][number]): number =>
+  (population + 1000) ** 0.3;
+
 /** Points to the nearest towns out of view, so that a map without streets still gives bearings. */
 export function signpostsOf(map: L.Map, { towns }: BaseMap): Signpost[] {
   const centre = pointOf(map.getCenter());
@@ -20,7 +23,7 @@ export function signpostsOf(map: L.Map, { towns }: BaseMap): Signpost[] {
   return towns
     .filter((town) => !map.getBounds().contains(inView(map, town)))
     .map((town) => ({ town, km: distanceKm(centre, town) }))
-    .sort((a, b) => a.km - b.km)
+    .sort((a, b) => a.km / fame(a.town) - b.km / fame(b.town))
     .slice(0, MOST_SIGNPOSTS)
     .map(({ town, km }) => {
       const toward = map

@@ -26,7 +26,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'mkdir -p test-results && npx tsx server/cli/main.ts serve',
+    command: 'node dist/cli.js serve',
     url: `${origin}/api/v1/health`,
     timeout: 180_000,
     // Playwright empties test-results before it starts the server.

@@ -1,12 +1,78 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const appId = process.env.APP_ID || 'app.barbershopbooking';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+/** The top of Welcome's hero. The system draws the splash and the icon before the theme exists. */
+const night = '#0B1120';
 
 const config: ExpoConfig = {
   name: 'Barbershop Booking',
   slug: 'barbershop-booking',
   scheme: 'barbershop',
+  version,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  extra: { hasMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId },
+  android: {
+    package: appId,
+    // The offline cache holds customers' names and phones.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: night,
+    },
+    // The system's own photo picker and event editor need none of these.
+    blockedPermissions: [
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 132, backgroundColor: night },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          "Your position finds shops near you, or places your own shop's pin. Only a shop's pin is saved.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'The photo that you choose is uploaded as your profile or shop picture.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'An appointment is added to your calendar when you ask. Your other events are not read.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey },
+    ],
+  ],
+  extra: { hasMapsKey: Boolean(mapsKey) },
 };
 
 export default config;

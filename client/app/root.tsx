@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,8 @@ import {
 import { useCall } from '@/hooks/use-call';
 import { AccentRole, FONT_FILES, useTheme } from '@/theme';
 import { NewcomerLayout, SignedOutLayout } from './auth/layout';
+
+void SplashScreen.preventAutoHideAsync();
 
 const ROLE_LAYOUTS = {
   barber: lazy(() => import('./barber/layout')),
@@ -49,6 +52,9 @@ export function App(): ReactElement {
   const profile = session.state === 'signedIn' ? session.profile : null;
   const ready =
     session.state !== 'restoring' && (fontsReady || fontFailure !== null);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
 
   return (
     <SafeAreaProvider style={{ backgroundColor: colors.page }}>

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '@/theme';
 import { confirmDiscard, ConfirmHost } from './confirm-dialog';
 import { IconButton } from './icon-button';
+import { SheetPanel } from './sheet-panel';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
@@ -60,18 +61,23 @@ export function Sheet({
           onPress={dismiss}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
-          <Row style={styles.header}>
-            <Column grow>
-              <Text variant="section">{title}</Text>
-            </Column>
-            <IconButton
-              variant="plain"
-              icon={X}
-              label="Close"
-              onPress={dismiss}
-            />
-          </Row>
+        <SheetPanel
+          onDraggedDown={dismiss}
+          style={[styles.panel, { paddingBottom: insets.bottom }]}
+          header={
+            <Row style={styles.header}>
+              <Column grow>
+                <Text variant="section">{title}</Text>
+              </Column>
+              <IconButton
+                variant="plain"
+                icon={X}
+                label="Close"
+                onPress={dismiss}
+              />
+            </Row>
+          }
+        >
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -79,7 +85,7 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </SheetPanel>
       </KeyboardAvoidingView>
       <ConfirmHost />
       <ToastHost />

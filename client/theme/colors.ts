@@ -31,8 +31,6 @@ export const ON_GRADIENT = {
   soft: '#E5ECFA',
   veil: 'rgba(255, 255, 255, 0.14)',
   ink: '#111827',
-  poleRed: '#EF4444',
-  poleBlue: '#3B82F6',
 };
 
 export const LIGHT = {

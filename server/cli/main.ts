@@ -12,6 +12,7 @@ Settings are environment variables:
   DATABASE_URL  a PostgreSQL server, in place of the embedded database
   PUBLIC_URL    where people reach the server; every link starts with it
   SMTP_URL      mail server; without one, mail goes to the outbox
+  MAIL_FROM     sender's address (no-reply at PUBLIC_URL's host)
   TRUST_PROXY   number or addresses of the reverse proxies in front (0)`;
 
 program

@@ -16,6 +16,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xl,
   },
+  mark: { width: 132, height: 132 },
+  smallMark: { width: 72, height: 72 },
   name: { fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   strong: { color: ON_GRADIENT.strong },
   soft: { flexShrink: 1, color: ON_GRADIENT.soft },

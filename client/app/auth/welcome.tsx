@@ -5,7 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
@@ -16,7 +16,6 @@ import type { RouteProps } from '@/hooks/navigation';
 import { useSession, type SignOutReason } from '@/hooks/session';
 import { heldLink } from '@/services/pending-link';
 import { GRADIENTS, ON_GRADIENT } from '@/theme';
-import { BarberPole } from './barber-pole';
 import { styles } from './welcome-styles';
 
 const PROMISES = [
@@ -54,7 +53,11 @@ export function Welcome({ navigation }: RouteProps<'Welcome'>): ReactElement {
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.hero}>
-            <BarberPole height={roomy ? 132 : 72} />
+            <Image
+              source={require('@/assets/mark.png')}
+              aria-hidden
+              style={roomy ? styles.mark : styles.smallMark}
+            />
             <Column gap="sm">
               <Text
                 variant="display"

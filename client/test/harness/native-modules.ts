@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import { phone as mockPhone } from './phone';
 
 function mockPermission(name: keyof typeof mockPhone.permissions) {
@@ -27,6 +28,9 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock('react-native-reanimated', () =>
+  jest.requireActual('react-native-reanimated/mock'),
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -123,6 +127,7 @@ jest.mock('expo-clipboard', () => ({
 }));
 
 jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
   createEventInCalendarAsync: async (event: unknown) =>
     void mockPhone.calendarEvents.push(event),
 }));

@@ -6,8 +6,9 @@ import {
 import type { Span } from '@barbershop/core/spans';
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Timeline, type TimelineEventProps } from 'react-native-calendars';
+import type { TimelineEventProps } from 'react-native-calendars';
 import library from 'react-native-calendars/src/commons/constants';
+import Timeline from 'react-native-calendars/src/timeline/Timeline';
 import { dateOf, USES_24_HOURS } from '@/services/format';
 import { spanOfDates } from '@/services/week';
 import { fonts, size, useTheme } from '@/theme';

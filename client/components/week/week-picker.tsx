@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatCalendarDate } from '@/services/format';
 import { firstOfWeek } from '@/services/week';
 import { useTheme } from '@/theme';
@@ -46,6 +46,8 @@ export function WeekPicker({
   const styles = useStyles();
   const { colors } = useTheme();
   const [jumping, setJumping] = useState(false);
+  // Seven tiles of a thumb's width need the gutters too.
+  const narrow = useWindowDimensions().width < 360;
   const { date } = tiles;
   const month = `${formatCalendarDate(date, 'monthShort')} ${date.slice(0, 4)}`;
 
@@ -99,7 +101,11 @@ export function WeekPicker({
       <View
         role="radiogroup"
         aria-label="Days of the week"
-        style={[styles.tiles, tiles.overGrid && styles.tilesOverGrid]}
+        style={[
+          styles.tiles,
+          narrow && styles.narrowTiles,
+          tiles.overGrid && styles.tilesOverGrid,
+        ]}
       >
         <Suspense>
           <WeekTiles {...tiles} />

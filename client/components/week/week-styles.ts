@@ -2,7 +2,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 
 /** The width of the week grid's column of hours, which the tiles above it leave free. */
 export const HOURS_WIDTH = 44;
-const TILE_HEIGHT = 62;
+const TILE_HEIGHT = 64;
 
 export const useStyles = themedStyles(({ colors }) => ({
   month: {
@@ -14,7 +14,8 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   monthName: { flexShrink: 1 },
   arrows: { flex: 1, gap: 0, marginLeft: -space.md },
-  tiles: { minHeight: TILE_HEIGHT, marginHorizontal: -space.md },
+  tiles: { minHeight: TILE_HEIGHT, marginHorizontal: -2 },
+  narrowTiles: { marginHorizontal: -space.lg },
   tilesOverGrid: {
     marginLeft: HOURS_WIDTH - space.gutter,
     marginRight: -space.gutter,
@@ -33,8 +34,18 @@ export const useStyles = themedStyles(({ colors }) => ({
   quiet: { backgroundColor: 'transparent' },
   today: { borderColor: colors.accent },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-  note: { minHeight: 14, fontSize: 10, lineHeight: 14 },
-  count: { minHeight: 14, lineHeight: 14 },
+  note: { minHeight: 16, fontSize: 10, lineHeight: 16 },
+  count: {
+    minWidth: 22,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.slot,
+    overflow: 'hidden',
+    fontSize: 11,
+    textAlign: 'center',
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+  selectedCount: { color: colors.accent, backgroundColor: colors.card },
   grid: {
     flex: 1,
     overflow: 'hidden',

@@ -71,8 +71,12 @@ function Tile({ date }: { date?: DateData }): ReactElement | null {
       </Text>
       <Text
         {...small}
-        color={selected ? 'onAccent' : counted ? 'accent' : 'muted'}
-        style={counted ? styles.count : styles.note}
+        color={selected ? 'onAccent' : 'muted'}
+        style={
+          counted
+            ? [styles.count, selected && styles.selectedCount]
+            : styles.note
+        }
       >
         {note}
       </Text>

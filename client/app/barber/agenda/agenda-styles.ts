@@ -3,6 +3,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
   views: { width: 116 },
   today: { paddingHorizontal: space.xs },
+  totals: { rowGap: 0, columnGap: space.sm },
   line: { flexDirection: 'row', gap: space.sm },
   time: { width: 68, paddingTop: 10 },
   entry: {
@@ -10,7 +11,7 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     gap: 2,
     paddingVertical: 10,
     paddingHorizontal: space.md,
-    borderRadius: radius.card,
+    borderRadius: radius.slot,
     borderLeftWidth: 4,
     backgroundColor: colors.card,
     boxShadow: shadow,
@@ -24,7 +25,7 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     flex: 1,
     minHeight: size.target,
     paddingHorizontal: space.md,
-    borderRadius: radius.card,
+    borderRadius: radius.slot,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,

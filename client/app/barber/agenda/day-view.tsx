@@ -32,7 +32,7 @@ function entryOf({ appointment, outsideHours }: Booking): ReactElement {
 
 function hoursInWords({ open }: DayPlan): string | null {
   if (!open) return null;
-  if (open.length === 0) return 'Closed';
+  if (open.length === 0) return 'Closed all day';
   return `Open ${open.map(({ start, end }) => `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`).join(', ')}`;
 }
 
@@ -96,26 +96,23 @@ export function DayView({
     onPress: () => navigation.navigate('NewAppointment', { date }),
   };
   return (
-    <Column gap="sm">
-      <Column gap="xs">
-        <Row gap="sm">
-          <Column grow>
-            <Text variant="section">{formatRelativeDate(date, today)}</Text>
-            {hours && <Text variant="caption">{hours}</Text>}
-          </Column>
-          {ahead && (
-            <Button
-              compact
-              variant="outline"
-              icon={Clock}
-              label="Hours"
-              spokenLabel="Hours: block time, add hours or close"
-              onPress={() => setChangingHours(true)}
-            />
-          )}
-        </Row>
-        <TotalsLine days={[day]} />
-      </Column>
+    <Column gap="md">
+      <Row gap="sm">
+        <Column grow>
+          <Text variant="section">{formatRelativeDate(date, today)}</Text>
+          <TotalsLine days={[day]} />
+        </Column>
+        {ahead && (
+          <Button
+            compact
+            variant="outline"
+            icon={Clock}
+            label="Hours"
+            spokenLabel="Hours: block time, add hours or close"
+            onPress={() => setChangingHours(true)}
+          />
+        )}
+      </Row>
       {day.bookings.length === 0 && (
         <EmptyState
           icon={CalendarCheck}
@@ -133,6 +130,11 @@ export function DayView({
         />
       )}
       <Timeline day={day} />
+      {hours && (
+        <Text variant="caption" centered>
+          {hours}
+        </Text>
+      )}
       {changingHours && (
         // Hours belong to the shop's dates, which far from the shop are not the device's.
         <DayHoursSheet

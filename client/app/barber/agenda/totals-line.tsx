@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { formatCount, formatDuration, formatMoney } from '@/services/format';
+import { useStyles } from './agenda-styles';
 import { totalsOf, type DayPlan } from './day-plan';
 
 /** The count, booked time and takings of some days. Nothing, where they hold no appointment. */
 export function TotalsLine({ days }: { days: DayPlan[] }): ReactElement | null {
+  const styles = useStyles();
   const { currency } = useOwnShop();
   const { count, bookedMin, takenCents, expectedCents } = totalsOf(days);
   if (count === 0) return null;
@@ -18,10 +21,11 @@ export function TotalsLine({ days }: { days: DayPlan[] }): ReactElement | null {
         ? `${expected} expected`
         : `${taken} of ${expected}`;
   return (
-    <Text variant="small" color="body">
-      {[formatCount(count, 'appointment'), formatDuration(bookedMin), takings]
-        .map((part) => part.replaceAll(' ', '\u00a0'))
-        .join(' · ')}
-    </Text>
+    <Row wrap style={styles.totals}>
+      <Text variant="small">
+        {formatCount(count, 'appointment')} · {formatDuration(bookedMin)}
+      </Text>
+      <Text variant="label">{takings}</Text>
+    </Row>
   );
 }

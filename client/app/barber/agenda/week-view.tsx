@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@barbershop/core/calendar-date';
+import { MINUTE_MS, type CalendarDate } from '@barbershop/core/calendar-date';
 import { STATUS_WORDS, STATUSES } from '@barbershop/core/status';
 import Plus from 'lucide-react-native/icons/plus';
 import { lazy, Suspense, useMemo, type ReactElement } from 'react';
@@ -19,6 +19,9 @@ import { TotalsLine } from './totals-line';
 const WeekGrid = lazy(async () => ({
   default: (await import('@/components/calendar-views')).WeekGrid,
 }));
+
+/** A shorter gap would be drawn over the booking after it. */
+const SHORTEST_BLOCK_MS = 15 * MINUTE_MS;
 
 interface FaceProps {
   label: string;
@@ -85,19 +88,21 @@ function blocksOf(
       );
       return { ...partWithin(booking, span), onPress, face };
     }),
-    ...gaps.map((gap) => {
-      const onPress = (): void =>
-        navigation.navigate('NewAppointment', {
-          startAt: new Date(gap.start).toISOString(),
-        });
-      return {
-        ...gap,
-        onPress,
-        face: (
-          <BlockFace label={`${day}, ${spokenGap(gap)}`} onPress={onPress} />
-        ),
-      };
-    }),
+    ...gaps
+      .filter(({ start, end }) => end - start >= SHORTEST_BLOCK_MS)
+      .map((gap) => {
+        const onPress = (): void =>
+          navigation.navigate('NewAppointment', {
+            startAt: new Date(gap.start).toISOString(),
+          });
+        return {
+          ...gap,
+          onPress,
+          face: (
+            <BlockFace label={`${day}, ${spokenGap(gap)}`} onPress={onPress} />
+          ),
+        };
+      }),
   ];
 }
 

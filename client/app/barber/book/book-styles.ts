@@ -8,7 +8,4 @@ export const useStyles = themedStyles(() => ({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  anyTime: { alignItems: 'flex-start' },
-  now: { minHeight: size.control, justifyContent: 'center' },
-  typed: { flex: 1 },
 }));

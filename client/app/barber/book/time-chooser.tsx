@@ -3,7 +3,7 @@ import { LIMITS } from '@barbershop/core/limits';
 import Clock from 'lucide-react-native/icons/clock';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
 import { Chip } from '@/components/chip';
 import { Field } from '@/components/field';
 import { QueryState } from '@/components/query-state';
@@ -20,7 +20,6 @@ import {
   formatTimeOfDay,
 } from '@/services/format';
 import { firstOfWeek } from '@/services/week';
-import { useStyles } from './book-styles';
 
 /** What has to fit: a service, or with `appointmentId` the appointment being moved. */
 export interface Fit {
@@ -36,7 +35,6 @@ export function TimeChooser({
   fit: Fit;
   time: BarberTime;
 }): ReactElement {
-  const styles = useStyles();
   const { date, today, startAt, picked, isNow, typed = '' } = time;
   const lastDate = dateAfter(today, LIMITS.barberWindowDays);
   const asBarber = { ...fit, view: 'barber' } as const;
@@ -56,13 +54,26 @@ export function TimeChooser({
     const day = days?.items.find((listed) => listed.date === tile);
     if (!day) return {};
     if (day.freeSlots > 0)
-      return { spokenNote: formatCount(day.freeSlots, 'free time') };
+      return {
+        note: `${day.freeSlots} free`,
+        spokenNote: formatCount(day.freeSlots, 'free time'),
+      };
     const note = day.closed ? 'Closed' : 'Full';
     return { note, spokenNote: note, closed: true };
   }
 
   return (
-    <Section title="When">
+    <Section
+      title="When"
+      action={
+        <Chip
+          icon={Zap}
+          label="Now"
+          selected={Boolean(isNow)}
+          onPress={time.pickNow}
+        />
+      }
+    >
       <WeekPicker
         {...{ date, today, markOf }}
         minDate={today}
@@ -70,30 +81,7 @@ export function TimeChooser({
         onPick={time.turnTo}
         onTurn={time.turnTo}
       />
-      <Row gap="sm" style={styles.anyTime}>
-        <View style={styles.now}>
-          <Chip
-            icon={Zap}
-            label="Now"
-            selected={Boolean(isNow)}
-            onPress={time.pickNow}
-          />
-        </View>
-        <Field
-          hideLabel
-          label="Another time"
-          icon={Clock}
-          placeholder={`Or type, as ${formatClockTime('17:20')}`}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={time.type}
-          onBlur={() => typed && time.demand()}
-          error={typed ? time.problem : undefined}
-          style={styles.typed}
-        />
-      </Row>
+
       {offGrid && (
         <Row>
           <Chip
@@ -103,6 +91,18 @@ export function TimeChooser({
           />
         </Row>
       )}
+      <Field
+        label="Type any time, or choose below"
+        icon={Clock}
+        placeholder={`Such as ${formatClockTime('17:20')}`}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={time.type}
+        onBlur={() => typed && time.demand()}
+        error={typed ? time.problem : undefined}
+      />
       <QueryState query={slots}>
         {({ items }) =>
           items.length > 0 ? (

@@ -93,9 +93,7 @@ export function WhoSection({
           <FormField
             control={control}
             name="guest.fullName"
-            hideLabel
-            label="Guest’s name"
-            placeholder="Name"
+            label="Name"
             icon={UserRound}
             autoCapitalize="words"
             autoComplete="off"
@@ -103,9 +101,7 @@ export function WhoSection({
           <FormField
             control={control}
             name="guest.phone"
-            hideLabel
-            label="Guest’s phone (optional)"
-            placeholder="Phone (optional)"
+            label="Phone (optional)"
             icon={Phone}
             inputMode="tel"
             autoComplete="off"

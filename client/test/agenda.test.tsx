@@ -1,0 +1,288 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  at,
+  callsMade,
+  failCalls,
+  fillIn,
+  openApp,
+  screen,
+  seed,
+  setClock,
+  setDeviceZone,
+  setNetwork,
+  tap,
+  waitFor,
+  within,
+} from './harness';
+
+type Barber = Awaited<ReturnType<typeof seed.shop>>;
+
+const OFFLINE_REASON = 'You are offline. Changes need a connection.';
+const button = (name: string | RegExp) => screen.findByRole('button', { name });
+const booked = async ({ api }: Barber) =>
+  (await api.listAppointments({})).items;
+
+function walkIn({ api, serviceId }: Barber, fullName: string, startAt: string) {
+  return api.requestAppointment({ serviceId, startAt, guest: { fullName } });
+}
+
+async function withRequest() {
+  const [barber, customer] = await Promise.all([seed.shop(), seed.customer()]);
+  await customer.api.requestAppointment({
+    serviceId: barber.serviceId,
+    startAt: at(11, '14:00'),
+  });
+  return barber;
+}
+
+describe('the day', () => {
+  test('an empty day says so, and its free stretch starts a booking', async () => {
+    await openApp(await seed.shop());
+    await screen.findByText('No appointments today');
+    await tap('Book at 9:00 AM, free until 5:00 PM');
+    expect(
+      await screen.findByRole('radio', { name: '9:00 AM', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows totals, gaps from now on, bookings outside the hours, and folds the cancelled', async () => {
+    const barber = await seed.shop();
+    const done = await walkIn(barber, 'Dee Done', at(11, '09:00'));
+    const gone = await walkIn(barber, 'Gus Gone', at(11, '11:00'));
+    await walkIn(barber, 'Nia Next', at(11, '12:00'));
+    await walkIn(barber, 'Lou Late', at(11, '18:00'));
+    await setClock(at(11, '10:02'));
+    await barber.api.setAppointmentStatus({
+      appointmentId: done.id,
+      status: 'completed',
+    });
+    await barber.api.setAppointmentStatus({
+      appointmentId: gone.id,
+      status: 'cancelled',
+    });
+
+    await openApp(barber);
+    await screen.findByText('3 appointments · 1 h 30 min');
+    expect(screen.getByText('$20.00 taken of $60.00')).toBeOnTheScreen();
+    await button(/^Book at 10:05/);
+    const lines = screen.getAllByLabelText(/^(\d+:\d\d|Book at|Now,)/);
+    expect(
+      lines.map(({ props }) =>
+        (props['aria-label'] ?? props.accessibilityLabel).replace(/\s/g, ' '),
+      ),
+    ).toEqual([
+      '9:00 AM, Dee Done, Haircut, Completed',
+      'Now, 10:02 AM',
+      'Book at 10:05 AM, free until 12:00 PM',
+      '12:00 PM, Nia Next, Haircut, Confirmed',
+      'Book at 12:30 PM, free until 5:00 PM',
+      '6:00 PM, Lou Late, Haircut, Confirmed, Outside hours',
+    ]);
+    await tap('Cancelled (1)');
+    expect(screen.getByText('Gus Gone')).toBeOnTheScreen();
+  });
+
+  test('a booking on a day that was closed afterwards is still shown', async () => {
+    const barber = await seed.shop();
+    await walkIn(barber, 'Fay Friday', at(15, '10:00'));
+    await barber.api.setException({
+      shopId: barber.shopId,
+      date: '2027-01-15',
+      closed: true,
+    });
+    await openApp(barber);
+    await tap('Friday, January 15, 1 appointment');
+    expect(await button(/Fay Friday.*Outside hours/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Book at/)).toBeNull();
+  });
+
+  test("days are the device's, with the shop's time beside each entry", async () => {
+    setDeviceZone('America/Los_Angeles');
+    const barber = await seed.shop({ timeZone: 'Australia/Melbourne' });
+    await walkIn(barber, 'Mel Bourne', at(11, '22:00'));
+    await openApp(barber, '/agenda?date=2027-01-11');
+    expect(
+      await button(/^2:00.PM, Jan 12, 9:00.AM shop time, Mel Bourne/),
+    ).toBeOnTheScreen();
+  });
+
+  test('the week shows every day, and an entry opens from it', async () => {
+    const barber = await seed.shop();
+    await walkIn(barber, 'Tom Tuesday', at(19, '10:00'));
+    await walkIn(barber, 'Fay Friday', at(22, '15:00'));
+    await openApp(barber);
+    await tap('Next week');
+    await tap('Week');
+    await button(/^Tue, Jan 19, 10:00.AM, Tom Tuesday/);
+    await tap(/^Fri, Jan 22, 3:00.PM, Fay Friday/);
+    expect(await screen.findByText('3:00 PM – 3:30 PM')).toBeOnTheScreen();
+  });
+
+  test('a request is confirmed in one tap, an old visit closed, and the tab counts both', async () => {
+    const barber = await withRequest();
+    await walkIn(barber, 'Ol Open', at(11, '07:00'));
+    await openApp(barber);
+    await within(await screen.findByTestId('tab-Agenda')).findAllByText('2');
+
+    await tap(/^Confirm Cam Customer/);
+    await tap('Needs closing (1)');
+    await tap(/^Complete Ol Open/);
+    await tap('Complete visit');
+    await waitFor(() => expect(screen.queryByText(/^Needs/)).toBeNull());
+    expect((await booked(barber)).map(({ status }) => status)).toEqual([
+      'completed',
+      'confirmed',
+    ]);
+  });
+});
+
+describe('booking someone in', () => {
+  test('a walk-in takes five taps and a name', async () => {
+    const barber = await seed.shop();
+    await barber.api.offerService({
+      shopId: barber.shopId,
+      name: 'Shave',
+      durationMin: 20,
+      priceCents: 1500,
+      points: 5,
+    });
+    await setClock(at(11, '10:07'));
+    await openApp(barber);
+
+    await tap('New appointment');
+    expect(await screen.findByLabelText('Name or phone')).toHaveProp(
+      'autoFocus',
+      true,
+    );
+    await fillIn('Name or phone', ' Wally  Walkin ');
+    for (const name of [/as a new guest$/, 'Shave · 20 min', 'Now', 'Book'])
+      await tap(name);
+
+    await button(/^10:07.AM, Wally Walkin, Shave, Confirmed/);
+    expect(await booked(barber)).toMatchObject([
+      { startAt: at(11, '10:07'), priceCents: 1500 },
+    ]);
+  });
+
+  test('a listed customer gets a typed time outside the hours, after a warning', async () => {
+    const barber = await seed.shop();
+    const regular = await barber.api.addGuest({
+      shopId: barber.shopId,
+      fullName: 'Reg Ular',
+    });
+    await openApp(barber, '/agenda/new?date=2027-01-12');
+    await tap('Book');
+    await screen.findByText('Choose a customer, or add a new guest');
+    expect(screen.getByText('Choose a time')).toBeOnTheScreen();
+
+    await fillIn('Name or phone', 'reg');
+    await tap(/Reg Ular/);
+    await fillIn(/^Type any time/, '25:70');
+    await tap('Book');
+    await screen.findByText('Enter a time such as 9:00, 17:30 or 5pm');
+
+    await fillIn(/^Type any time/, '6.10pm');
+    await screen.findByText(/outside your opening hours/);
+    await tap('Book');
+    await button(/^6:10.PM, Reg Ular/);
+    expect(await booked(barber)).toMatchObject([
+      { customerId: regular.id, startAt: at(12, '18:10') },
+    ]);
+  });
+
+  test('a time that was just taken is refused, and what was typed stays', async () => {
+    const barber = await seed.shop();
+    await openApp(barber, '/agenda/new');
+    await fillIn('Name or phone', '(202) 555-0123');
+    await tap(/as a new guest$/);
+    await fillIn('Note (optional)', 'Brings his son');
+    await tap('10:15 AM');
+    await tap('Book');
+    await screen.findByText('Name is required');
+    await fillIn('Name', 'Wally Walkin');
+
+    await walkIn(barber, 'Quick Quinn', at(11, '10:00'));
+    await tap('Book');
+    await screen.findByText('This time was just taken');
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: '10:15 AM' })).toBeNull(),
+    );
+
+    await tap('10:30 AM');
+    await tap('Book');
+    await button(/^10:30.AM, Wally Walkin/);
+    expect((await booked(barber))[1]).toMatchObject({
+      customerPhone: '2025550123',
+      note: 'Brings his son',
+    });
+  });
+
+  test('a retry after a lost answer books once', async () => {
+    const barber = await seed.shop();
+    await openApp(barber, '/agenda/new');
+    await fillIn('Name or phone', 'Wally Walkin');
+    await tap(/as a new guest$/);
+    await tap('Now');
+    failCalls('answer_lost', ['requestAppointment']);
+    await tap('Book');
+    await button('Retry');
+
+    failCalls(null);
+    await setClock(at(11, '08:02'));
+    await tap('Retry');
+    await screen.findByText('Booked Wally Walkin');
+    expect(await booked(barber)).toHaveLength(1);
+  });
+});
+
+describe('offline', () => {
+  async function expectReadOnly() {
+    await screen.findByText('Offline');
+    expect(await button(/^Confirm Cam Customer/)).toBeDisabled();
+    await tap(/^2:00.PM, Cam Customer/);
+    expect(await button('Confirm')).toBeDisabled();
+    expect(screen.getAllByText(OFFLINE_REASON)).not.toHaveLength(0);
+    expect(callsMade.map(({ name }) => name)).not.toContain(
+      'setAppointmentStatus',
+    );
+  }
+
+  async function openAndSave(barber: Barber, lastSaved: string) {
+    await openApp(barber);
+    await button(/^2:00.PM, Cam Customer/);
+    await waitFor(async () => {
+      const saved = await AsyncStorage.getItem('offline-cache');
+      expect(saved).toContain('needs_answer');
+      expect(saved).toContain(lastSaved);
+    });
+  }
+
+  test('the agenda and a detail stay, Confirm is disabled, and it returns with the network', async () => {
+    await openAndSave(await withRequest(), 'Cam Customer');
+    setNetwork(false);
+    await expectReadOnly();
+
+    setNetwork(true);
+    await tap('Confirm');
+    expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  test('after a cold start too, with the week ahead that was never opened', async () => {
+    const barber = await withRequest();
+    await walkIn(barber, 'Nia Next', at(18, '10:00'));
+    await openAndSave(barber, 'Nia Next');
+    setNetwork(false);
+    await openApp();
+    await tap('Next week');
+    await button(/^10:00.AM, Nia Next/);
+    await tap('Today');
+    await expectReadOnly();
+  });
+
+  test('a server that stops answering costs neither the agenda nor the sign-in', async () => {
+    await openAndSave(await withRequest(), 'Cam Customer');
+    failCalls('unreachable');
+    await openApp();
+    await expectReadOnly();
+  });
+});

@@ -44,6 +44,8 @@ const listing = shop
   });
 export type Listing = z.infer<typeof listing>;
 
+const DAY_HINT = 'Give today, tomorrow or a real date as YYYY-MM-DD';
+
 const search = queryPoint.extend({
   radiusKm: queryNumber('Radius in km', 0.001, LIMITS.radiusKm).default(
     DEFAULT_RADIUS_KM,
@@ -52,12 +54,18 @@ const search = queryPoint.extend({
     .default('')
     .describe("Words of a service's, shop's or barber's name"),
   freeOn: z
-    .union(
-      [z.enum(['today', 'tomorrow']), calendarDate],
-      'Give today, tomorrow or a real date as YYYY-MM-DD',
+    .string(DAY_HINT)
+    .refine(
+      (day) =>
+        day === 'today' ||
+        day === 'tomorrow' ||
+        calendarDate.safeParse(day).success,
+      DAY_HINT,
     )
     .optional()
-    .describe("Only shops with a free slot on this day, in the shop's zone"),
+    .describe(
+      "Only shops with a free slot `today`, `tomorrow` or on a date, in the shop's zone",
+    ),
   maxPriceCents: queryNumber('Highest price', 0, LIMITS.priceCents)
     .pipe(z.int('Highest price must be a whole number'))
     .optional(),

@@ -16,8 +16,7 @@ export interface Area extends Point {
   radiusKm: number;
 }
 
-const FIRST_RING_KM = 0.75;
-const RING_GROWTH = 1.6;
+const RING_WIDTHS_KM = [0.75, 1.5, 3, 6];
 const MILLIMETRE = 1e-6;
 const BEFORE_ALL: NearbyKey = [-1, '', '00000000-0000-0000-0000-000000000000'];
 
@@ -30,25 +29,26 @@ const haversineKm = sql`round(${sql.raw(String(2e6 * EARTH_RADIUS_KM))}::float8 
 )))) / 1e6::float8`;
 
 /**
- * The first `limit` shops that pass `wanted`, nearest first, as `shops` with a `distance_km`.
- * Widening rings are read from the index one after another, so a page in a crowded city sorts
- * and tests a few dozen shops, not thousands. Each `offset 0` holds the planner to that order.
- * Execute with `nearbyParameters`.
+ * The first `limit` listings that pass both tests, nearest first, as `shops` with a `distance_km`.
+ * Widening rings are read from the index one after another, so a page in a crowded city sorts a
+ * few dozen shops, not thousands. `quick` runs on a whole ring, and `dear` only until the page is
+ * full. Each `offset 0` holds the planner to that order. Execute with `nearbyParameters`.
  */
-export function nearestShops(wanted: SQL): SQL {
+export function nearestListings(quick = sql`true`, dear = sql`true`): SQL {
   return sql`(
     select shops.*
     from json_to_recordset(${sql.placeholder('rings')}) ring(beyond float8, within float8, boxes box[]),
     lateral (
       select * from (
-        select *, ${haversineKm} as distance_km from shops where point(lng, lat) <@ any(ring.boxes) offset 0
+        select *, ${haversineKm} as distance_km from listings
+        where point(lng, lat) <@ any(ring.boxes) and ${quick} offset 0
       ) boxed
       where distance_km > ring.beyond and distance_km <= ring.within
         and (distance_km, search_name collate "C", id) >
           (${sql.placeholder('afterKm')}, ${sql.placeholder('afterName')}, ${sql.placeholder('afterId')})
       order by distance_km, search_name collate "C", id offset 0
     ) shops
-    where (select ${wanted})
+    where ${dear}
     limit ${sql.placeholder('limit')}
   ) shops`;
 }
@@ -67,16 +67,14 @@ export function nearbyParameters(
 ): Record<string, unknown> {
   const [afterKm, afterName, afterId] = after ?? BEFORE_ALL;
   const edge = area.radiusKm + MILLIMETRE / 2;
-  const rings = [];
-  for (
-    let beyond = -1, width = FIRST_RING_KM;
-    beyond < edge;
-    width *= RING_GROWTH
-  ) {
-    const within = Math.min(edge, Math.max(0, afterKm) + width);
-    rings.push({ beyond, within, boxes: boxesAround(area, within) });
-    beyond = within;
-  }
+  const edges = RING_WIDTHS_KM.map(
+    (width) => Math.max(0, afterKm) + width,
+  ).filter((within) => within < edge);
+  const rings = [...edges, edge].map((within, index) => ({
+    beyond: edges[index - 1] ?? -1,
+    within,
+    boxes: boxesAround(area, within),
+  }));
   return {
     lat: area.lat,
     lng: area.lng,

@@ -40,8 +40,7 @@ const fromPriceCents = sql<
 const hasHours = sql<boolean>`exists (select from availability_blocks where shop_id = shops.id)`;
 
 /** Whether strangers can come across the shop. */
-export const isFindable = sql<boolean>`(shops.discoverable and shops.closed_at is null and ${hasHours}
-  and exists (select from services where shop_id = shops.id and active))`;
+const isFindable = sql`exists (select from listings where id = shops.id)`;
 
 function isLinkedTo(callerId: string | Placeholder): SQL {
   return sql`exists (select from shop_customers link where link.shop_id = shops.id and link.customer_id = ${callerId})`;

@@ -29,20 +29,15 @@ export const discoveryRoutes = {
   },
 
   async surveyShops(search, context) {
+    const widest = { ...search, radiusKm: LIMITS.radiusKm };
+    const [nearest] = await nearestPins(context, widest, 1);
+    if (!nearest) return { pins: [], complete: true, nearestKm: null };
     const most = search.freeOn ? MOST_PINS.oneDay : MOST_PINS.anyDay;
     const pins = await nearestPins(context, search, most + 1);
-    const [nearest] =
-      pins.length > 0
-        ? []
-        : await nearestPins(
-            context,
-            { ...search, radiusKm: LIMITS.radiusKm },
-            1,
-          );
     return {
       pins: pins.slice(0, most),
       complete: pins.length <= most,
-      nearestKm: nearest ? distanceKm(search, nearest) : null,
+      nearestKm: pins.length > 0 ? null : distanceKm(search, nearest),
     };
   },
 } satisfies Partial<Routes>;

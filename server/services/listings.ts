@@ -18,9 +18,8 @@ import {
   readSchedules,
   readZonesIn,
   type Candidate,
-  type Wanted,
-  type ZoneDay,
 } from '../models/discovery';
+import type { Wanted, ZoneDay } from '../models/listing-filters';
 import type { NearbyKey } from '../models/nearby';
 import { photoUrlOf } from '../models/photos';
 
@@ -158,7 +157,7 @@ export function listingOf(found: Found, now: Date): Listing {
   const { shop, reach, next } = found;
   return Object.assign(pinOf(found), {
     barberName: shop.barberName,
-    photoUrl: photoUrlOf(shop.photoId),
+    photoUrl: photoUrlOf(shop.photoId ?? null),
     address: shop.address,
     approximate: shop.approximate,
     pointsRewardThreshold: shop.pointsRewardThreshold,

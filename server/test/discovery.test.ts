@@ -289,10 +289,7 @@ test.each([
   [{ lat: 'north' }, 'Latitude must be a number'],
   [{ radiusKm: 50.1 }, 'Radius in km must be between 0.001 and 50'],
   [{ q: 'x'.repeat(201) }, 'Search can have at most 200 characters'],
-  [
-    { freeOn: 'someday' },
-    'Give today, tomorrow or a real date as YYYY-MM-DD',
-  ],
+  [{ freeOn: 'someday' }, 'Give today, tomorrow or a real date as YYYY-MM-DD'],
   [{ maxPriceCents: 12.5 }, 'Highest price must be a whole number'],
   [{ shopIds: 'first' }, 'This is not a valid id'],
   [{ cursor: 'next' }, 'This cursor is not valid'],
@@ -301,4 +298,50 @@ test.each([
     api.discoverShops({ lat: 0, lng: 0, ...input }),
   );
   expect([status, Object.values(fields ?? {})]).toEqual([422, [message]]);
+});
+
+test('a listing follows every change to its shop at once', async () => {
+  const { shop, list, names } = town();
+  const {
+    api: barber,
+    shopId,
+    serviceId,
+  } = await shop('Before', 1, { barberName: 'Jose' });
+  await barber.editProfile({ fullName: 'José' });
+  expect((await list())[0]?.barberName).toBe('José');
+  await barber.editShop({
+    shopId,
+    name: 'After',
+    lat: 10,
+    pointsRewardThreshold: 50,
+  });
+  await barber.editService({ serviceId, name: 'Shave', priceCents: 1500 });
+  await barber.setHours({ shopId, blocks: everyDay('11:00', '12:00') });
+  expect(
+    await list({ q: 'after shave', maxPriceCents: 1500, freeOn: 'today' }),
+  ).toMatchObject([
+    {
+      name: 'After',
+      distanceKm: 0,
+      fromPriceCents: 1500,
+      pointsRewardThreshold: 50,
+      nextFreeAt: at(11, '11:00'),
+    },
+  ]);
+  await barber.editShop({ shopId, discoverable: false });
+  expect(await names()).toEqual([]);
+  await barber.editShop({ shopId, discoverable: true });
+  expect(await names()).toEqual(['After']);
+  await barber.withdrawService({ serviceId });
+  expect(await names()).toEqual([]);
+  await barber.offerService({
+    shopId,
+    name: 'Cut',
+    durationMin: 30,
+    priceCents: 100,
+    points: 0,
+  });
+  expect(await names()).toEqual(['After']);
+  await barber.deleteAccount({});
+  expect(await names()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './appointments';
 export * from './customers';
+export * from './listings';
 export * from './mailed-codes';
 export * from './notices';
 export * from './points';

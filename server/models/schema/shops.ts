@@ -48,7 +48,6 @@ export const shops = pgTable(
   },
   (table) => [
     index().on(table.nextSummaryAt),
-    index('shops_position').using('gist', sql`point(lng, lat)`),
     index()
       .on(table.photoId)
       .where(sql`photo_id is not null`),

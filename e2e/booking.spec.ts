@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  button,
   everyDay,
   expect,
   expectAccessible,
@@ -11,8 +12,6 @@ import {
 
 const ONE_HOUR = { blocks: everyDay('09:00', '10:00') };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: RegExp) => page.getByRole('radio', { name });
 const times = (page: Page) => radio(page, /^\d+:\d\d/);
 

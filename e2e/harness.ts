@@ -20,6 +20,9 @@ export function inDays(days: number, time: string) {
   return new Date(`${date}T${time}Z`).toISOString();
 }
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
 /** Opens the app at `path`, signed in as `account`. */
 export async function openApp(page: Page, account: Account, path = '/') {
   const profile = JSON.stringify(await account.api.readProfile({}));

@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 
 await build({
-  entryPoints: { cli: 'server/cli/main.ts' },
+  entryPoints: { cli: 'server/cli/main.ts', demo: 'server/cli/demo.ts' },
   outdir: 'dist',
   bundle: true,
   // Without chunks, whatever is imported lazily would load at every start.

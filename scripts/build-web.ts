@@ -1,10 +1,11 @@
 // Exports the app for browsers, with a Brotli and a gzip copy beside each file that shrinks.
+import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { packageRoot } from '../server/paths';
-import { runExpo } from './expo';
+import { startExpo } from './expo';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 const output = join(packageRoot, 'dist/web');
@@ -16,10 +17,16 @@ async function compress(path: string): Promise<void> {
 }
 
 // The web build calls the server that serves it, whatever address is set for phones.
-runExpo(['export', '--platform', 'web', '--output-dir', output], {
-  EXPO_PUBLIC_API_URL: '',
-  EXPO_NO_DOTENV: '1',
-});
+const expo = startExpo(
+  ['export', '--platform', 'web', '--output-dir', output],
+  {
+    EXPO_PUBLIC_API_URL: '',
+    EXPO_NO_DOTENV: '1',
+  },
+);
+const [status] = await once(expo, 'exit');
+if (status !== 0) process.exit(1);
+
 const names = await readdir(output, { recursive: true });
 await Promise.all(
   names

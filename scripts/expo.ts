@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { packageRoot } from '../server/paths';
@@ -6,11 +6,14 @@ import { packageRoot } from '../server/paths';
 const client = join(packageRoot, 'client');
 
 /** Runs Expo's command line on the app, with no call to Expo's own servers. */
-export function runExpo(args: string[], variables: NodeJS.ProcessEnv): void {
+export function startExpo(
+  args: string[],
+  variables: NodeJS.ProcessEnv,
+): ChildProcess {
   const cli = createRequire(join(client, 'package.json')).resolve(
     'expo/bin/cli',
   );
-  execFileSync(process.execPath, [cli, ...args], {
+  return spawn(process.execPath, [cli, ...args], {
     cwd: client,
     stdio: 'inherit',
     env: {

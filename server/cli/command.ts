@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { embeddedFolderIn } from '../models/connection/disk';
 import { openDatabase } from '../models/connection/open';
 import type { Database } from '../models/database';
 import { isOutage, unwrapped } from '../models/database-errors';
@@ -7,13 +9,22 @@ import type { Settings } from './settings';
 export async function withDatabase(
   settings: Settings,
   work: (database: Database) => Promise<void>,
+  open = openDatabase,
 ): Promise<void> {
-  const database = await openDatabase(settings);
+  const database = await open(settings);
   try {
     await work(database);
   } finally {
     await database.close();
   }
+}
+
+/** For commands where a new, empty database can only mean a wrong DATA_DIR. */
+export function requireDatabase({ dataDir, databaseUrl }: Settings): void {
+  if (databaseUrl || existsSync(embeddedFolderIn(dataDir))) return;
+  throw new OperatorError(
+    `There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL.`,
+  );
 }
 
 function inWords(error: unknown): unknown {

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { ROLES, type Role } from '@barbershop/core/status';
+import { Argument, program } from 'commander';
 import { version } from '../../package.json';
 import { runCommand, withDatabase } from './command';
 import { readSettings } from './settings';
@@ -13,6 +14,8 @@ Settings are environment variables:
   PUBLIC_URL    where people reach the server; every link starts with it
   SMTP_URL      mail server; without one, mail goes to the outbox
   MAIL_FROM     sender's address (no-reply at PUBLIC_URL's host)
+program
+  MAIL_FROM     the sender's address (no-reply@ the host of PUBLIC_URL)
   TRUST_PROXY   number or addresses of the reverse proxies in front (0)`;
 
 program
@@ -43,5 +46,48 @@ program
       importStreetsFrom(file, database),
     );
   });
+
+program
+  .command('backup')
+  .description('save everything, photos included, to one file')
+  .argument('<file>')
+  .action(async (file: string) => {
+    const { backUpTo } = await import('./backups');
+    await backUpTo(file, readSettings(process.env));
+  });
+
+program
+  .command('restore')
+  .description('fill the database from a backup of either kind of database')
+  .argument('<file>')
+  .option('--force', 'replace the data that is there', false)
+  .action(async (file: string, { force }: { force: boolean }) => {
+    const { restoreFrom } = await import('./backups');
+    await restoreFrom(file, force, readSettings(process.env));
+  });
+
+program
+  .command('set-role')
+  .description("change an account's role")
+  .argument('<email>')
+  .addArgument(new Argument('<role>').choices(ROLES))
+  .option(
+    '--close-shop',
+    "close the barber's shop although it has customers",
+    false,
+  )
+  .action(
+    async (
+      email: string,
+      role: Role,
+      { closeShop }: { closeShop: boolean },
+    ) => {
+      const { setRole } = await import('./set-role');
+      await setRole(
+        { email, role, mayCloseShop: closeShop },
+        readSettings(process.env),
+      );
+    },
+  );
 
 await runCommand(() => program.parseAsync());

@@ -40,10 +40,14 @@ const environment = z.object({
     .union([z.ipv6(), z.hostname()], 'must be an IP address or a host name')
     .default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: urlOf(
-    /^postgres(ql)?$/,
-    'postgres://user:password@localhost/barbershop',
-  ).optional(),
+  // Not checked as a URL, since the form for a Unix socket has no host.
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be a URL such as postgres://user:password@localhost/barbershop',
+    )
+    .optional(),
   PUBLIC_URL: urlOf(/^https?$/, 'https://book.example.com')
     .transform((text) => new URL(text))
     .refine(

@@ -6,7 +6,7 @@ import { packageRoot } from '../paths';
 import { FOR_GOOD } from './answer';
 
 const WEB_BUILD = join(packageRoot, 'dist/web');
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const BUILT_FILE = /^\/(_expo|assets)\/|\.\w+$/;
 
 function securityHeaders(publicUrl: string): RequestHandler {

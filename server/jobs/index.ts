@@ -1,6 +1,7 @@
 import { DAY_MS } from '@barbershop/core/calendar-date';
 import type { Backend } from '../backend';
 import { checkpoint, vacuumChangedTables } from '../models/connection/upkeep';
+import { keepDailyBackups } from './daily-backup';
 import { dropExpiredRows } from './expiry';
 import { mailUncollectedNotices } from './notice-mail';
 import { purgeDeletedAccounts } from './purge';
@@ -21,6 +22,7 @@ export const jobs = {
 
 /** What a PostgreSQL server does for itself, or has its operator do. */
 export const embeddedJobs = {
+  backup: { everyMs: 3_600_000, run: keepDailyBackups },
   checkpoint: { everyMs: 60_000, run: ({ database }) => checkpoint(database) },
   vacuum: {
     everyMs: 10_000,

@@ -1,6 +1,10 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 
+export function embeddedFolderIn(dataDir: string): string {
+  return join(dataDir, 'database');
+}
+
 /** Returns once the file or folder is on the disk itself. */
 export function flushDescriptor(descriptor: number): void {
   // Windows cannot flush a folder, and journals its entries anyway.

@@ -17,6 +17,7 @@ export const appointment = z.object({
   shopOffsetMin: z
     .number()
     .describe("The shop's minutes east of UTC at the start"),
+  timeZone: z.string(),
   serviceName: z.string(),
   durationMin: z.number(),
   priceCents: z.number(),

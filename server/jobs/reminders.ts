@@ -5,7 +5,7 @@ import { isLive } from '@barbershop/core/status';
 import { dateIn, instantAt } from '@barbershop/core/zone';
 import { setImmediate } from 'node:timers/promises';
 import type { Backend } from '../backend';
-import { listAppointments, readAppointment } from '../models/appointment-views';
+import { listUpcoming, readAppointment } from '../models/appointment-views';
 import { claimDueReminders } from '../models/appointments';
 import type { Db } from '../models/database';
 import { changeShop, type ShopRow } from '../models/shops';
@@ -60,17 +60,8 @@ async function summarise(tx: Db, shop: ShopRow, now: Date): Promise<void> {
 
   const edge = (minute: number): string =>
     new Date(instantAt(timeZone, dateAfter(today, 1), minute)).toISOString();
-  const tomorrow = {
-    from: edge(0),
-    to: edge(MINUTES_PER_DAY),
-    limit: MINUTES_PER_DAY,
-  };
-  const { items } = await listAppointments(
-    tx,
-    { shopId },
-    { view: 'upcoming', ...tomorrow },
-    now,
-  );
+  const tomorrow = { from: edge(0), to: edge(MINUTES_PER_DAY) };
+  const items = await listUpcoming(tx, { shopId }, now, tomorrow);
   if (!items[0]) return;
   const title = `${items.length} ${items.length === 1 ? 'appointment' : 'appointments'} tomorrow`;
   await storedNotifier(tx, now).send(

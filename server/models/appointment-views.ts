@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { CleanInputOf } from '@barbershop/core/contract';
 import type {
   Appointment,
@@ -8,7 +7,16 @@ import type { List } from '@barbershop/core/contract/call';
 import { instant, uuid } from '@barbershop/core/contract/fields';
 import { notFound } from '@barbershop/core/refusal';
 import { offsetAt } from '@barbershop/core/zone';
-import { and, asc, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { onlyRow, prepared, type Db } from './database';
 import { pageOf, readCursor } from './paging';
@@ -28,25 +36,34 @@ const PAGE_SIZE = 200;
 const timeKey = z.tuple([instant, uuid]);
 const param = sql.placeholder;
 
+const isoOf = (column: SQLWrapper): SQL<string> =>
+  sql`${column}`.mapWith((text: string) => new Date(text).toISOString());
+const ifPresent = (column: SQLWrapper): SQL<string | null> =>
+  sql`case when ${profiles.deletionRequestedAt} is null then ${column} end`;
+const ifOpen = (column: SQLWrapper): SQL<string | null> =>
+  sql`case when ${shops.closedAt} is null then ${column} end`;
+
+/** In their final form, since reshaping each row afterwards costs a week's agenda a fifth of its time. */
 const columns = {
   id: appointments.id,
   shopId: appointments.shopId,
   customerId: appointments.customerId,
   serviceId: appointments.serviceId,
   status: appointments.status,
-  startAt: appointments.startAt,
-  endAt: appointments.endAt,
+  startAt: isoOf(appointments.startAt),
+  endAt: isoOf(appointments.endAt),
   serviceName: appointments.serviceName,
+  durationMin: sql<number>`date_part('epoch', end_at - start_at) / 60`,
   priceCents: appointments.priceCents,
   points: appointments.points,
   cancelCutoffHours: appointments.cancelCutoffHours,
   cancelledBy: appointments.cancelledBy,
   note: appointments.note,
-  remindAt: appointments.remindAt,
-  createdAt: appointments.createdAt,
+  remindAt: isoOf(appointments.remindAt),
+  createdAt: isoOf(appointments.createdAt),
   customerName,
-  customerPhone: profiles.phone,
-  customerPhotoId: profiles.photoId,
+  customerPhone: ifPresent(profiles.phone),
+  customerPhotoUrl: ifPresent(profiles.photoId).mapWith(photoUrlOf),
   customerGone: sql<boolean>`${profiles.deletionRequestedAt} is not null`,
   customerVisits: shopCustomers.visits,
   customerNoShows: shopCustomers.noShows,
@@ -55,9 +72,9 @@ const columns = {
   currency: shops.currency,
   timeZone: shops.timeZone,
   shopName,
-  shopAddress: shops.address,
-  shopPhone: shops.phone,
-  shopPhotoId: shops.photoId,
+  shopAddress: sql<string>`coalesce(${ifOpen(shops.address)}, '')`,
+  shopPhone: ifOpen(shops.phone),
+  shopPhotoUrl: ifOpen(shops.photoId).mapWith(photoUrlOf),
   shopClosed: sql<boolean>`${shops.closedAt} is not null`,
 };
 
@@ -84,20 +101,9 @@ function viewQuery(
       .limit(param('limit')),
   );
   return async (db, values) =>
-    (await statement(db).execute(values)).map(
-      ({ timeZone, customerPhotoId, shopPhotoId, ...row }) => ({
-        ...row,
-        startAt: row.startAt.toISOString(),
-        endAt: row.endAt.toISOString(),
-        remindAt: row.remindAt?.toISOString() ?? null,
-        createdAt: row.createdAt.toISOString(),
-        shopOffsetMin: offsetAt(timeZone, row.startAt.getTime()),
-        durationMin: (row.endAt.getTime() - row.startAt.getTime()) / MINUTE_MS,
-        customerPhone: row.customerGone ? null : row.customerPhone,
-        customerPhotoUrl: row.customerGone ? null : photoUrlOf(customerPhotoId),
-        shopAddress: row.shopClosed ? '' : row.shopAddress,
-        shopPhone: row.shopClosed ? null : row.shopPhone,
-        shopPhotoUrl: row.shopClosed ? null : photoUrlOf(shopPhotoId),
+    (await statement(db).execute(values)).map((row) =>
+      Object.assign(row, {
+        shopOffsetMin: offsetAt(row.timeZone, Date.parse(row.startAt)),
       }),
     );
 }
@@ -147,7 +153,11 @@ const VIEWS: Record<
 const SCOPES = {
   shop: ofShop,
   customer: ofCustomer,
-  both: and(ofShop, ofCustomer),
+  // Not `=`, so that the planner goes by the customer's few rows and not the shop's many.
+  both: and(
+    ofCustomer,
+    sql`${appointments.shopId} is not distinct from ${param('shopId')}`,
+  ),
 };
 const listQueries = new Map<string, ReturnType<typeof viewQuery>>();
 
@@ -212,14 +222,14 @@ export async function listUpcoming(
   db: Db,
   whose: { shopId?: string; customerId?: string },
   now: Date,
+  range: { from?: string; to?: string } = {},
 ): Promise<Appointment[]> {
-  const { items } = await listAppointments(
-    db,
-    whose,
-    { view: 'upcoming', limit: Number.MAX_SAFE_INTEGER - 1 },
-    now,
-  );
-  return items;
+  const everyOne = {
+    view: 'upcoming',
+    limit: Number.MAX_SAFE_INTEGER - 1,
+  } as const;
+  return (await listAppointments(db, whose, { ...everyOne, ...range }, now))
+    .items;
 }
 
 const appointmentCounts = prepared('appointment_counts', (db) =>

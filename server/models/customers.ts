@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { List } from '@barbershop/core/contract/call';
 import type { Customer, LinkSource } from '@barbershop/core/contract/customers';
 import { notFound } from '@barbershop/core/refusal';
-import { and, eq, isNull, like, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from './database';
 import { nameKey, pageOf, readCursor, type PageRequest } from './paging';
 import { photoUrlOf } from './photos';
@@ -36,10 +36,10 @@ export async function readCustomers(
 ): Promise<List<Customer>> {
   const limit = page.limit ?? PAGE_SIZE;
   const after = readCursor(page, nameKey);
-  const inOrder = sql`${profiles.searchName} collate "C", ${profiles.id}`;
+  const inOrder = sql`${shopCustomers.searchKey} collate "C", ${shopCustomers.customerId}`;
   const rows = await db
     .select({
-      searchName: profiles.searchName,
+      searchKey: shopCustomers.searchKey,
       photoId: profiles.photoId,
       lastVisitAt: shopCustomers.lastVisitAt,
       shown: {
@@ -71,7 +71,7 @@ export async function readCustomers(
   return pageOf(
     rows,
     limit,
-    (row) => [row.searchName, row.shown.id],
+    (row) => [row.searchKey, row.shown.id],
     (row) => ({
       ...row.shown,
       photoUrl: photoUrlOf(row.photoId),
@@ -88,9 +88,9 @@ export function searchCustomers(
 ): Promise<List<Customer>> {
   // A national number's leading 0 is absent from the same number saved with its country code.
   const digits = query.replace(/\D/g, '').replace(/^0+(?=\d{4})/, '');
-  const matches = or(
-    hasEveryWord(profiles.searchName, query),
-    PHONE_LIKE.test(query) ? like(profiles.phone, `%${digits}%`) : undefined,
+  const matches = hasEveryWord(
+    shopCustomers.searchKey,
+    PHONE_LIKE.test(query) ? digits : query,
   );
   return readCustomers(
     db,
@@ -177,8 +177,9 @@ export async function recountVisits(
   db: Db,
   where: SQL | undefined,
 ): Promise<void> {
+  // Not `=`, so that the planner goes by the customer's few rows and not the shop's many.
   const theirs = sql`from appointments
-    where shop_id = shop_customers.shop_id and customer_id = shop_customers.customer_id`;
+    where shop_id is not distinct from shop_customers.shop_id and customer_id = shop_customers.customer_id`;
   await db.execute(sql`
     update shop_customers set
       (visits, no_shows, last_visit_at) = (

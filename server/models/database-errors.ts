@@ -46,7 +46,6 @@ const CONSTRAINT_REFUSALS: Record<string, () => Refusal> = {
   appointments_no_overlap: slotTaken,
   appointments_pkey: idReused,
   points_one_undo_per_redemption: alreadyUndone,
-  receipts_pkey: idReused,
   shop_customers_balance_limit: balanceTooLarge,
   shops_one_per_barber: () =>
     conflict('shop_exists', 'You already have a shop'),

@@ -39,6 +39,19 @@ export function prepared<Statement>(
   return memoized((db: Db) => build(db).prepare(name));
 }
 
+/**
+ * Awaits steps of a transaction that were sent at once, to save round trips. It fails only
+ * once all have ended, so that none runs on after the rollback.
+ */
+export async function together<const Steps extends readonly unknown[]>(
+  steps: Steps,
+): Promise<{ -readonly [Index in keyof Steps]: Awaited<Steps[Index]> }> {
+  for (const outcome of await Promise.allSettled(steps)) {
+    if (outcome.status === 'rejected') throw outcome.reason;
+  }
+  return Promise.all(steps);
+}
+
 // Drizzle's own transactions make a new session each time, which would discard prepared queries.
 async function transact<Result>(
   pool: pg.Pool,
@@ -48,8 +61,10 @@ async function transact<Result>(
   try {
     for (let attempt = 1; ; attempt++) {
       try {
-        await client.query('begin');
-        const result = await work(dbOn(client));
+        const [, result] = await together([
+          client.query('begin'),
+          work(dbOn(client)),
+        ]);
         await client.query('commit');
         return result;
       } catch (error) {

@@ -1,11 +1,15 @@
 import { DAY_MS } from '@barbershop/core/calendar-date';
 import { eq, lt, sql } from 'drizzle-orm';
-import { prepared, type Db } from './database';
+import { onlyRow, prepared, type Db } from './database';
 import { idReused } from './database-errors';
 import { receipts } from './schema';
 import { digest } from './sessions';
 
 const KEPT_MS = 90 * DAY_MS;
+
+interface Identified {
+  id?: string | undefined;
+}
 
 interface Attempt {
   callName: string;
@@ -13,44 +17,50 @@ interface Attempt {
   now: Date;
 }
 
-const receiptById = prepared('receipt_by_id', (db) =>
-  db
-    .select()
-    .from(receipts)
-    .where(eq(receipts.id, sql.placeholder('id'))),
-);
-
 const newReceipt = prepared('new_receipt', (db) =>
-  db.insert(receipts).values({
-    id: sql.placeholder('id'),
-    fingerprint: sql.placeholder('fingerprint'),
-    result: sql.placeholder('result'),
-    createdAt: sql.placeholder('createdAt'),
-  }),
+  db
+    .insert(receipts)
+    .values({
+      id: sql.placeholder('id'),
+      fingerprint: sql.placeholder('fingerprint'),
+      createdAt: sql.placeholder('now'),
+    })
+    .onConflictDoNothing(),
 );
 
 /**
- * Runs `work` unless the same caller already made the same call with this `id`, and then
- * gives the first result. Hold the shop's lock, so that two copies take turns.
+ * Takes a call's `id`, or gives the receipt of the same caller's same call with it. A second
+ * copy waits here for the first to commit, and a refused call leaves its id free.
  */
-export async function once<Result extends Record<string, string | number>>(
+export async function findRepeat(
   tx: Db,
   { callName, caller, now }: Attempt,
-  input: { id?: string | undefined },
+  input: Identified,
+): Promise<typeof receipts.$inferSelect | null> {
+  const { id } = input;
+  if (!id) return null;
+  const fingerprint = digest(JSON.stringify([callName, caller.id, input]));
+  const { rowCount } = await newReceipt(tx).execute({ id, fingerprint, now });
+  if (rowCount === 1) return null;
+  const receipt = onlyRow(
+    await tx.select().from(receipts).where(eq(receipts.id, id)),
+  );
+  if (receipt.fingerprint !== fingerprint) throw idReused();
+  return receipt;
+}
+
+/** Runs `work`, or for a repeated call gives its first result. */
+export async function once<Result extends Record<string, string | number>>(
+  tx: Db,
+  attempt: Attempt,
+  input: Identified,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  if (!input.id) return work();
-  const fingerprint = digest(JSON.stringify([callName, caller.id, input]));
-  const [receipt] = await receiptById(tx).execute({ id: input.id });
-  if (receipt && receipt.fingerprint !== fingerprint) throw idReused();
-  if (receipt) return receipt.result as Result;
+  const repeat = await findRepeat(tx, attempt, input);
+  if (repeat) return repeat.result as Result;
   const result = await work();
-  await newReceipt(tx).execute({
-    id: input.id,
-    fingerprint,
-    result,
-    createdAt: now,
-  });
+  if (input.id)
+    await tx.update(receipts).set({ result }).where(eq(receipts.id, input.id));
   return result;
 }
 

@@ -40,7 +40,7 @@ const fromPriceCents = sql<
 const hasHours = sql<boolean>`exists (select from availability_blocks where shop_id = shops.id)`;
 
 /** Whether strangers can come across the shop. */
-const isFindable = sql`exists (select from listings where id = shops.id)`;
+const isFindable = sql`(select true from listings where id = shops.id)`;
 
 function isLinkedTo(callerId: string | Placeholder): SQL {
   return sql`exists (select from shop_customers link where link.shop_id = shops.id and link.customer_id = ${callerId})`;

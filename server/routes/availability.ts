@@ -53,15 +53,23 @@ async function findStranded(
 ): Promise<{ after: Schedule; stranded: Appointment[] }> {
   const before = await readComingSchedule(db, context, change.shopId);
   const after = withChange(before, change);
-  const upcoming = await listUpcoming(
+  const starts = before.busy
+    .filter((span) => isStranded(span, before, after))
+    .map(({ start }) => start);
+  if (starts.length === 0) return { after, stranded: [] };
+  const around = await listUpcoming(
     db,
     { shopId: change.shopId },
     context.now,
+    {
+      from: new Date(Math.min(...starts)).toISOString(),
+      to: new Date(Math.max(...starts) + 1).toISOString(),
+    },
   );
   return {
     after,
-    stranded: upcoming.filter((booked) =>
-      isStranded(spanOf(booked), before, after),
+    stranded: around.filter(({ startAt }) =>
+      starts.includes(Date.parse(startAt)),
     ),
   };
 }

@@ -5,6 +5,8 @@ import type { Service } from '@barbershop/core/contract/services';
 import { LIMITS } from '@barbershop/core/limits';
 import { conflict, invalid, notFound, Refusal } from '@barbershop/core/refusal';
 import { reminderTime } from '@barbershop/core/reminders';
+import type { Status } from '@barbershop/core/status';
+import { offsetAt } from '@barbershop/core/zone';
 import { countOwnBookings, insertAppointment } from '../models/appointments';
 import {
   changeLink,
@@ -12,9 +14,14 @@ import {
   linkCustomer,
   readCustomer,
 } from '../models/customers';
-import { once } from '../models/receipts';
+import { together } from '../models/database';
+import { findRepeat } from '../models/receipts';
 import { lockShopOfService, readService } from '../models/services';
-import { tellBarber, tellCustomer } from '../services/appointment-notices';
+import {
+  tellBarber,
+  tellCustomer,
+  type NoticeTopic,
+} from '../services/appointment-notices';
 import {
   claimTime,
   readFromBook,
@@ -46,7 +53,7 @@ async function linkSelf(
   { tx, shop, now }: Turn,
   customerId: string,
 ): Promise<string> {
-  const [held] = await Promise.all([
+  const [held] = await together([
     countOwnBookings(tx, shop.id, customerId, now),
     linkCustomer(tx, { shopId: shop.id, customerId }, 'follow', now),
   ]);
@@ -74,57 +81,60 @@ async function listChosenCustomer(
   return customerId;
 }
 
-async function announce(
+function announce(
   { tx, shop, role, now }: Turn,
-  booked: Appointment,
-): Promise<void> {
-  if (role === 'barber') return tellCustomer(tx, 'booked', booked, now);
-  if (booked.status === 'requested')
-    return tellBarber(tx, shop.ownerId, 'requested', booked, now);
-  await Promise.all([
+  booked: NoticeTopic,
+  status: Status,
+): Promise<void>[] {
+  if (role === 'barber') return [tellCustomer(tx, 'booked', booked, now)];
+  if (status === 'requested')
+    return [tellBarber(tx, shop.ownerId, 'requested', booked, now)];
+  return [
     tellBarber(tx, shop.ownerId, 'booked', booked, now),
     tellCustomer(tx, 'confirmed', booked, now),
-  ]);
+  ];
 }
 
 async function book(
   turn: Turn,
   callerId: string,
+  service: Service,
   booking: Booking,
 ): Promise<Appointment> {
   const { tx, shop, role, now } = turn;
-  const service = await readService(tx, booking.serviceId);
   assertTermsHold(service, booking);
-  const { start, end } = await claimTime(
-    turn,
-    booking.startAt,
-    service.durationMin,
-  );
-  const customerId = await (role === 'barber'
-    ? listChosenCustomer(turn, booking)
-    : linkSelf(turn, callerId));
-  const id = booking.id ?? randomUUID();
-  const [, booked] = await Promise.all([
+  const [{ start, end }, customerId] = await together([
+    claimTime(turn, booking.startAt, service.durationMin),
+    role === 'barber'
+      ? listChosenCustomer(turn, booking)
+      : linkSelf(turn, callerId),
+  ]);
+  const status = role === 'barber' ? 'confirmed' : statusOfRequest(shop);
+  const topic = {
+    id: booking.id ?? randomUUID(),
+    shopId: shop.id,
+    customerId,
+    serviceName: service.name,
+    startAt: new Date(start),
+    shopOffsetMin: offsetAt(shop.timeZone, start),
+  };
+  const [, booked] = await together([
     insertAppointment(tx, {
-      id,
-      shopId: shop.id,
-      customerId,
+      ...topic,
       serviceId: service.id,
-      startAt: new Date(start),
       endAt: new Date(end),
-      serviceName: service.name,
       priceCents: service.priceCents,
       points: service.points,
       cancelCutoffHours: shop.cancelCutoffHours,
-      status: role === 'barber' ? 'confirmed' : statusOfRequest(shop),
+      status,
       bookedBy: role,
       note: booking.note ?? null,
       remindAt: reminderTime(start, now),
       createdAt: now,
     }),
-    readFromBook(turn, id),
+    readFromBook(turn, topic.id),
+    ...announce(turn, topic, status),
   ]);
-  await announce(turn, booked);
   return booked;
 }
 
@@ -142,16 +152,17 @@ export const bookingRoutes = {
       );
     }
     return context.transaction(async (tx) => {
-      const shop = await lockShopOfService(tx, booking.serviceId, caller.id);
+      const [shop, service, repeat] = await together([
+        lockShopOfService(tx, booking.serviceId, caller.id),
+        readService(tx, booking.serviceId),
+        findRepeat(tx, context, booking),
+      ]);
       if (caller.role === 'barber' && shop.id !== caller.shopId)
         throw notFound('Service');
       const turn = { tx, shop, role: caller.role, now };
-      let booked: Appointment | undefined;
-      const { id } = await once(tx, context, booking, async () => {
-        booked = await book(turn, caller.id, booking);
-        return { id: booked.id };
-      });
-      return booked ?? readFromBook(turn, id);
+      return repeat
+        ? readFromBook(turn, repeat.id)
+        : book(turn, caller.id, service, booking);
     });
   },
 } satisfies Partial<Routes>;

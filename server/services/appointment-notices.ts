@@ -4,6 +4,13 @@ import type { NoticeKind } from '@barbershop/core/notifier';
 import type { Db } from '../models/database';
 import { storedNotifier } from './notifier';
 
+export interface NoticeTopic extends Pick<
+  Appointment,
+  'id' | 'shopId' | 'customerId' | 'serviceName' | 'shopOffsetMin'
+> {
+  startAt: Date | string;
+}
+
 const FOR_CUSTOMER = {
   booked: '{shop} booked you in',
   confirmed: '{shop} confirmed your appointment',
@@ -31,8 +38,10 @@ const wallClock = new Intl.DateTimeFormat('en-US', {
 });
 
 /** The server does not know the reader's zone, so it gives the time on the shop's wall. */
-export function shopTimeOf({ startAt, shopOffsetMin }: Appointment): string {
-  return wallClock.format(Date.parse(startAt) + shopOffsetMin * MINUTE_MS);
+export function shopTimeOf({ startAt, shopOffsetMin }: NoticeTopic): string {
+  return wallClock.format(
+    new Date(startAt).getTime() + shopOffsetMin * MINUTE_MS,
+  );
 }
 
 function tell(
@@ -40,7 +49,7 @@ function tell(
   userId: string,
   kind: NoticeKind,
   title: string,
-  about: Appointment,
+  about: NoticeTopic,
   now: Date,
 ): Promise<void> {
   const { id, shopId, customerId, serviceName } = about;
@@ -56,7 +65,7 @@ function tell(
 export function tellCustomer(
   tx: Db,
   kind: keyof typeof FOR_CUSTOMER,
-  about: Appointment,
+  about: NoticeTopic,
   now: Date,
 ): Promise<void> {
   return tell(tx, about.customerId, kind, FOR_CUSTOMER[kind], about, now);
@@ -66,7 +75,7 @@ export function tellBarber(
   tx: Db,
   barberId: string,
   kind: keyof typeof FOR_BARBER,
-  about: Appointment,
+  about: NoticeTopic,
   now: Date,
 ): Promise<void> {
   return tell(tx, barberId, kind, FOR_BARBER[kind], about, now);

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 import { databaseOver, type Database } from '../database';
 
@@ -6,11 +7,19 @@ export const APPLICATION_NAME = 'barbershop';
 /** The query that meets a lost connection reports it, and the pool makes a new one. */
 function outlive(): void {}
 
+/** Statements that are sent at once leave in one system call, which is most of their cost. */
+class BatchingSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function postgresDatabase(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
     application_name: APPLICATION_NAME,
     pipeline: true,
+    stream: () => new BatchingSocket(),
     connectionTimeoutMillis: 10_000,
     // A connection holds its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 0,

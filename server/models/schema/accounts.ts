@@ -75,7 +75,7 @@ export const sessions = pgTable(
 export const receipts = pgTable('receipts', {
   id: uuid().primaryKey(),
   fingerprint: text().notNull(),
-  result: jsonb().notNull(),
+  result: jsonb(),
   createdAt: instant().notNull(),
 });
 

@@ -50,9 +50,9 @@ export const appointments = pgTable(
       columns: [table.shopId, table.customerId],
       foreignColumns: [shopCustomers.shopId, shopCustomers.customerId],
     }),
-    index().on(table.shopId, table.startAt),
+    index().on(table.shopId, table.startAt, table.id),
     index('appointments_live')
-      .on(table.shopId, table.startAt, table.endAt)
+      .on(table.shopId, table.startAt, table.id, table.endAt)
       .where(IS_LIVE),
     index().on(table.customerId, table.startAt),
     index().on(table.serviceId),

@@ -29,6 +29,8 @@ export const shopCustomers = pgTable(
       .references(() => profiles.id),
     source: linkSource().notNull(),
     notes: text(),
+    /** The profile's search name and phone, copied by triggers, so that a list reads one table. */
+    searchKey: text().notNull().default(''),
     /** Under the customer's "My barbers". */
     followed: boolean().notNull().default(true),
     /** On the barber's list. */
@@ -45,6 +47,11 @@ export const shopCustomers = pgTable(
   (table) => [
     primaryKey({ columns: [table.shopId, table.customerId] }),
     index().on(table.customerId),
+    index('shop_customers_by_name').on(
+      table.shopId,
+      sql`search_key collate "C"`,
+      table.customerId,
+    ),
     check('shop_customers_balance', sql`balance >= 0`),
     // Two balances at the limit still add up within an integer.
     check(

@@ -48,6 +48,7 @@ export const shops = pgTable(
   },
   (table) => [
     index().on(table.nextSummaryAt),
+    index('shops_by_name').on(sql`search_name collate "C"`, table.id),
     index()
       .on(table.photoId)
       .where(sql`photo_id is not null`),

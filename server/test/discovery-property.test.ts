@@ -1,3 +1,4 @@
+import { clockTimeAt } from '@barbershop/core/clock-time';
 import {
   distanceKm,
   wrapLongitude,
@@ -5,7 +6,7 @@ import {
 } from '@barbershop/core/distance';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { startWorld } from './world';
+import { everyDay, startWorld } from './world';
 
 const world = await startWorld();
 const { api } = await world.customer();
@@ -79,4 +80,47 @@ test('the indexed search, page by page, equals haversine over all shops', async 
     { seed: 2, numRuns: 200 },
   );
   expect(listed).toBeGreaterThan(1000);
+});
+
+test('a day filter agrees with the slot list, across clock changes too', async () => {
+  const here = { lat: 20, lng: 20 };
+  const { api, shopId, serviceId } = await world.shop({
+    ...here,
+    timeZone: 'America/New_York',
+  });
+  const quarters = (min: number, max: number) =>
+    fc.integer({ min, max }).map((count) => count * 15);
+  const outcomes = new Set<boolean>();
+  for (const [date, midnight] of [
+    ['2027-01-12', '2027-01-12T05:00Z'],
+    ['2027-03-14', '2027-03-14T05:00Z'],
+    ['2027-11-07', '2027-11-07T04:00Z'],
+  ] as const) {
+    // The barber's sign-in would otherwise lapse on the way to these dates.
+    await world.sql('update sessions set last_used_at = $1', [midnight]);
+    await fc.assert(
+      fc.asyncProperty(
+        quarters(0, 12),
+        quarters(1, 10),
+        quarters(1, 8),
+        quarters(-4, 14),
+        async (opens, length, durationMin, minute) => {
+          world.setClock(Date.parse(midnight) + minute * 60_000);
+          await api.setHours({
+            shopId,
+            blocks: everyDay(clockTimeAt(opens), clockTimeAt(opens + length)),
+          });
+          await api.editService({ serviceId, durationMin });
+          const [slot] = (await api.listSlots({ shopId, serviceId, date }))
+            .items;
+          const [listing] = (await api.discoverShops({ ...here, freeOn: date }))
+            .items;
+          expect(listing?.nextFreeAt).toBe(slot?.startAt);
+          outcomes.add(Boolean(slot));
+        },
+      ),
+      { seed: 3, numRuns: 60 },
+    );
+  }
+  expect(outcomes.size).toBe(2);
 });

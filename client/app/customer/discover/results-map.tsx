@@ -10,7 +10,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { ListingCard } from '@/components/listing-card';
-import { canShowMap, ShopMap, type Circle } from '@/components/map';
+import {
+  canShowMap,
+  ShopMap,
+  type Circle,
+  type MapPin,
+} from '@/components/map';
 import { QueryState } from '@/components/query-state';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -25,6 +30,19 @@ const SAME_SPOT_KM = 0.1;
 /** A wider cluster needs no cards, since the map zooms in on it. */
 function atOneSpot(pins: ShopPin[]): boolean {
   return pins.every((pin) => distanceKm(pin, pins[0] ?? pin) <= SAME_SPOT_KM);
+}
+
+/** A thousand pins share a few dozen prices, and formatting one is slow on a phone. */
+function mapPinsOf(pins: ShopPin[]): MapPin[] {
+  const captions = new Map<string, string>();
+  return pins.map(({ id, name, lat, lng, fromPriceCents, currency }) => {
+    const price = `${fromPriceCents} ${currency}`;
+    const caption =
+      captions.get(price) ??
+      formatMoney(fromPriceCents, currency).replace(/[.,]00(?!\d)/, '');
+    captions.set(price, caption);
+    return { id, lat, lng, caption, label: `${name}, from ${caption}` };
+  });
 }
 
 interface ChosenProps {
@@ -95,13 +113,7 @@ export function ResultsMap({
           label="Map of nearby shops"
           focus={area}
           showRadius
-          pins={pins.map(({ id, name, lat, lng, fromPriceCents, currency }) => {
-            const caption = formatMoney(fromPriceCents, currency).replace(
-              /[.,]0{2}(?!\d)/,
-              '',
-            );
-            return { id, lat, lng, caption, label: `${name}, from ${caption}` };
-          })}
+          pins={mapPinsOf(pins)}
           chosenId={chosenIds.length === 1 ? chosenIds[0] : null}
           onChoose={(ids) => setChoice({ area, ids: new Set(ids) })}
           onViewMove={(view) => setMoved({ area, view })}

@@ -18,7 +18,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import * as z from 'zod';
-import { onlyRow, prepared, type Db } from './database';
+import { onlyRow, prepared, preparedRaw, type Db } from './database';
 import { pageOf, readCursor } from './paging';
 import { photoUrlOf } from './photos';
 import { customerName } from './profiles';
@@ -36,22 +36,19 @@ const PAGE_SIZE = 200;
 const timeKey = z.tuple([instant, uuid]);
 const param = sql.placeholder;
 
-const isoOf = (column: SQLWrapper): SQL<string> =>
-  sql`${column}`.mapWith((text: string) => new Date(text).toISOString());
 const ifPresent = (column: SQLWrapper): SQL<string | null> =>
   sql`case when ${profiles.deletionRequestedAt} is null then ${column} end`;
 const ifOpen = (column: SQLWrapper): SQL<string | null> =>
   sql`case when ${shops.closedAt} is null then ${column} end`;
 
-/** In their final form, since reshaping each row afterwards costs a week's agenda a fifth of its time. */
 const columns = {
   id: appointments.id,
   shopId: appointments.shopId,
   customerId: appointments.customerId,
   serviceId: appointments.serviceId,
   status: appointments.status,
-  startAt: isoOf(appointments.startAt),
-  endAt: isoOf(appointments.endAt),
+  startAt: appointments.startAt,
+  endAt: appointments.endAt,
   serviceName: appointments.serviceName,
   durationMin: sql<number>`date_part('epoch', end_at - start_at) / 60`,
   priceCents: appointments.priceCents,
@@ -59,11 +56,11 @@ const columns = {
   cancelCutoffHours: appointments.cancelCutoffHours,
   cancelledBy: appointments.cancelledBy,
   note: appointments.note,
-  remindAt: isoOf(appointments.remindAt),
-  createdAt: isoOf(appointments.createdAt),
+  remindAt: appointments.remindAt,
+  createdAt: appointments.createdAt,
   customerName,
   customerPhone: ifPresent(profiles.phone),
-  customerPhotoUrl: ifPresent(profiles.photoId).mapWith(photoUrlOf),
+  customerPhotoUrl: ifPresent(profiles.photoId),
   customerGone: sql<boolean>`${profiles.deletionRequestedAt} is not null`,
   customerVisits: shopCustomers.visits,
   customerNoShows: shopCustomers.noShows,
@@ -71,21 +68,42 @@ const columns = {
   pointsRewardThreshold: shops.pointsRewardThreshold,
   currency: shops.currency,
   timeZone: shops.timeZone,
+  shopOffsetMin: sql`0`,
   shopName,
   shopAddress: sql<string>`coalesce(${ifOpen(shops.address)}, '')`,
   shopPhone: ifOpen(shops.phone),
-  shopPhotoUrl: ifOpen(shops.photoId).mapWith(photoUrlOf),
+  shopPhotoUrl: ifOpen(shops.photoId),
   shopClosed: sql<boolean>`${shops.closedAt} is not null`,
-};
+} satisfies Record<keyof Appointment, SQLWrapper>;
+
+const namedColumns = Object.fromEntries(
+  Object.entries(columns).map(([name, column]) => [
+    name,
+    sql`${column}`.as(name),
+  ]),
+);
+
+/** Puts a row's instants, photo ids and offset in their API form; in place, which a long list notices. */
+function finish(row: Appointment): Appointment {
+  const start = new Date(row.startAt);
+  row.startAt = start.toISOString();
+  row.endAt = new Date(row.endAt).toISOString();
+  row.createdAt = new Date(row.createdAt).toISOString();
+  row.remindAt &&= new Date(row.remindAt).toISOString();
+  row.shopOffsetMin = offsetAt(row.timeZone, start.getTime());
+  row.customerPhotoUrl = photoUrlOf(row.customerPhotoUrl);
+  row.shopPhotoUrl = photoUrlOf(row.shopPhotoUrl);
+  return row;
+}
 
 function viewQuery(
   name: string,
   where: SQL | undefined,
   order: typeof asc = asc,
 ): (db: Db, values: Record<string, unknown>) => Promise<Appointment[]> {
-  const statement = prepared(name, (db) =>
+  const statement = preparedRaw<Appointment>(name, (db) =>
     db
-      .select(columns)
+      .select(namedColumns)
       .from(appointments)
       .innerJoin(shops, eq(shops.id, appointments.shopId))
       .innerJoin(profiles, eq(profiles.id, appointments.customerId))
@@ -101,11 +119,7 @@ function viewQuery(
       .limit(param('limit')),
   );
   return async (db, values) =>
-    (await statement(db).execute(values)).map((row) =>
-      Object.assign(row, {
-        shopOffsetMin: offsetAt(row.timeZone, Date.parse(row.startAt)),
-      }),
-    );
+    (await statement(db).execute(values)).rows.map(finish);
 }
 
 const ofShop = eq(appointments.shopId, param('shopId'));

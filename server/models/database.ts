@@ -1,4 +1,6 @@
+import type { Query } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import { sqlStateOf } from './database-errors';
 
@@ -16,7 +18,7 @@ export interface Database {
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
-function memoized<Key extends object, Value>(
+export function memoized<Key extends object, Value>(
   make: (key: Key) => Value,
 ): (key: Key) => Value {
   const made = new WeakMap<Key, Value>();
@@ -37,6 +39,18 @@ export function prepared<Statement>(
   build: (db: Db) => { prepare(name: string): Statement },
 ): (db: Db) => Statement {
   return memoized((db: Db) => build(db).prepare(name));
+}
+
+/** Like `prepared`, giving the driver's own rows: Drizzle's mapping of wide rows is dear. */
+export function preparedRaw<Row extends pg.QueryResultRow>(
+  name: string,
+  build: (db: Db) => { toSQL(): Query },
+): (
+  db: Db,
+) => PgPreparedQuery<PreparedQueryConfig & { execute: pg.QueryResult<Row> }> {
+  return memoized((db: Db) =>
+    db._.session.prepareQuery(build(db).toSQL(), undefined, name, false),
+  );
 }
 
 /**

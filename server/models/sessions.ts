@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Role } from '@barbershop/core/status';
+import DataLoader from 'dataloader';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
-import { prepared, type Db } from './database';
+import { memoized, prepared, type Db } from './database';
 import { profiles, sessions, shops } from './schema';
 
 const IDLE_LIMIT_MS = 30 * DAY_MS;
@@ -33,9 +34,10 @@ export async function startSession(
   return token;
 }
 
-const sessionByToken = prepared('session_by_token', (db) =>
+const sessionsByToken = prepared('sessions_by_token', (db) =>
   db
     .select({
+      tokenHash: sessions.tokenHash,
       id: profiles.id,
       role: profiles.role,
       shopId: shops.id,
@@ -49,9 +51,24 @@ const sessionByToken = prepared('session_by_token', (db) =>
     )
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        // The subquery hides the array's length, which would have it planned anew each time.
+        sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
         isNull(profiles.deletionRequestedAt),
       ),
+    ),
+);
+
+/** Calls that arrive together share one query. Nothing is kept, so a sign-out holds at once. */
+const sessionReader = memoized(
+  (db: Db) =>
+    new DataLoader(
+      async (tokenHashes: readonly string[]) => {
+        const rows = await sessionsByToken(db).execute({ tokenHashes });
+        return tokenHashes.map((hash) =>
+          rows.find((row) => row.tokenHash === hash),
+        );
+      },
+      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
     ),
 );
 
@@ -61,7 +78,7 @@ export async function findCaller(
   now: Date,
 ): Promise<Caller | null> {
   const tokenHash = digest(token);
-  const [session] = await sessionByToken(db).execute({ tokenHash });
+  const session = await sessionReader(db).load(tokenHash);
   if (!session) return null;
   const idle = now.getTime() - session.lastUsedAt.getTime();
   if (idle > IDLE_LIMIT_MS) return null;

@@ -20,7 +20,7 @@ import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
 import { systemRoutes } from './system';
 
-export const routes: Partial<Routes> = {
+export const routes: Routes = {
   ...systemRoutes,
   ...authRoutes,
   ...mailedLinkRoutes,

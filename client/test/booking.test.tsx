@@ -1,148 +1,22 @@
+import { bookAsAnother, bookingScene, offeredTimes } from './booking-scene';
 import {
   at,
-  callsMade,
-  everyDay,
   failCalls,
   fillIn,
   openApp,
   phone,
   screen,
   seed,
-  setClock,
-  setDeviceZone,
   setNetwork,
   tap,
   waitFor,
 } from './harness';
 
 const NOTE = 'Note for your barber (optional)';
-const TIME = /^\d+:\d\d/;
-
-async function openBooking(
-  options?: Parameters<typeof seed.shop>[0],
-  query = '',
-) {
-  const shop = await seed.shop({
-    blocks: everyDay('09:00', '10:00'),
-    ...options,
-  });
-  const customer = await seed.customer();
-  const open = () => openApp(customer, `/shops/${shop.shopId}/book${query}`);
-  const booked = async () => (await customer.api.listAppointments({})).items;
-  return { shop, customer, open, booked };
-}
-
-async function offeredTimes() {
-  const slots = await screen.findAllByRole('radio', { name: TIME });
-  return slots.map(({ props }) => props.accessibilityLabel.replace(/\s/g, ' '));
-}
-
-const bookAsAnother = async (serviceId: string, startAt: string) =>
-  (await seed.customer()).api.requestAppointment({ serviceId, startAt });
-
-describe('the times on offer', () => {
-  test('an hour holds a 30-minute service at 9:00, 9:15 and 9:30 only', async () => {
-    await (await openBooking()).open();
-    expect(await offeredTimes()).toEqual(['9:00 AM', '9:15 AM', '9:30 AM']);
-    expect(
-      screen.getByRole('button', { name: 'Confirm booking' }),
-    ).toBeDisabled();
-  });
-
-  test('times that overlap a confirmed appointment are absent, and cannot be forced', async () => {
-    const { shop, customer, open } = await openBooking();
-    const { id } = await bookAsAnother(shop.serviceId, at(11, '09:00'));
-    await shop.api.setAppointmentStatus({
-      appointmentId: id,
-      status: 'confirmed',
-    });
-    await open();
-    expect(await offeredTimes()).toEqual(['9:30 AM']);
-    await expect(
-      customer.api.requestAppointment({
-        serviceId: shop.serviceId,
-        startAt: at(11, '09:15'),
-      }),
-    ).rejects.toThrow('This time was just taken');
-  });
-
-  test('full and closed days are marked, the first free one is chosen and the next is fetched ahead', async () => {
-    const { shop, open } = await openBooking({
-      blocks: everyDay('09:00', '09:30').filter(({ weekday }) => weekday !== 2),
-    });
-    await bookAsAnother(shop.serviceId, at(11, '09:00'));
-    await open();
-    const day = (name: string) => screen.findByRole('radio', { name });
-    expect(await day('Monday, January 11, Full')).toBeDisabled();
-    expect(await day('Tuesday, January 12, Closed')).toBeDisabled();
-    expect(await day('Wednesday, January 13, 1 free time')).toBeChecked();
-    expect(screen.getAllByRole('radio', { name: /day, / })).toHaveLength(30);
-    await waitFor(() =>
-      expect(datesAskedFor()).toEqual(['2027-01-13', '2027-01-14']),
-    );
-
-    await tap('Open calendar');
-    await tap('Next month');
-    await tap('Monday, February 8');
-    expect(await day('Monday, February 8, 1 free time')).toBeChecked();
-  });
-
-  test('a shop with no free time says so, and can be called', async () => {
-    await (
-      await openBooking({ phone: '2025550100', service: { durationMin: 90 } })
-    ).open();
-    await screen.findByText('No free times in the next 30 days');
-    await tap('Call the shop');
-    expect(phone.openedLinks).toEqual(['tel:2025550100']);
-  });
-});
-
-function datesAskedFor() {
-  const asked = callsMade.filter(({ name }) => name === 'listSlots');
-  return [...new Set(asked.map(({ input }) => input.date))].sort();
-}
-
-describe('time zones', () => {
-  test("a Melbourne morning is shown in Los Angeles time, with the shop's beside it", async () => {
-    await setClock(at(10, '08:00'));
-    setDeviceZone('America/Los_Angeles');
-    const { open, booked } = await openBooking({
-      timeZone: 'Australia/Melbourne',
-    });
-    await open();
-    await tap(/^Tuesday, January 12/);
-    await screen.findByText('Afternoon of Monday, January 11');
-    await tap('2:00 PM, Jan 12, 9:00 AM shop time');
-    await screen.findByText('Mon, Jan 11 · 2:00 PM');
-    await tap('Confirm booking');
-    await screen.findByText('Request sent');
-    expect(await booked()).toMatchObject([{ startAt: at(11, '22:00') }]);
-  });
-
-  test.each([
-    ['America/Sao_Paulo', at(12, '12:00')],
-    ['Pacific/Auckland', at(11, '20:00')],
-  ])(
-    'in %s, a tap on 12 January books 12 January',
-    async (timeZone, startAt) => {
-      await setClock(at(9, '08:00'));
-      setDeviceZone(timeZone);
-      const { open, booked } = await openBooking({ timeZone });
-      await open();
-      await tap(/^Tuesday, January 12/);
-      await tap('9:00 AM');
-      await screen.findByText('Tue, Jan 12 · 9:00 AM');
-      expect(screen.queryByText(/shop time/)).toBeNull();
-      await tap('Confirm booking');
-      await screen.findByText('Request sent');
-      expect(await booked()).toMatchObject([{ startAt }]);
-    },
-  );
-});
 
 describe('confirming', () => {
   test('a request says that it is one, follows its confirmation and goes in the calendar', async () => {
-    const { shop, open, booked } = await openBooking(
+    const { shop, open, booked } = await bookingScene(
       { pointsRewardThreshold: 10 },
       `?startAt=${at(13, '09:15')}`,
     );
@@ -164,7 +38,7 @@ describe('confirming', () => {
   });
 
   test('warnings are shown without refusing, and auto-confirm is said to have confirmed', async () => {
-    const { customer, open } = await openBooking({ autoConfirm: true });
+    const { customer, open } = await bookingScene({ autoConfirm: true });
     const { serviceId } = await seed.shop();
     await customer.api.requestAppointment({
       serviceId,
@@ -180,7 +54,7 @@ describe('confirming', () => {
   });
 
   test('another service keeps the chosen time and brings its own price', async () => {
-    const { shop, customer, booked } = await openBooking();
+    const { shop, customer, booked } = await bookingScene();
     const { shopId, serviceId } = shop;
     await shop.api.offerService({
       shopId,
@@ -201,7 +75,7 @@ describe('confirming', () => {
   });
 
   test('a lost race shows fresh times and keeps the note', async () => {
-    const { shop, open, booked } = await openBooking();
+    const { shop, open, booked } = await bookingScene();
     await open();
     await tap('9:15 AM');
     await tap('9:00 AM');
@@ -223,7 +97,10 @@ describe('confirming', () => {
   });
 
   test('a time from a link that has gone is not booked in silence', async () => {
-    const { shop, open } = await openBooking({}, `?startAt=${at(12, '09:00')}`);
+    const { shop, open } = await bookingScene(
+      {},
+      `?startAt=${at(12, '09:00')}`,
+    );
     await bookAsAnother(shop.serviceId, at(12, '09:00'));
     await open();
     await screen.findByText(/no longer free/);
@@ -233,7 +110,7 @@ describe('confirming', () => {
   });
 
   test('a changed price is shown and asked about again', async () => {
-    const { shop, open, booked } = await openBooking();
+    const { shop, open, booked } = await bookingScene();
     await open();
     await tap('9:00 AM');
     await shop.api.editService({
@@ -254,7 +131,7 @@ describe('confirming', () => {
   });
 
   test('a service that is withdrawn meanwhile leads to the others', async () => {
-    const { shop, open } = await openBooking();
+    const { shop, open } = await bookingScene();
     await open();
     await tap('9:00 AM');
     await shop.api.offerService({
@@ -273,7 +150,7 @@ describe('confirming', () => {
   });
 
   test('a lost answer is retried into the same appointment, though its slot has left the list', async () => {
-    const { shop, open, booked } = await openBooking();
+    const { shop, open, booked } = await bookingScene();
     await open();
     await tap('9:00 AM');
     failCalls('answer_lost', ['requestAppointment']);
@@ -295,7 +172,7 @@ describe('confirming', () => {
   });
 
   test('a note that is too long is refused beside its field, and leaving asks first', async () => {
-    const { open, booked } = await openBooking();
+    const { open, booked } = await bookingScene();
     await open();
     await tap('9:00 AM');
     await fillIn(NOTE, 'x'.repeat(501));
@@ -308,7 +185,7 @@ describe('confirming', () => {
   });
 
   test('offline, it is disabled with the reason until the network is back', async () => {
-    await (await openBooking()).open();
+    await (await bookingScene()).open();
     await tap('9:00 AM');
     setNetwork(false);
     await screen.findByText('You are offline. Changes need a connection.');
@@ -318,41 +195,5 @@ describe('confirming', () => {
     setNetwork(true);
     await tap('Confirm booking');
     expect(await screen.findByText('Request sent')).toBeOnTheScreen();
-  });
-});
-
-describe('moving', () => {
-  async function openMove(startAt: string) {
-    const { shop, customer, booked } = await openBooking();
-    const { id } = await customer.api.requestAppointment({
-      serviceId: shop.serviceId,
-      startAt,
-    });
-    await shop.api.setAppointmentStatus({
-      appointmentId: id,
-      status: 'confirmed',
-    });
-    await shop.api.editService({ serviceId: shop.serviceId, priceCents: 9900 });
-    await openApp(customer, `/shops/${shop.shopId}/book?appointmentId=${id}`);
-    return { id, booked };
-  }
-
-  test('it may overlap its own time, keeps its price and becomes a request again', async () => {
-    const { id, booked } = await openMove(at(13, '09:00'));
-    await screen.findByText(/becomes a request again/);
-    expect(await offeredTimes()).toEqual(['9:15 AM', '9:30 AM']);
-    await tap('9:15 AM');
-    expect(screen.queryByText('$99.00')).toBeNull();
-    await tap('Confirm new time');
-    await screen.findByText('Moved to Wed, Jan 13 at 9:15 AM');
-    expect(await booked()).toMatchObject([
-      { id, startAt: at(13, '09:15'), status: 'requested', priceCents: 2000 },
-    ]);
-  });
-
-  test('past the cutoff it offers no times', async () => {
-    await openMove(at(11, '09:00'));
-    await screen.findByText(/too late to change/);
-    expect(screen.queryByRole('radio')).toBeNull();
   });
 });

@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { useMyAppointments } from '@/hooks/my-appointments';
 import { useAppNavigation, useOpenTab } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
+import { useNow } from '@/hooks/use-now';
 import { formatDay } from '@/services/format';
 import { BookAgainButton } from '../booking/book-again-button';
 import { BarberCard } from './barber-card';
@@ -26,7 +27,9 @@ export function HomeOverview({
   const openTab = useOpenTab();
   const shops = useCall('listMyShops', {});
   const { upcoming, past } = useMyAppointments();
-  const next = upcoming.data?.items.at(0);
+  const now = useNow();
+  // A list that was saved for offline use may begin with visits that are over.
+  const next = upcoming.data?.items.find(({ endAt }) => new Date(endAt) > now);
   const lastVisit = past.data?.items.find(
     ({ status, shopClosed }) => status === 'completed' && !shopClosed,
   );

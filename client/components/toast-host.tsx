@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastAction } from '@/services/toast';
+import { passToastOn, type ToastAction } from '@/services/toast';
 import { radius, size, space, themedStyles } from '@/theme';
 import { Button } from './button';
 import { IconTile } from './icon-tile';
@@ -59,6 +59,7 @@ const card = (params: Params): ReactElement => <ToastCard {...params} />;
 const CARDS = { success: card, error: card, info: card };
 
 export function ToastHost(): ReactElement {
+  useEffect(() => passToastOn, []);
   return (
     <Toast config={CARDS} topOffset={useSafeAreaInsets().top + space.sm} />
   );

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
   label: string;
@@ -10,9 +10,27 @@ type Show = (
   more?: { body?: string; action?: ToastAction },
 ) => void;
 
+let onScreen: ToastShowParams | null = null;
+
+function show(params: ToastShowParams): void {
+  onScreen = params;
+  Toast.show({
+    ...params,
+    onHide: () => {
+      if (onScreen === params) onScreen = null;
+    },
+  });
+}
+
+/** A sheet has its own host, so "Saved" would otherwise close with the sheet. */
+export function passToastOn(): void {
+  if (onScreen) Toast.show(onScreen);
+  onScreen = null;
+}
+
 function showing(type: 'success' | 'error' | 'info'): Show {
   return (title, { body, action } = {}) =>
-    Toast.show({
+    show({
       type,
       text1: title,
       text2: body,

@@ -79,6 +79,7 @@ export function Sheet({
           }
         >
           <ScrollView
+            key={title}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -6,6 +6,7 @@ import type {
 import { useRef, useState } from 'react';
 import { allWrites } from './all-writes';
 import { useOwnShop } from './own-shop';
+import { refresh } from './query-client';
 import { useWrite, type WriteState } from './use-write';
 
 export type HoursEdit = Partial<Omit<HoursChange, 'shopId'>>;
@@ -31,11 +32,17 @@ export function useHoursChange(onSaved: () => void): HoursChangeFlow {
   const { id: shopId } = useOwnShop();
   const [review, setReview] = useState<Review | null>(null);
   const [overtaken, setOvertaken] = useState(false);
+  const [saved, setSaved] = useState(false);
   const conflicted = useRef(false);
 
   const apply = useWrite('applyHoursChange', {
     inline: true,
-    onDone: onSaved,
+    // Waits, so that the next editor cannot start from the old hours.
+    onDone: async () => {
+      setSaved(true);
+      await refresh(['readHours']);
+      onSaved();
+    },
     onRefused: ({ status }) => (conflicted.current = status === 409),
   });
   const preview = useWrite('previewHoursChange', {
@@ -58,6 +65,7 @@ export function useHoursChange(onSaved: () => void): HoursChangeFlow {
     await preview.run({ ...edit, shopId });
   }
 
+  const writes = allWrites(apply, preview);
   return {
     propose: (edit) => {
       apply.clearProblem();
@@ -71,6 +79,7 @@ export function useHoursChange(onSaved: () => void): HoursChangeFlow {
     },
     stranded: review?.stranded ?? null,
     overtaken,
-    ...allWrites(apply, preview),
+    ...writes,
+    busy: writes.busy || saved,
   };
 }

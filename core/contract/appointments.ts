@@ -31,6 +31,7 @@ export const appointment = z.object({
   customerName: z.string(),
   customerPhone: z.string().nullable(),
   customerPhotoUrl: z.string().nullable(),
+  customerGuest: z.boolean().describe('Has no account, and so gets no notices'),
   customerGone: z
     .boolean()
     .describe('The account was deleted or the guest erased'),

@@ -61,6 +61,7 @@ const columns = {
   customerName,
   customerPhone: ifPresent(profiles.phone),
   customerPhotoUrl: ifPresent(profiles.photoId),
+  customerGuest: profiles.guest,
   customerGone: sql<boolean>`${profiles.deletionRequestedAt} is not null`,
   customerVisits: shopCustomers.visits,
   customerNoShows: shopCustomers.noShows,

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { AppointmentCard } from '@/components/appointment-card';
 import { Button } from '@/components/button';
@@ -14,8 +14,9 @@ import { Text } from '@/components/text';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useCall, usePagedCall } from '@/hooks/use-call';
-import { CustomerMenu } from './customer-menu';
+import { RemovalSheet } from './removal-sheet';
 import { CustomerSummary } from './customer-summary';
+import { GuestCard } from './guest-card';
 import { PrivateNotes } from './private-notes';
 
 export function CustomerDetail({
@@ -24,7 +25,7 @@ export function CustomerDetail({
 }: RouteProps<'CustomerDetail'>): ReactElement {
   const { customerId } = route.params;
   const { id: shopId } = useOwnShop();
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [removing, setRemoving] = useState(false);
   const read = useCall('readCustomer', { shopId, customerId });
   const history = usePagedCall('listAppointments', {
     customerId,
@@ -46,9 +47,9 @@ export function CustomerDetail({
       scroll={false}
       action={
         <IconButton
-          icon={Ellipsis}
-          label="Manage customer"
-          onPress={() => setMenuOpen(true)}
+          icon={Trash2}
+          label="Remove customer"
+          onPress={() => setRemoving(true)}
         />
       }
       footer={
@@ -66,7 +67,8 @@ export function CustomerDetail({
             <CustomerSummary customer={customer} />
             <PrivateNotes customer={customer} />
             <CustomerPointsPanel shopId={shopId} customerId={customerId} />
-            <Text variant="section">History</Text>
+            {customer.guest && <GuestCard guest={customer} />}
+            <Text variant="section">Appointments</Text>
           </>
         }
         row={(appointment) => (
@@ -86,10 +88,10 @@ export function CustomerDetail({
           />
         }
       />
-      {menuOpen && (
-        <CustomerMenu
+      {removing && (
+        <RemovalSheet
           customer={customer}
-          onClose={() => setMenuOpen(false)}
+          onClose={() => setRemoving(false)}
           onGone={navigation.goBack}
         />
       )}

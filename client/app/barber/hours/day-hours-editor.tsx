@@ -122,7 +122,7 @@ export function DayHoursEditor({
             onChange={setUntil}
           />
         ) : (
-          <Text variant="label">Now: {describeRanges(current)}</Text>
+          <Text variant="label">Currently: {describeRanges(current)}</Text>
         )}
       </Column>
       {task === 'replace' && <RangeFields key={date} form={whole} />}

@@ -112,7 +112,7 @@ export function HoursSheet({
     >
       <Text variant="small">
         Nothing is saved yet. Customers with the app are told of a move or a
-        cancellation; guests need to hear it from you.
+        cancellation.
       </Text>
       {stranded.length > 1 && (
         <Row gap="sm" wrap>

@@ -11,6 +11,8 @@ export const WEEK = Array.from(
   (_, index) => (FIRST_WEEKDAY + index) % 7,
 );
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const BLANK_RANGE = { startTime: '', endTime: '' };
 
 /** A time as it goes into a field: in the device's style, unless that could not be read back. */
@@ -30,9 +32,11 @@ export function describeRanges(
   ranges: readonly ClockRange[],
   separator = ', ',
 ): string {
-  const each = ranges.map(
-    ({ startTime, endTime }) =>
-      `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`,
+  const each = ranges.map(({ startTime, endTime }) =>
+    `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`.replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    ),
   );
   return each.join(separator) || 'Closed';
 }

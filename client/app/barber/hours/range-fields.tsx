@@ -92,7 +92,9 @@ export function RangeFields({ form }: { form: RangesForm }): ReactElement {
           </Column>
         );
       })}
-      <Text variant="small">Type times such as 9, 13:30 or 5pm.</Text>
+      {!errors.ranges && (
+        <Text variant="small">Type times such as 9, 13:30 or 5pm.</Text>
+      )}
       {fields.length < LIMITS.rangesPerDay && (
         <Button
           compact

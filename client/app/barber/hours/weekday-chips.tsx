@@ -19,25 +19,28 @@ export function WeekdayChips({
   onChange,
   except,
 }: Props): ReactElement {
+  // Seven days make rows of four, and six make rows of three.
+  const minWidth = except === undefined ? '22%' : '31%';
   return (
     <Column gap="sm" role="group" aria-label={label}>
       <Text variant="label">{label}</Text>
       <Row gap="sm" wrap>
         {WEEK.filter((weekday) => weekday !== except).map((weekday) => (
-          <Chip
-            key={weekday}
-            toggles
-            label={formatWeekday(weekday, 'weekdayShort')}
-            spokenLabel={formatWeekday(weekday)}
-            selected={value.includes(weekday)}
-            onPress={() =>
-              onChange(
-                value.includes(weekday)
-                  ? value.filter((other) => other !== weekday)
-                  : [...value, weekday],
-              )
-            }
-          />
+          <Column key={weekday} style={{ minWidth }}>
+            <Chip
+              toggles
+              label={formatWeekday(weekday, 'weekdayShort')}
+              spokenLabel={formatWeekday(weekday)}
+              selected={value.includes(weekday)}
+              onPress={() =>
+                onChange(
+                  value.includes(weekday)
+                    ? value.filter((other) => other !== weekday)
+                    : [...value, weekday],
+                )
+              }
+            />
+          </Column>
         ))}
       </Row>
     </Column>

@@ -51,7 +51,7 @@ export function ShopMenu({ navigation }: RouteProps<'Shop'>): ReactElement {
         <MenuRow
           icon={ChartColumn}
           label="Points overview"
-          hint="Who has a reward ready, and who is close"
+          hint="Rewards ready and nearly so"
           onPress={() => navigation.navigate('PointsOverview')}
         />
       </RowCard>

@@ -5,16 +5,31 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { RowCard } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
 import { Page } from '@/components/page';
 import { PhotoChooser } from '@/components/photo-chooser';
-import { InfoRow, MenuRow, ToggleRow } from '@/components/rows';
-import { Section } from '@/components/stack';
+import { MenuRow, ToggleRow } from '@/components/rows';
+import { Column, Row, Section } from '@/components/stack';
+import { Text } from '@/components/text';
 import { WriteProblem } from '@/components/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useWrite } from '@/hooks/use-write';
 import { formatCount } from '@/services/format';
+import { space } from '@/theme';
 import { SettingRow } from './setting-row';
+
+function FixedCurrency({ currency }: { currency: string }): ReactElement {
+  return (
+    <Row style={{ paddingVertical: space.md }}>
+      <IconTile icon={Lock} tone="neutral" />
+      <Column grow>
+        <Text color="strong">Currency</Text>
+        <Text variant="small">{currency}, fixed by your first appointment</Text>
+      </Column>
+    </Row>
+  );
+}
 
 export function ShopSettings({
   navigation,
@@ -80,9 +95,7 @@ export function ShopSettings({
         <RowCard>
           <SettingRow name="timeZone" />
           {shop.currencyLocked ? (
-            <InfoRow icon={Lock} label="Currency">
-              {`${shop.currency}, fixed by your first appointment`}
-            </InfoRow>
+            <FixedCurrency currency={shop.currency} />
           ) : (
             <SettingRow name="currency" />
           )}

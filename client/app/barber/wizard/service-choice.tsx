@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
@@ -33,6 +33,7 @@ export function ServiceChoice({
   const {
     field: { value: ticked, onChange },
   } = useController({ control, name: `services.${index}.ticked` });
+  const [justTicked, setJustTicked] = useState(false);
   const Box = ticked ? SquareCheck : Square;
   const name = row.own ? `service ${index + 1}` : row.name;
   return (
@@ -59,7 +60,10 @@ export function ServiceChoice({
           role="checkbox"
           aria-checked={ticked}
           aria-label={name}
-          onPress={() => onChange(!ticked)}
+          onPress={() => {
+            setJustTicked(true);
+            onChange(!ticked);
+          }}
           style={styles.tick}
         >
           <Box size={24} color={ticked ? colors.accent : colors.muted} />
@@ -76,6 +80,7 @@ export function ServiceChoice({
             label={`Price (${currency})`}
             aria-label={`Price of ${name}`}
             inputMode="decimal"
+            autoFocus={justTicked}
             style={styles.price}
           />
           <FormField

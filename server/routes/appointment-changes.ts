@@ -44,7 +44,7 @@ export function assertUnmoved(
   if (expectedStartAt && expectedStartAt !== appointment.startAt) {
     throw conflict(
       'appointment_moved',
-      `This appointment was moved to ${shopTimeOf(appointment)} shop time`,
+      `This appointment was moved to ${shopTimeOf(appointment)}`,
     );
   }
 }

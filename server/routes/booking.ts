@@ -6,7 +6,6 @@ import { LIMITS } from '@barbershop/core/limits';
 import { conflict, invalid, notFound, Refusal } from '@barbershop/core/refusal';
 import { reminderTime } from '@barbershop/core/reminders';
 import type { Status } from '@barbershop/core/status';
-import { offsetAt } from '@barbershop/core/zone';
 import { countOwnBookings, insertAppointment } from '../models/appointments';
 import {
   changeLink,
@@ -116,7 +115,7 @@ async function book(
     customerId,
     serviceName: service.name,
     startAt: new Date(start),
-    shopOffsetMin: offsetAt(shop.timeZone, start),
+    timeZone: shop.timeZone,
   };
   const [, booked] = await together([
     insertAppointment(tx, {

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { NoticeKind } from '@barbershop/core/notifier';
 import type { Db } from '../models/database';
@@ -6,7 +5,7 @@ import { storedNotifier } from './notifier';
 
 export interface NoticeTopic extends Pick<
   Appointment,
-  'id' | 'shopId' | 'customerId' | 'serviceName' | 'shopOffsetMin'
+  'id' | 'shopId' | 'customerId' | 'serviceName' | 'timeZone'
 > {
   startAt: Date | string;
 }
@@ -28,20 +27,23 @@ const FOR_BARBER = {
   cancelled: '{customer} cancelled an appointment',
 } satisfies Partial<Record<NoticeKind, string>>;
 
-const wallClock = new Intl.DateTimeFormat('en-US', {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZone: 'UTC',
-});
+const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
-/** The server does not know the reader's zone, so it gives the time on the shop's wall. */
-export function shopTimeOf({ startAt, shopOffsetMin }: NoticeTopic): string {
-  return wallClock.format(
-    new Date(startAt).getTime() + shopOffsetMin * MINUTE_MS,
-  );
+/** The server does not know the reader's zone, so it gives the shop's time and names its zone. */
+export function shopTimeOf({ startAt, timeZone }: NoticeTopic): string {
+  const clock =
+    wallClocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+      timeZoneName: 'short',
+    });
+  wallClocks.set(timeZone, clock);
+  return clock.format(new Date(startAt));
 }
 
 function tell(
@@ -53,7 +55,7 @@ function tell(
   now: Date,
 ): Promise<void> {
   const { id, shopId, customerId, serviceName } = about;
-  const body = `${serviceName}, ${shopTimeOf(about)} shop time`;
+  const body = `${serviceName}, ${shopTimeOf(about)}`;
   return storedNotifier(tx, now).send(userId, title, body, {
     kind,
     appointmentId: id,

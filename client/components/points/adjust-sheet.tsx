@@ -15,7 +15,7 @@ import { Sheet } from '../sheet';
 import { Row } from '../stack';
 import { WriteButton } from '../write-button';
 import { formatPoints } from './points-words';
-import { typedPoints } from './typed-points';
+import { typedCount } from '@/services/typed-count';
 
 const DIRECTIONS = [
   { value: 'add', label: 'Add' },
@@ -29,7 +29,7 @@ const USUAL_REASONS: Record<Direction, string[]> = {
 };
 
 const typedAdjustment = z.object({
-  delta: typedPoints('Points').pipe(adjustment.shape.delta),
+  delta: typedCount('Points').pipe(adjustment.shape.delta),
   note: adjustment.shape.note,
 });
 

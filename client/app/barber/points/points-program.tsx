@@ -9,7 +9,7 @@ import { useDiscardGuard } from '@/components/discard-guard';
 import { FormField } from '@/components/form-field';
 import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
-import { typedPoints } from '@/components/points/typed-points';
+import { typedCount } from '@/services/typed-count';
 import { QueryState } from '@/components/query-state';
 import { Section } from '@/components/stack';
 import { WriteButton } from '@/components/write-button';
@@ -25,7 +25,7 @@ import { ThresholdReview } from './threshold-review';
 
 const typedTerms = z.object({
   rewardDescription: shopSettings.shape.rewardDescription,
-  pointsRewardThreshold: typedPoints('Points per reward').pipe(
+  pointsRewardThreshold: typedCount('Points per reward').pipe(
     shopSettings.shape.pointsRewardThreshold,
   ),
 });

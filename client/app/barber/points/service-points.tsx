@@ -12,7 +12,7 @@ import { RowCard } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { FormField } from '@/components/form-field';
 import { formatDelta, paceWords } from '@/components/points/points-words';
-import { typedPoints } from '@/components/points/typed-points';
+import { typedCount } from '@/services/typed-count';
 import { MenuRow } from '@/components/rows';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -22,7 +22,7 @@ import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWrite } from '@/hooks/use-write';
 
 const typedEarning = z.object({
-  points: typedPoints('Points').pipe(serviceDetails.shape.points),
+  points: typedCount('Points').pipe(serviceDetails.shape.points),
 });
 
 function EarningSheet({

@@ -4,7 +4,7 @@ import {
 } from '@barbershop/core/contract/services';
 import { priceText, readPrice } from '@barbershop/core/money';
 import * as z from 'zod';
-import { typedPoints } from '@/components/points/typed-points';
+import { typedCount } from '@/services/typed-count';
 
 export type ServiceTerms = z.output<typeof serviceDetails>;
 export type TypedTerms = Record<keyof ServiceTerms, string>;
@@ -38,12 +38,12 @@ export function serviceForm(
   });
   return z.object({
     name,
-    durationMin: typedPoints('Duration').pipe(durationMin),
+    durationMin: typedCount('Duration').pipe(durationMin),
     // The contract's message counts in the minor unit, which nobody types.
     priceCents: price.refine(
       (cents) => priceCents.safeParse(cents).success,
       'This price is too high',
     ),
-    points: typedPoints('Points').pipe(points),
+    points: typedCount('Points').pipe(points),
   });
 }

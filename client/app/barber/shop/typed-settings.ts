@@ -13,7 +13,7 @@ import Store from 'lucide-react-native/icons/store';
 import Timer from 'lucide-react-native/icons/timer';
 import type { TextInputProps } from 'react-native';
 import type * as z from 'zod';
-import { typedPoints } from '@/components/points/typed-points';
+import { typedCount } from '@/services/typed-count';
 import { formatCount, formatDuration } from '@/services/format';
 import { formatPhoneNumber } from '@/services/phone';
 
@@ -60,7 +60,7 @@ export const TYPED_SETTINGS = {
     unit: 'hours',
     icon: CalendarX,
     hint: 'Customers can cancel or move until this long before the start. Appointments already booked keep their cutoff.',
-    schema: typedPoints('Cancellation cutoff').pipe(rules.cancelCutoffHours),
+    schema: typedCount('Cancellation cutoff').pipe(rules.cancelCutoffHours),
     text: ({ cancelCutoffHours }) => String(cancelCutoffHours),
     summary: ({ cancelCutoffHours: hours }) =>
       hours ? `${formatCount(hours, 'hour')} before` : 'Right up to the start',
@@ -72,7 +72,7 @@ export const TYPED_SETTINGS = {
     unit: 'minutes',
     icon: Timer,
     hint: 'The gap between the start times on offer. With 15, they are 9:00, 9:15, 9:30 and so on.',
-    schema: typedPoints('Slot step').pipe(rules.slotStepMin),
+    schema: typedCount('Slot step').pipe(rules.slotStepMin),
     text: ({ slotStepMin }) => String(slotStepMin),
     summary: ({ slotStepMin }) =>
       `A start time every ${formatDuration(slotStepMin)}`,

@@ -18,7 +18,7 @@ test('a barber finds the city and drags the pin to the door', async ({
   await suggestion.click();
   await expect(page.getByText('Only the city was found')).toBeVisible();
   await expect(
-    page.locator('.map-label', { hasText: /^Leeds$/ }),
+    page.locator('.map-label > span', { hasText: /^Leeds$/ }),
   ).toBeVisible();
   await expectAccessible(page);
 

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, test } from 'vitest';
-import { importStreets } from '../services/street-import';
+import { importStreets, type Progress } from '../services/street-import';
 import { OsmFile } from './osm-file';
 import { startWorld } from './world';
 
@@ -16,10 +16,7 @@ const tables = async () => [
   ),
 ];
 
-function importBytes(
-  bytes: Buffer,
-  progress = (_stage: string, _share: number) => {},
-) {
+function importBytes(bytes: Buffer, progress: Progress = () => {}) {
   const file = join(world.backend.settings.dataDir, 'extract.osm.pbf');
   writeFileSync(file, bytes);
   return importStreets(world.backend.database, file, progress);

@@ -17,6 +17,7 @@ const STREET_NAMES_FROM_ZOOM = 14.5;
 const SIGNPOSTS_FROM_ZOOM = 13;
 const SIGNPOST_INSET_PX = 36;
 const CITY_POPULATION = 100_000;
+const PIN_RADIUS_PX = 24;
 const STREET_FONT = 11;
 const LETTER_WIDTH = 0.58;
 /** A label claims discs of this radius along its text. */
@@ -150,7 +151,11 @@ function markerOf(
 }
 
 /** The names that fit in view without touching, the most important first. */
-export function labelsOf(map: L.Map, base: BaseMap): L.Marker[] {
+export function labelsOf(
+  map: L.Map,
+  base: BaseMap,
+  pins: L.Point[],
+): L.Marker[] {
   const view = L.bounds([4, 8], map.getSize().subtract([4, 8]));
   const controls = controlsOf(map);
   const claimed: L.Point[] = [];
@@ -163,6 +168,10 @@ export function labelsOf(map: L.Map, base: BaseMap): L.Marker[] {
     .flatMap((labels) => labels(map, base))
     .flatMap((label) => {
       const spots = footprint(label);
+      const covered = spots.some((spot) =>
+        pins.some((pin) => pin.distanceTo(spot) < PIN_RADIUS_PX),
+      );
+      if (covered && !label.classes?.includes('city')) return [];
       if (written.has(label.text) || !spots.every(isFree)) return [];
       claimed.push(...spots);
       written.add(label.text);

@@ -4,7 +4,7 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import { useTheme } from '@/theme';
 import type { MapColors } from '@/theme/map';
-import { useClusters, type Cluster } from '../clusters';
+import type { Cluster } from '../clusters';
 import type { MapProps } from '../map-props';
 import { inView, pointOf } from './geometry';
 import { groundOf } from './ground';
@@ -62,17 +62,36 @@ export function useGround(
       );
     }
     for (const path of paths) path.options.interactive = false;
-    return show(map, [...paths, ...(base ? labelsOf(map, base) : [])]);
+    return show(map, paths);
   }, [camera, base, colors, accent, card, lat, lng, radiusKm, showRadius]);
+}
+
+export function useLabels(
+  camera: Camera | null,
+  base: BaseMap | undefined,
+  clusters: Cluster[],
+  { pin }: MapProps,
+): void {
+  const { lat, lng } = pin ?? {};
+  useEffect(() => {
+    if (!camera || !base) return;
+    const { map } = camera;
+    const pixelOf = (point: Point): L.Point =>
+      map.latLngToContainerPoint(inView(map, point));
+    const pins = clusters.map(pixelOf);
+    if (lat !== undefined && lng !== undefined)
+      pins.push(pixelOf({ lat, lng }).subtract([0, TARGET_PX / 2]));
+    return show(map, labelsOf(map, base, pins));
+  }, [camera, base, clusters, lat, lng]);
 }
 
 export function useShopPins(
   camera: Camera | null,
-  { pins, chosenId, onChoose, still }: MapProps,
+  clusters: Cluster[],
+  { chosenId, onChoose, still }: MapProps,
 ): void {
   const map = camera?.map;
   const side = sideOf(camera);
-  const clusters = useClusters(pins, camera?.zoom ?? 0);
   const choose = useEffectEvent((cluster: Cluster, at: L.LatLng) => {
     onChoose?.(cluster.ids);
     if (cluster.splitZoom !== null) map?.setView(at, cluster.splitZoom);

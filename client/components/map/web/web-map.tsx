@@ -10,9 +10,10 @@ import { fonts, space, useTheme } from '@/theme';
 import { MAP_COLORS } from '@/theme/map';
 import { IconButton } from '../../icon-button';
 import { Column } from '../../stack';
+import { useClusters } from '../clusters';
 import type { MapProps } from '../map-props';
 import { useCamera } from './use-camera';
-import { useGround, usePlacedPin, useShopPins } from './use-layers';
+import { useGround, useLabels, usePlacedPin, useShopPins } from './use-layers';
 
 export default function WebMap(props: MapProps): ReactElement {
   const { colors, shadow, dark } = useTheme();
@@ -20,8 +21,10 @@ export default function WebMap(props: MapProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
   const camera = useCamera(element, props);
   const base = useBaseMap(camera?.viewport ?? null).data;
+  const clusters = useClusters(props.pins, camera?.zoom ?? 0);
   useGround(camera, base, mapColors, props);
-  useShopPins(camera, props);
+  useLabels(camera, base, clusters, props);
+  useShopPins(camera, clusters, props);
   usePlacedPin(camera, props);
 
   const variables = Object.entries({

@@ -8,6 +8,7 @@ import type { Circle } from '@/components/map';
 import { PagedList } from '@/components/paged-list';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useOffline } from '@/hooks/connection';
 import type { SearchArea } from '@/hooks/search-area';
 import { useCall, usePagedCall } from '@/hooks/use-call';
 import { formatCount } from '@/services/format';
@@ -41,13 +42,15 @@ export function Results({
   const styles = useStyles();
   const { colors } = useTheme();
   const search = { ...area.centre, radiusKm: area.radiusKm, ...filters };
+  // Offline, the last answer would stand for good under filters that it does not meet.
+  const keepPrevious = !useOffline();
   const list = usePagedCall('discoverShops', search, {
-    keepPrevious: true,
+    keepPrevious,
     // Free times are taken, and pass, while the list is being read.
     refetchInterval: useIsFocused() ? MINUTE_MS : undefined,
   });
   const survey = useCall('surveyShops', search, {
-    keepPrevious: true,
+    keepPrevious,
     background: true,
   });
   const overview = survey.isPlaceholderData ? undefined : survey.data;

@@ -39,7 +39,7 @@ export class NameIndex {
     const descend = (range: Range, start: string): void => {
       const depth = start.length;
       const ending = this.ending(range, depth);
-      const typos = rows[depth]?.at(-1) ?? 0;
+      const typos = rows[depth]?.[typed.length] ?? 0;
       if (typos > 0 && typos <= allowed) {
         hits.push(...this.hitsIn(ending, typos, false));
       }

@@ -1,6 +1,7 @@
 import { isStreetType, joined, type Word } from './words';
 
 const LONGEST_NAME = 7;
+const MOST_WORDS_AFTER = 7;
 
 /** A run of a query's words that might be a town's name. */
 export interface Span {
@@ -55,5 +56,9 @@ export function spansOf(words: Word[]): Span[] {
       }
     }
   }
-  return spans;
+  // A name buried in a long run of words would not be believed, and is dear to look up.
+  return spans.filter(
+    ({ raggedStart, raggedEnd, end }) =>
+      !(raggedStart && raggedEnd) || words.length - end <= MOST_WORDS_AFTER,
+  );
 }

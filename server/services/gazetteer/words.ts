@@ -8,6 +8,8 @@ export interface Word extends Meaning {
   phrase: number;
 }
 
+const MOST_TYPOS = 2;
+const FAR = MOST_TYPOS + 1;
 const ORDINAL = /^(\d+)(?:st|nd|rd|th)$/;
 const TOKEN = /[,;()]|\d+(?:[-/]\d+)+[a-z]?|[a-z\d]+/g;
 
@@ -73,7 +75,7 @@ export function isStreetType({ kind }: Word): boolean {
 /** Short words are too alike for a slip to be told from another word. */
 export function typosAllowed(text: string): number {
   if (text.length < 4) return 0;
-  return text.length < 9 ? 1 : 2;
+  return text.length < 9 ? 1 : MOST_TYPOS;
 }
 
 /**
@@ -87,17 +89,23 @@ export function nextEditRow(
 ): number[] {
   const depth = candidate.length;
   const above = rows[depth - 1] ?? [];
+  // Only cells near the diagonal can stay within the typos allowed.
+  const last = Math.min(typed.length, depth + MOST_TYPOS);
+  const first = Math.max(1, depth - MOST_TYPOS);
   const row = [depth];
-  for (let at = 1; at <= typed.length; at += 1) {
+  for (let at = 1; at < first; at += 1) row.push(FAR);
+  for (let at = first; at <= last; at += 1) {
     const same = typed[at - 1] === candidate[depth - 1];
     const swapped =
+      at > 1 &&
+      depth > 1 &&
       typed[at - 1] === candidate[depth - 2] &&
       typed[at - 2] === candidate[depth - 1];
     row[at] = Math.min(
-      (above[at] ?? Infinity) + 1,
-      (row[at - 1] ?? Infinity) + 1,
-      (above[at - 1] ?? Infinity) + (same ? 0 : 1),
-      swapped ? (rows[depth - 2]?.[at - 2] ?? Infinity) + 1 : Infinity,
+      (above[at] ?? FAR) + 1,
+      (row[at - 1] ?? FAR) + 1,
+      (above[at - 1] ?? FAR) + (same ? 0 : 1),
+      swapped ? (rows[depth - 2]?.[at - 2] ?? FAR) + 1 : FAR,
     );
   }
   return row;
@@ -114,5 +122,5 @@ export function isTypoOf(typed: string, word: string): boolean {
   for (let depth = 1; depth <= word.length; depth += 1) {
     rows.push(nextEditRow(typed, word.slice(0, depth), rows));
   }
-  return (rows.at(-1)?.at(-1) ?? Infinity) <= allowed;
+  return (rows.at(-1)?.[typed.length] ?? FAR) <= allowed;
 }

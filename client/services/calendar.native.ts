@@ -1,4 +1,5 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import type { Role } from '@barbershop/core/status';
 import {
   createEventInCalendarAsync,
   requestCalendarPermissionsAsync,
@@ -6,14 +7,21 @@ import {
 import { Platform } from 'react-native';
 
 /** Opens the system's own event editor, so the app never reads the calendar. */
-export async function addToCalendar(appointment: Appointment): Promise<void> {
+export async function addToCalendar(
+  appointment: Appointment,
+  viewer: Role,
+): Promise<void> {
   const needsPermission =
     Platform.OS === 'ios' && parseInt(Platform.Version) < 17;
   if (needsPermission && !(await requestCalendarPermissionsAsync()).granted) {
     throw new Error('Allow calendar access in your settings first');
   }
+  const { serviceName, customerName, shopName } = appointment;
   await createEventInCalendarAsync({
-    title: `${appointment.serviceName} at ${appointment.shopName}`,
+    title:
+      viewer === 'barber'
+        ? `${serviceName} for ${customerName}`
+        : `${serviceName} at ${shopName}`,
     location: appointment.shopAddress,
     startDate: appointment.startAt,
     endDate: appointment.endAt,

@@ -187,13 +187,19 @@ test("a phone in Los Angeles shows a Melbourne appointment in its own time, besi
   expect(screen.getByText('Jan 12, 9:00 AM shop time')).toBeOnTheScreen();
 });
 
-test('an appointment goes into the calendar', async () => {
-  const { customer, path } = await requested();
-  await openApp(customer, path);
-  await tap('Add to calendar');
-  await waitFor(() =>
-    expect(phone.calendarEvents).toMatchObject([
-      { title: 'Haircut at Corner Cuts', startDate: at(12, '14:00') },
-    ]),
-  );
-});
+test.each([
+  ['customer', 'Haircut at Corner Cuts'],
+  ['barber', 'Haircut for Cam Customer'],
+] as const)(
+  "an appointment goes into the %s's calendar",
+  async (role, title) => {
+    const request = await requested();
+    await openApp(request[role], request.path);
+    await tap('Add to calendar');
+    await waitFor(() =>
+      expect(phone.calendarEvents).toMatchObject([
+        { title, startDate: at(12, '14:00') },
+      ]),
+    );
+  },
+);

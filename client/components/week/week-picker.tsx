@@ -49,7 +49,8 @@ export function WeekPicker({
   // Seven tiles of a thumb's width need the gutters too.
   const narrow = useWindowDimensions().width < 360;
   const { date } = tiles;
-  const month = `${formatCalendarDate(date, 'monthShort')} ${date.slice(0, 4)}`;
+  const monthName = formatCalendarDate(date, 'monthShort');
+  const month = `${monthName} ${date.slice(0, 4)}`;
 
   function withinReach(wanted: CalendarDate): CalendarDate {
     if (minDate && wanted < minDate) return minDate;
@@ -85,7 +86,7 @@ export function WeekPicker({
               maxFontSizeMultiplier={1.2}
               style={styles.monthName}
             >
-              {month}
+              {narrow && trailing ? monthName : month}
             </Text>
             <ChevronDown size={16} color={colors.accent} />
           </Touchable>

@@ -3,7 +3,12 @@ import { radius, size, space, themedStyles } from '@/theme';
 export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
   views: { width: 116 },
   today: { paddingHorizontal: space.xs },
-  totals: { rowGap: 0, columnGap: space.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   line: { flexDirection: 'row', gap: space.sm },
   time: { width: 68, paddingTop: 10 },
   entry: {
@@ -17,7 +22,12 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     boxShadow: shadow,
   },
   name: { flexGrow: 1, flexShrink: 1 },
-  status: { flexShrink: 0 },
+  entryHead: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   marks: { paddingTop: 2 },
   gapLine: { alignItems: 'center' },
   gapTime: { paddingTop: 0 },
@@ -52,7 +62,12 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
   waitingRow: { paddingBottom: space.md },
   waitingWho: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   weekFoot: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  legend: { columnGap: space.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
   swatch: { width: 8, height: 8, borderRadius: radius.round },
   block: {
     flex: 1,

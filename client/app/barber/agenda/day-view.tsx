@@ -97,22 +97,24 @@ export function DayView({
   };
   return (
     <Column gap="md">
-      <Row gap="sm">
-        <Column grow>
-          <Text variant="section">{formatRelativeDate(date, today)}</Text>
-          <TotalsLine days={[day]} />
-        </Column>
-        {ahead && (
-          <Button
-            compact
-            variant="outline"
-            icon={Clock}
-            label="Hours"
-            spokenLabel="Hours: block time, add hours or close"
-            onPress={() => setChangingHours(true)}
-          />
-        )}
-      </Row>
+      <Column gap="xs">
+        <Row gap="sm">
+          <Column grow>
+            <Text variant="section">{formatRelativeDate(date, today)}</Text>
+          </Column>
+          {ahead && (
+            <Button
+              compact
+              variant="outline"
+              icon={Clock}
+              label="Hours"
+              spokenLabel="Hours: block time, add hours or close"
+              onPress={() => setChangingHours(true)}
+            />
+          )}
+        </Row>
+        <TotalsLine days={[day]} />
+      </Column>
       {day.bookings.length === 0 && (
         <EmptyState
           icon={CalendarCheck}

@@ -83,14 +83,14 @@ export const Entry = memo(function Entry(props: EntryProps): ReactElement {
         <Text variant="caption">{formatDuration(appointment.durationMin)}</Text>
       </View>
       <View style={[styles.entry, { borderColor: tones[tone].text }]}>
-        <Row gap="sm">
+        <View style={styles.entryHead}>
           <Text variant="strong" numberOfLines={2} style={styles.name}>
             {appointment.customerName}
           </Text>
-          <Text variant="caption" color={tone} style={styles.status}>
+          <Text variant="caption" color={tone}>
             {STATUS_WORDS[status]}
           </Text>
-        </Row>
+        </View>
         <Text variant="small" numberOfLines={2}>
           {appointment.serviceName} ·{' '}
           {formatMoney(appointment.priceCents, appointment.currency)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row } from '@/components/stack';
+import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { formatCount, formatDuration, formatMoney } from '@/services/format';
@@ -21,11 +21,11 @@ export function TotalsLine({ days }: { days: DayPlan[] }): ReactElement | null {
         ? `${expected} expected`
         : `${taken} of ${expected}`;
   return (
-    <Row wrap style={styles.totals}>
+    <View style={styles.totals}>
       <Text variant="small">
         {formatCount(count, 'appointment')} · {formatDuration(bookedMin)}
       </Text>
       <Text variant="label">{takings}</Text>
-    </Row>
+    </View>
   );
 }

@@ -127,7 +127,7 @@ export function WeekView({
       </Suspense>
       <Column gap="xs" style={styles.weekFoot}>
         <TotalsLine days={days} />
-        <Row gap="xs" wrap style={styles.legend}>
+        <View style={styles.legend}>
           {STATUSES.filter((status) => status !== 'cancelled').map((status) => (
             <Row key={status} gap="xs">
               <View
@@ -139,7 +139,7 @@ export function WeekView({
               <Text variant="caption">{STATUS_WORDS[status]}</Text>
             </Row>
           ))}
-        </Row>
+        </View>
       </Column>
     </>
   );

@@ -3,7 +3,7 @@ import { overlaps, spanOf } from '@barbershop/core/spans';
 import { isLive } from '@barbershop/core/status';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Callout } from '@/components/callout';
-import { Column, Row } from '@/components/stack';
+import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TimeLabel } from '@/components/time-label';
 import { WriteButton } from '@/components/write-button';
@@ -12,6 +12,7 @@ import type { BarberTime } from '@/hooks/barber-time';
 import { useCall } from '@/hooks/use-call';
 import type { WriteState } from '@/hooks/use-write';
 import { dateOf, formatTimeOfDay } from '@/services/format';
+import { useStyles } from './book-styles';
 import type { Fit } from './time-chooser';
 
 interface Props {
@@ -32,6 +33,7 @@ function ChosenTime({
   write,
   startAt,
 }: Props & { startAt: string }): ReactElement {
+  const styles = useStyles();
   const endAt = new Date(
     Date.parse(startAt) + durationMin * MINUTE_MS,
   ).toISOString();
@@ -62,16 +64,15 @@ function ChosenTime({
           message="This is outside your opening hours. You can still book it."
         />
       )}
-      <Row>
-        <Column grow>
-          <TimeLabel
-            withDay
-            variant="label"
-            color="strong"
-            {...{ startAt, endAt }}
-            shopOffsetMin={time.shopOffsetAt(startAt)}
-          />
-        </Column>
+      <Row wrap gap="xs" style={styles.summary}>
+        <TimeLabel
+          withDay
+          variant="label"
+          color="strong"
+          {...{ startAt, endAt }}
+          shopOffsetMin={time.shopOffsetAt(startAt)}
+        />
+
         <Text variant="strong">{price}</Text>
       </Row>
     </>

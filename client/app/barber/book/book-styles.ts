@@ -1,6 +1,7 @@
 import { size, space, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles(() => ({
+  summary: { justifyContent: 'space-between' },
   match: {
     minHeight: size.control,
     flexDirection: 'row',

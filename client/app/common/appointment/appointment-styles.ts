@@ -9,7 +9,8 @@ export const useStyles = themedStyles(() => ({
     paddingVertical: space.md,
   },
   contact: { paddingVertical: space.md },
-  points: { paddingTop: space.xs, gap: space.sm },
+  points: { paddingVertical: space.xs, gap: 0 },
+  reward: { marginBottom: space.md },
   share: { flexGrow: 1, paddingHorizontal: space.sm },
   weeks: { flexGrow: 1, paddingHorizontal: 2 },
 }));

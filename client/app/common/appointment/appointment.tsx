@@ -102,7 +102,7 @@ function Found({
         <ShopParty appointment={appointment} />
       )}
       <PointsCard appointment={appointment} role={role} />
-      <TermsCard appointment={appointment} />
+      <TermsCard appointment={appointment} role={role} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import type { Role } from '@barbershop/core/status';
 import Gift from 'lucide-react-native/icons/gift';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { formatPoints } from '@/components/points/points-words';
 import { RedeemButton } from '@/components/points/redeem-button';
@@ -37,10 +38,15 @@ export function PointsCard({
         hint={`Balance: ${formatPoints(balance)}`}
         onPress={() => navigation.navigate('Ledger', { shopId, customerId })}
       />
-      {earned && <RewardProgress compact {...{ balance, threshold }} />}
+      {earned && (
+        <View style={styles.reward}>
+          <RewardProgress compact {...{ balance, threshold }} />
+        </View>
+      )}
       {role === 'barber' && (
         <RedeemButton
           compact
+          style={styles.reward}
           {...{ shopId, customerId, customerName, balance, threshold }}
         />
       )}

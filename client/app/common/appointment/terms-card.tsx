@@ -1,5 +1,5 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { isLive } from '@barbershop/core/status';
+import { isLive, type Role } from '@barbershop/core/status';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Star from 'lucide-react-native/icons/star';
@@ -16,8 +16,10 @@ import { formatDuration, formatMoney } from '@/services/format';
 /** The terms as they were at booking, whatever the service has become since. */
 export function TermsCard({
   appointment,
+  role,
 }: {
   appointment: Appointment;
+  role: Role;
 }): ReactElement {
   const {
     serviceName,
@@ -55,7 +57,7 @@ export function TermsCard({
           variant="plain"
           icon={CalendarPlus}
           label="Add to calendar"
-          onPress={() => saveToCalendar(appointment)}
+          onPress={() => saveToCalendar(appointment, role)}
         />
       )}
     </>

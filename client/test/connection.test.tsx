@@ -1,0 +1,178 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  at,
+  callsMade,
+  failCalls,
+  fillIn,
+  openApp,
+  PASSWORD,
+  phone,
+  screen,
+  seed,
+  setClock,
+  setNetwork,
+  tap,
+  tapTab,
+  waitFor,
+} from './harness';
+
+const stored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+/** A barber whose agenda, with Cam on it, has been seen and saved to the device. */
+async function barberWithSavedAgenda() {
+  const barber = await seed.shop();
+  const { shopId, serviceId, api } = barber;
+  const guest = await api.addGuest({ shopId, fullName: 'Cam Cached' });
+  await api.requestAppointment({
+    serviceId,
+    customerId: guest.id,
+    startAt: at(11, '10:00'),
+  });
+  await openApp(barber);
+  await screen.findByText('Cam Cached');
+  await waitFor(async () => expect(await stored()).toContain('Cam Cached'));
+  return barber;
+}
+
+async function signIn(email: string) {
+  await tap('Sign in');
+  await fillIn('Email', email);
+  await fillIn('Password', PASSWORD);
+  await tap('Sign in');
+}
+
+test('with no network, a cold start shows the cache, and reconnecting refreshes it', async () => {
+  const { api, serviceId } = await barberWithSavedAgenda();
+  setNetwork(false);
+  await openApp();
+  await screen.findByText('Offline');
+  await screen.findByText('Cam Cached');
+
+  await api.requestAppointment({
+    serviceId,
+    guest: { fullName: 'Newly Booked' },
+    startAt: at(11, '11:00'),
+  });
+  setNetwork(true);
+  await screen.findByText('Newly Booked');
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test.each(['unreachable', 'timed_out'] as const)(
+  'a server that is %s raises the banner and keeps the agenda',
+  async (fault) => {
+    await barberWithSavedAgenda();
+    failCalls(fault);
+    await openApp();
+    await screen.findByText('Offline');
+    expect(screen.getByText('Cam Cached')).toBeOnTheScreen();
+
+    // The failed refreshes must not have cost the saved copy.
+    await new Promise((resume) => setTimeout(resume, 700));
+    await openApp();
+    await screen.findByText('Cam Cached');
+    await screen.findByText('Offline');
+
+    failCalls(null);
+    await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  },
+);
+
+test('an unknown network state at launch shows no banner and keeps the sign-in', async () => {
+  const barber = await seed.shop();
+  setNetwork(null);
+  await openApp(barber);
+  await screen.findByText('No appointments today');
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('three failures to connect, with nothing to show, sign out and say why', async () => {
+  const barber = await seed.shop();
+  failCalls('unreachable');
+  await openApp(barber);
+  await screen.findByText(
+    'The server could not be reached, so you were signed out.',
+  );
+  expect(callsMade.filter(({ name }) => name === 'listMyShops')).toHaveLength(
+    3,
+  );
+  expect(phone.keychain.size).toBe(0);
+});
+
+test.each(['timed_out', 'server_error'] as const)(
+  'a read that ends in %s offers Retry',
+  async (fault) => {
+    const customer = await seed.customer();
+    failCalls(fault, ['readInbox']);
+    await openApp(customer, '/inbox');
+    await screen.findByText('This did not load');
+    failCalls(null);
+    await tap('Retry');
+    expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
+  },
+);
+
+test.each(['timed_out', 'server_error', 'unreachable'] as const)(
+  'a write that ends in %s keeps what was typed for Retry',
+  async (fault) => {
+    const customer = await seed.customer();
+    await openApp(customer, '/profile/details');
+    await fillIn('Full name', 'Cam Renamed');
+    failCalls(fault);
+    await tap('Save');
+    await screen.findByText('Retry');
+    if (fault === 'unreachable') await screen.findByText('Offline');
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue(
+      'Cam Renamed',
+    );
+
+    failCalls(null);
+    await tap('Retry');
+    await screen.findByText('Profile saved');
+    expect((await customer.api.readProfile({})).fullName).toBe('Cam Renamed');
+  },
+);
+
+test('a write is disabled while offline, with the reason', async () => {
+  await openApp(await seed.customer(), '/profile/details');
+  await screen.findByLabelText('Full name');
+  setNetwork(false);
+  await screen.findByText('You are offline. Changes need a connection.');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('an expired token signs out and says so, and the next user finds nothing of the last', async () => {
+  await barberWithSavedAgenda();
+  await setClock('2027-02-11T08:00:00Z');
+  await openApp();
+  await screen.findByText('Your sign-in has expired. Please sign in again.');
+  expect(screen.queryByText('Cam Cached')).toBeNull();
+
+  await signIn((await seed.shop()).email);
+  await screen.findByText('No appointments today');
+  expect(await stored()).not.toContain('Cam Cached');
+});
+
+test('signing out ends the token and leaves nothing on the device', async () => {
+  const { api } = await barberWithSavedAgenda();
+  await tapTab('Profile');
+  await tap('Sign out');
+  await screen.findByText('Create account');
+  await new Promise((resume) => setTimeout(resume, 700));
+  expect(await stored()).toBe('[]');
+  expect(phone.keychain.size).toBe(0);
+  await expect(api.readProfile({})).rejects.toMatchObject({ status: 401 });
+});
+
+test("a customer's position is never written to the device", async () => {
+  await seed.shop({ name: 'Nearby Cuts' });
+  phone.position = { latitude: 38.912345, longitude: -77.031234 };
+  await openApp(await seed.customer(), '/discover');
+  await waitFor(() =>
+    expect(callsMade.some(({ input }) => input.lat)).toBe(true),
+  );
+  await new Promise((resume) => setTimeout(resume, 1500));
+  expect(await stored()).toContain('queries');
+  expect(await stored()).not.toMatch(/38\.912|Nearby Cuts/);
+});

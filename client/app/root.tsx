@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Profile } from '@barbershop/core/contract/accounts';
 import { ConfirmHost } from '@/components/confirm-dialog';
+import { CrashBoundary } from '@/components/crash-boundary';
 import { Spinner } from '@/components/query-state';
 import { ToastHost } from '@/components/toast-host';
 import { useConnectionWatch } from '@/hooks/connection';
@@ -62,12 +63,14 @@ export function App(): ReactElement {
         <AccentRole value={profile?.role ?? 'customer'}>
           <StatusBar style="auto" />
           <View style={{ flex: 1, justifyContent: 'center' }}>
-            {ready &&
-              (profile ? (
-                <SignedIn key={sessionToken()} profile={profile} />
-              ) : (
-                <SignedOutLayout />
-              ))}
+            <CrashBoundary>
+              {ready &&
+                (profile ? (
+                  <SignedIn key={sessionToken()} profile={profile} />
+                ) : (
+                  <SignedOutLayout />
+                ))}
+            </CrashBoundary>
           </View>
           <ConfirmHost />
           <ToastHost />

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useOffline } from '@/hooks/connection';
+import { useSession } from '@/hooks/session';
 import { space, themedStyles, useTheme } from '@/theme';
 import { Row } from './stack';
 import { Text } from './text';
@@ -8,6 +9,7 @@ import { Text } from './text';
 export function OfflineBanner(): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const signedIn = useSession().state === 'signedIn';
   if (!useOffline()) return null;
   return (
     <Row role="status" gap="sm" wrap style={styles.banner}>
@@ -15,9 +17,11 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="label" style={styles.text}>
         Offline
       </Text>
-      <Text variant="small" style={styles.text}>
-        Showing what was last saved
-      </Text>
+      {signedIn && (
+        <Text variant="small" style={styles.text}>
+          Showing what was last saved
+        </Text>
+      )}
     </Row>
   );
 }

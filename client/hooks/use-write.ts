@@ -11,11 +11,11 @@ import {
 import type { Call } from '@barbershop/core/contract/call';
 import { shop, type Shop } from '@barbershop/core/contract/shops';
 import type { Refusal } from '@barbershop/core/refusal';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { serverSilent } from '@/services/connectivity';
 import { isWorthRetrying } from '@/services/failures';
+import { randomId } from '@/services/random-id';
 import { toast } from '@/services/toast';
 import { callServer } from './call-server';
 import { useOffline } from './connection';
@@ -117,7 +117,7 @@ export function useWrite<
     const attempt = JSON.stringify(input);
     if (blocked || inFlight.current.has(attempt)) return false;
 
-    const id = unansweredIds.current.get(attempt) ?? randomUUID();
+    const id = unansweredIds.current.get(attempt) ?? randomId();
     unansweredIds.current.set(attempt, id);
     inFlight.current.add(attempt);
     setRunning((count) => count + 1);

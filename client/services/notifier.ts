@@ -1,6 +1,6 @@
 import type { NoticeSubject, Notifier } from '@barbershop/core/notifier';
-import { randomUUID } from 'expo-crypto';
 import { deviceNotifications, type Message } from './device-notifications';
+import { randomId } from './random-id';
 import { toast } from './toast';
 
 const REMEMBERED_MESSAGES = 100;
@@ -35,7 +35,7 @@ class LocalNotifier implements Notifier {
 
   async register(): Promise<string> {
     const allowed = await deviceNotifications?.allow();
-    this.token = allowed ? this.token || `local-${randomUUID()}` : '';
+    this.token = allowed ? this.token || `local-${randomId()}` : '';
     return this.token;
   }
 

@@ -1,0 +1,2 @@
+/** An installed app already has its files. */
+export function allowOfflineStart(): void {}

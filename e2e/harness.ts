@@ -56,7 +56,15 @@ function watch(context: BrowserContext, origin: string, faults: string[]) {
     const failedCall =
       message.text().startsWith('Failed to load resource') &&
       message.location().url.includes('/api/');
-    if (['error', 'warning'].includes(message.type()) && !failedCall)
+    // It also asks for the page's icon at each change of address, offline too.
+    const iconOffline =
+      message.text().includes('ERR_INTERNET_DISCONNECTED') &&
+      message.location().url.endsWith('/favicon.ico');
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !failedCall &&
+      !iconOffline
+    )
       faults.push(`Console: ${message.text()}`);
   });
   context.on('request', (request) => {

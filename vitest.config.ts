@@ -5,6 +5,7 @@ import {
 
 const COMMANDS = 'server/test/commands/**/*.test.ts';
 const POSTGRES = 'server/test/postgres/**/*.test.ts';
+const PACKAGE = 'server/test/package/**/*.test.ts';
 
 const project = (
   name: string,
@@ -20,10 +21,11 @@ export default defineConfig({
     projects: [
       project('core', 'core/**/*.test.ts'),
       // On PGlite, and again on PostgreSQL under `npm run test:postgres`.
-      project('server', 'server/**/*.test.ts', [COMMANDS, POSTGRES]),
+      project('server', 'server/**/*.test.ts', [COMMANDS, POSTGRES, PACKAGE]),
       // These start dist/cli.js, so they need `npm run build:server`.
       project('commands', COMMANDS),
       project('postgres', POSTGRES),
+      project('package', PACKAGE),
     ],
     testTimeout: 120_000,
     hookTimeout: 120_000,

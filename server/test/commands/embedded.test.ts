@@ -1,0 +1,65 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { openDatabase } from '../../models/connection/open';
+import {
+  checkpoint,
+  vacuumChangedTables,
+} from '../../models/connection/upkeep';
+import { scratchPath } from '../program';
+
+const dataDir = scratchPath('data');
+const database = await openDatabase({ dataDir });
+afterAll(() => database.close());
+const { pool } = database;
+const value = async (query: string) =>
+  Object.values((await pool.query(query)).rows[0])[0];
+
+/** The files that reach the disk during `work`, by inode. */
+async function flushedDuring(work: () => Promise<unknown>) {
+  const inodes: number[] = [];
+  const { fsyncSync } = fs;
+  const spy = vi.spyOn(fs, 'fsyncSync').mockImplementation((descriptor) => {
+    inodes.push(fs.fstatSync(descriptor).ino);
+    fsyncSync(descriptor);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await work();
+  return inodes;
+}
+
+const inodeOf = (path: unknown) =>
+  fs.statSync(join(dataDir, 'database', String(path))).ino;
+
+test('a commit flushes the write-ahead log before it returns', async () => {
+  const flushed = await flushedDuring(() =>
+    pool.query("insert into rate_limits (key) values ('one')"),
+  );
+  expect(flushed).toContain(
+    inodeOf(
+      await value("select 'pg_wal/' || pg_walfile_name(pg_current_wal_lsn())"),
+    ),
+  );
+});
+
+test('a checkpoint flushes the tables', async () => {
+  expect(await flushedDuring(() => checkpoint(database))).toContain(
+    inodeOf(await value("select pg_relation_filepath('rate_limits')")),
+  );
+});
+
+test("the planner's statistics follow a table as it grows and shrinks", async () => {
+  const estimate = async () => {
+    await pool.query('select pg_stat_force_next_flush()');
+    await vacuumChangedTables(database);
+    return value(
+      "select reltuples from pg_class where relname = 'rate_limits'",
+    );
+  };
+  await pool.query(
+    'insert into rate_limits (key) select generate_series(2, 5000)',
+  );
+  expect(await estimate()).toBe(5000);
+  await pool.query("delete from rate_limits where key <> 'one'");
+  expect(await estimate()).toBe(1);
+});

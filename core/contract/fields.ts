@@ -86,8 +86,16 @@ export const uuid = z.guid('This is not a valid id').toLowerCase();
 export const name = requiredLine('Name', LIMITS.nameChars);
 export const searchText = line('Search', LIMITS.searchChars);
 export const toggle = z.boolean('This must be true or false');
-export const latitude = boundedNumber('Latitude', -90, 90);
-export const longitude = boundedNumber('Longitude', -180, 180);
+
+/** PostgreSQL raises an error when the square of a vanishing angle underflows. */
+const flushToZero = (degrees: number): number =>
+  Math.abs(degrees) < 1e-12 ? 0 : degrees;
+export const latitude = boundedNumber('Latitude', -90, 90).overwrite(
+  flushToZero,
+);
+export const longitude = boundedNumber('Longitude', -180, 180).overwrite(
+  flushToZero,
+);
 
 /** Digits with an optional leading +, however they were spaced or bracketed. */
 export const phone = blankAsNull(

@@ -2,7 +2,7 @@ import { unlocksReward } from '@barbershop/core/points';
 import Gift from 'lucide-react-native/icons/gift';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme';
 import { Row } from '../stack';
 import { Text } from '../text';
@@ -29,7 +29,9 @@ export function PointsEarnedHint({
   const earns = `Earns ${formatPoints(points)}`;
   return (
     <Row gap="xs">
-      <Icon size={14} color={colors.accent} />
+      <View>
+        <Icon size={14} color={colors.accent} />
+      </View>
       <Text variant="caption" color="accent" style={styles.words}>
         {unlocks ? `${earns}, which unlocks your reward` : earns}
       </Text>

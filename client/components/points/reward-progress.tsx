@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { type } from '@/theme';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
-import { onPanel } from './gradient-panel';
 import { formatPoints, outlookWords } from './points-words';
 import { ProgressBar } from './progress-bar';
 
@@ -15,8 +14,6 @@ interface Props {
   visitsToGo?: number | null;
   /** One line over a thin bar, for a card about something else. */
   compact?: boolean;
-  /** For the full form on a gradient. */
-  onGradient?: boolean;
 }
 
 export function RewardProgress({
@@ -25,7 +22,6 @@ export function RewardProgress({
   rewardName,
   visitsToGo,
   compact,
-  onGradient,
 }: Props): ReactElement {
   const ready = isRewardReady(balance, threshold);
   const outlook = outlookWords(balance, threshold, visitsToGo);
@@ -47,29 +43,22 @@ export function RewardProgress({
     );
   }
 
-  const ink = onGradient && onPanel;
   return (
     <Column gap="sm">
       <Row wrap gap="sm" style={styles.figures}>
-        <Text color="strong" style={[type.display, ink]}>
+        <Text color="strong" style={type.display}>
           {balance.toLocaleString()}
         </Text>
-        <Text variant="small" style={ink}>
-          {ready ? (balance === 1 ? 'point' : 'points') : target}
-        </Text>
+        <Text variant="small">{target}</Text>
       </Row>
-      <ProgressBar
-        balance={balance}
-        threshold={threshold}
-        onGradient={onGradient}
-      />
+      <ProgressBar balance={balance} threshold={threshold} />
       <Column>
         {Boolean(rewardName) && (
-          <Text variant="label" color="strong" style={ink}>
+          <Text variant="label" color="strong">
             {rewardName}
           </Text>
         )}
-        <Text variant="small" color={ready ? 'accent' : 'muted'} style={ink}>
+        <Text variant="small" color={ready ? 'accent' : 'muted'}>
           {outlook}
         </Text>
       </Column>

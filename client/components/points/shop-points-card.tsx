@@ -7,16 +7,17 @@ import { Avatar } from '../photo';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
-import { CardStanding, ClaimHint, isClaimable } from './card-standing';
-import { GradientPanel, onPanel } from './gradient-panel';
+import { CardStanding } from './card-standing';
+import { onPanel } from './gradient-panel';
 import { formatPoints, outlookWords } from './points-words';
+import { isClaimable, RewardVoucher } from './reward-voucher';
 
 interface Props {
   card: PointsCard;
   onPress: () => void;
 }
 
-/** A customer's card at one shop. It turns to the gradient once a reward is ready. */
+/** A customer's card at one shop. It turns into a voucher once a reward is ready. */
 export function ShopPointsCard({ card, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const { shopName, balance, pointsRewardThreshold, visitsToGo } = card;
@@ -28,33 +29,28 @@ export function ShopPointsCard({ card, onPress }: Props): ReactElement {
         outlookWords(balance, pointsRewardThreshold, visitsToGo),
       ];
   const label = [shopName, formatPoints(balance), ...outlook].join(', ');
-  const content = (
-    <>
-      <Row>
-        <Avatar square size={40} name={shopName} photoUrl={card.shopPhotoUrl} />
-        <Column grow>
-          <Text variant="strong" numberOfLines={2} style={ready && onPanel}>
-            {shopName}
-          </Text>
-        </Column>
-        <ChevronRight
-          size={20}
-          color={ready ? ON_GRADIENT.strong : colors.muted}
-        />
-      </Row>
-      <CardStanding card={card} onGradient={ready} />
-    </>
+  const heading = (
+    <Row>
+      <Avatar square size={40} name={shopName} photoUrl={card.shopPhotoUrl} />
+      <Column grow>
+        <Text variant="strong" numberOfLines={2} style={ready && onPanel}>
+          {shopName}
+        </Text>
+      </Column>
+      <ChevronRight
+        size={20}
+        color={ready ? ON_GRADIENT.strong : colors.muted}
+      />
+    </Row>
   );
   return ready ? (
     <Touchable aria-label={label} onPress={onPress}>
-      <GradientPanel>
-        {content}
-        <ClaimHint />
-      </GradientPanel>
+      <RewardVoucher card={card}>{heading}</RewardVoucher>
     </Touchable>
   ) : (
     <Card label={label} onPress={onPress}>
-      {content}
+      {heading}
+      <CardStanding card={card} />
     </Card>
   );
 }

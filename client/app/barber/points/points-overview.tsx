@@ -48,7 +48,7 @@ const GROUPS: Record<
     hint: 'Customers show here when their usual visit would unlock a reward.',
   },
   lapsed: {
-    label: `Not seen in ${LAPSED_DAYS} days`,
+    label: `Not seen in ${LAPSED_DAYS}\u00a0days`,
     icon: Hourglass,
     nobody: 'Nobody has drifted away',
     hint: `Customers show here when they hold points and have not come for ${LAPSED_DAYS} days.`,

@@ -6,6 +6,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
 import { formatDelta } from '@/components/points/points-words';
@@ -57,7 +58,11 @@ export function LedgerRow({ entry, children }: Props): ReactElement {
             <Text variant="label" color="strong" style={styles.title}>
               {title}
             </Text>
-            {appointmentId && <ChevronRight size={14} color={colors.muted} />}
+            {appointmentId && (
+              <View>
+                <ChevronRight size={14} color={colors.muted} />
+              </View>
+            )}
           </Row>
           <Text variant="caption">{`${kind} · ${day}`}</Text>
         </Column>
@@ -72,7 +77,7 @@ export function LedgerRow({ entry, children }: Props): ReactElement {
           <Text variant="caption">{balance}</Text>
         </Column>
       </Row>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Card>
   );
 }

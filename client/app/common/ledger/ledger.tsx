@@ -6,13 +6,9 @@ import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
-import {
-  CardStanding,
-  ClaimHint,
-  isClaimable,
-} from '@/components/points/card-standing';
-import { GradientPanel } from '@/components/points/gradient-panel';
+import { CardStanding } from '@/components/points/card-standing';
 import { PointsActions } from '@/components/points/points-actions';
+import { isClaimable, RewardVoucher } from '@/components/points/reward-voucher';
 import { Text } from '@/components/text';
 import type { RouteProps } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/session';
@@ -27,14 +23,7 @@ function Standing({
   card: PointsCard;
   isBarber: boolean;
 }): ReactElement {
-  if (!isBarber && isClaimable(card)) {
-    return (
-      <GradientPanel>
-        <CardStanding card={card} onGradient />
-        <ClaimHint />
-      </GradientPanel>
-    );
-  }
+  if (!isBarber && isClaimable(card)) return <RewardVoucher card={card} />;
   return (
     <Card>
       <CardStanding card={card} />

@@ -1,4 +1,9 @@
-import { weekdayOf, type CalendarDate } from './calendar-date';
+import {
+  dateAfter,
+  daysBetween,
+  weekdayOf,
+  type CalendarDate,
+} from './calendar-date';
 import { joinRanges, type ClockRange } from './clock-time';
 
 export interface WeeklyBlock extends ClockRange {
@@ -32,4 +37,22 @@ export function blocksOn(
   return weekdays.flatMap((weekday) =>
     ranges.map((range) => ({ ...range, weekday })),
   );
+}
+
+/** One exception, or a run of closed dates. */
+export interface SpecialDates extends DateException {
+  until: CalendarDate;
+}
+
+/** In date order, with a holiday's closed dates as one entry. */
+export function specialDatesOf({ exceptions }: Hours): SpecialDates[] {
+  const entries: SpecialDates[] = [];
+  const sorted = [...exceptions].sort((a, b) => daysBetween(b.date, a.date));
+  for (const exception of sorted) {
+    const last = entries.at(-1);
+    const follows = last?.closed && dateAfter(last.until, 1) === exception.date;
+    if (follows && exception.closed) last.until = exception.date;
+    else entries.push({ ...exception, until: exception.date });
+  }
+  return entries;
 }

@@ -3,7 +3,7 @@ const NO_MINOR_UNIT =
   'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THOUSANDTHS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
-export function minorDigits(currency: string): number {
+function minorDigits(currency: string): number {
   if (NO_MINOR_UNIT.includes(currency)) return 0;
   return THOUSANDTHS.includes(currency) ? 3 : 2;
 }

@@ -1,36 +1,26 @@
+import type { ApiClient } from '@barbershop/core/contract';
+import { API_ROOT } from '@barbershop/core/contract/call';
 import {
-  CALL_NAMES,
-  contract,
-  type ApiClient,
-  type CallName,
-} from '@barbershop/core/contract';
-import {
-  API_ROOT,
-  pathParameters,
-  type Call,
-} from '@barbershop/core/contract/call';
-import {
-  Refusal,
-  type FieldMessages,
-  type RefusalStatus,
-} from '@barbershop/core/refusal';
+  clientOver,
+  refusalIn,
+  requestFor,
+  type ErrorBody,
+} from '@barbershop/core/contract/client';
+import { Refusal } from '@barbershop/core/refusal';
 import { AxiosError, create } from 'axios';
 import { timedOut, unreachable } from './failures';
 import { SERVER_ADDRESS } from './server-address';
 
 const TIME_OUT_MS = 15_000;
 
-type Input = Record<string, unknown>;
-interface ErrorBody {
-  error?: { code: string; message: string; fields?: FieldMessages };
-}
+type Failure = AxiosError<Partial<ErrorBody> | null>;
 
 const http = create({
   baseURL: SERVER_ADDRESS + API_ROOT,
   transitional: { clarifyTimeoutError: true },
 });
 
-function refusalOf({ code, response }: AxiosError<ErrorBody | null>): Refusal {
+function refusalOf({ code, response }: Failure): Refusal {
   if (!response)
     return code === AxiosError.ETIMEDOUT ? timedOut() : unreachable();
   const error = response.data?.error;
@@ -44,12 +34,7 @@ function refusalOf({ code, response }: AxiosError<ErrorBody | null>): Refusal {
           'The server is not available right now',
         );
   }
-  return new Refusal(
-    response.status as RefusalStatus,
-    error.code,
-    error.message,
-    error.fields,
-  );
+  return refusalIn(response.status, { error });
 }
 
 /** The contract's calls over HTTP, as the holder of `token`. */
@@ -57,33 +42,22 @@ export function apiClient(
   token: string | null,
   signal?: AbortSignal,
 ): ApiClient {
-  async function send(call: Call, input: Input): Promise<unknown> {
-    const inPath = pathParameters(call);
-    const rest = Object.fromEntries(
-      Object.entries(input).filter(([key]) => !inPath.includes(key)),
-    );
+  return clientOver(async (name, input) => {
+    const { method, path, query, body } = requestFor(name, input);
     const response = await http
       .request({
-        method: call.method,
-        url: call.path.replace(/:(\w+)/g, (_, key: string) =>
-          encodeURIComponent(String(input[key])),
-        ),
-        [call.method === 'GET' ? 'params' : 'data']: rest,
+        method,
+        url: path,
+        params: query,
+        data: body,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         // A long poll is silent for its `wait` by design.
         timeout: TIME_OUT_MS + Number(input.wait ?? 0) * 1000,
         signal,
       })
-      .catch((error: AxiosError<ErrorBody | null>) => {
+      .catch((error: Failure) => {
         throw refusalOf(error);
       });
     return response.data === '' ? undefined : response.data;
-  }
-
-  return Object.fromEntries(
-    CALL_NAMES.map((name) => [
-      name,
-      (input: Input) => send(contract[name], input),
-    ]),
-  ) as Record<CallName, unknown> as ApiClient;
+  });
 }

@@ -16,7 +16,7 @@ export const email = z
 
 const typedPassword = z.string('Enter your password').normalize('NFC');
 
-export const newPassword = typedPassword
+const newPassword = typedPassword
   .refine(
     (text) => characterCount(text) >= LIMITS.passwordMinChars,
     `A password needs at least ${LIMITS.passwordMinChars} characters`,

@@ -13,7 +13,7 @@ export const clockTime = z
   .transform(readClockTime)
   .pipe(z.string(TIME_HINT));
 
-export const clockRange = z
+const clockRange = z
   .object({
     startTime: clockTime,
     endTime: clockTime.transform((time) => (time === '00:00' ? '24:00' : time)),

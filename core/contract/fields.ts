@@ -59,11 +59,7 @@ export function wholeNumber(label: string, min: number, max: number): z.ZodInt {
     .max(max, range);
 }
 
-export function boundedNumber(
-  label: string,
-  min: number,
-  max: number,
-): z.ZodNumber {
+function boundedNumber(label: string, min: number, max: number): z.ZodNumber {
   const range = `${label} must be between ${min} and ${max}`;
   return z.number(`${label} must be a number`).min(min, range).max(max, range);
 }

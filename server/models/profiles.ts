@@ -9,11 +9,9 @@ import { searchKey } from './search-text';
 export type ProfileRow = typeof profiles.$inferSelect;
 type ProfileChanges = Partial<Omit<typeof profiles.$inferInsert, 'searchName'>>;
 
-export const DELETED_CUSTOMER = 'Deleted customer';
-
 /** A deleted customer is anonymous at once, well before the purge erases the name. */
 export const customerName = sql<string>`case when ${profiles.deletionRequestedAt} is null
-  then ${profiles.fullName} else ${sql.raw(`'${DELETED_CUSTOMER}'`)} end`;
+  then ${profiles.fullName} else 'Deleted customer' end`;
 
 export async function readProfile(db: Db, id: string): Promise<Profile> {
   const { row, shopId } = onlyRow(

@@ -52,7 +52,7 @@ export function isOpenTo(callerId: string | Placeholder): SQL<boolean> {
 }
 
 /** The shops that match `where`, in name order, as `viewer` sees them. */
-export async function readShops(
+async function readShops(
   db: Db,
   { caller, now }: Viewer,
   where: SQL | undefined,

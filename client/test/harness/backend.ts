@@ -1,10 +1,6 @@
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import {
-  CALL_NAMES,
-  type ApiClient,
-  type CallName,
-} from '@barbershop/core/contract';
+import { clientOver } from '@barbershop/core/contract/client';
 import { Refusal } from '@barbershop/core/refusal';
 
 // Started on import, so that the database opens while Jest is still reading the app.
@@ -32,14 +28,6 @@ export function ask(command: string, ...args: unknown[]): Promise<any> {
     waiting.set(++lastId, { resolve, reject });
     worker.postMessage({ id: lastId, command, args });
   });
-}
-
-export function clientOver(
-  send: (name: CallName, input: unknown) => Promise<unknown>,
-) {
-  return Object.fromEntries(
-    CALL_NAMES.map((name) => [name, (input: unknown) => send(name, input)]),
-  ) as unknown as ApiClient;
 }
 
 /** Another device's client, which this one's network troubles do not touch. */

@@ -1,7 +1,8 @@
+import { clientOver } from '@barbershop/core/contract/client';
 import type { CallName } from '@barbershop/core/contract';
 import { Refusal } from '@barbershop/core/refusal';
 import { timedOut, unreachable } from '@/services/failures';
-import { ask, clientOver } from './backend';
+import { ask } from './backend';
 import { phone } from './phone';
 
 /** `answer_lost` is a call that takes effect and then times out. */

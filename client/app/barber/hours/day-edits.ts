@@ -1,21 +1,11 @@
 import {
-  dateAfter,
   datesFrom,
   daysBetween,
   type CalendarDate,
 } from '@barbershop/core/calendar-date';
 import { joinRanges, type ClockRange } from '@barbershop/core/clock-time';
-import {
-  hoursOn,
-  type DateException,
-  type Hours,
-} from '@barbershop/core/hours';
+import { hoursOn, type Hours } from '@barbershop/core/hours';
 import type { HoursEdit } from '@/hooks/hours-change';
-
-/** One exception, or a run of closed dates. */
-export interface SpecialDates extends DateException {
-  until: CalendarDate;
-}
 
 export function datesThrough(
   first: CalendarDate,
@@ -51,17 +41,4 @@ export function closing(
     exceptions: dates.map((date) => ({ date, closed: true, ranges: [] })),
     resetDates: replaced.filter((date) => !dates.includes(date)),
   };
-}
-
-/** In date order, with a holiday's closed dates as one entry. */
-export function specialDatesOf({ exceptions }: Hours): SpecialDates[] {
-  const entries: SpecialDates[] = [];
-  const sorted = [...exceptions].sort((a, b) => daysBetween(b.date, a.date));
-  for (const exception of sorted) {
-    const last = entries.at(-1);
-    const follows = last?.closed && dateAfter(last.until, 1) === exception.date;
-    if (follows && exception.closed) last.until = exception.date;
-    else entries.push({ ...exception, until: exception.date });
-  }
-  return entries;
 }

@@ -18,7 +18,11 @@ import { DateRow } from './date-row';
 import { closing, datesThrough, openingOn, sameHours } from './day-edits';
 import { DayTaskChips, type DayTask } from './day-task-chips';
 import { HoursSheet } from './hours-sheet';
-import { BLANK_RANGE, describeRanges, typedRanges } from './hours-text';
+import {
+  BLANK_RANGE,
+  describeRanges,
+  typedRanges,
+} from '@/services/hours-text';
 import { RangeFields, useRangesForm } from './range-fields';
 
 export interface DayHoursProps {

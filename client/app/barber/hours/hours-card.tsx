@@ -6,7 +6,7 @@ import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useTheme } from '@/theme';
 import { styles } from './hours-card-styles';
-import { describeRanges } from './hours-text';
+import { describeRanges } from '@/services/hours-text';
 
 interface Props {
   /** A weekday, a date or a range of dates. */

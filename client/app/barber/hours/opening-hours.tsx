@@ -1,3 +1,4 @@
+import { specialDatesOf } from '@barbershop/core/hours';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
@@ -8,10 +9,9 @@ import { Text } from '@/components/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useCall } from '@/hooks/use-call';
 import { formatRelativeDate, formatWeekday } from '@/services/format';
-import { specialDatesOf } from './day-edits';
 import { DayHoursEditor, type DayHoursProps } from './day-hours-editor';
 import { HoursCard } from './hours-card';
-import { WEEK } from './hours-text';
+import { WEEK } from '@/services/hours-text';
 import { ShopClockNote } from './shop-clock-note';
 import { WeekdaySheet } from './weekday-sheet';
 

@@ -16,7 +16,7 @@ import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { BLANK_RANGE, clockText } from './hours-text';
+import { BLANK_RANGE, clockText } from '@/services/hours-text';
 import { styles } from './range-fields-styles';
 
 const rangesForm = z.object({ ranges: dayRanges });

@@ -3,7 +3,7 @@ import { Chip } from '@/components/chip';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { formatWeekday } from '@/services/format';
-import { WEEK } from './hours-text';
+import { WEEK } from '@/services/hours-text';
 
 interface Props {
   label: string;

@@ -6,7 +6,7 @@ import { useHoursChange } from '@/hooks/hours-change';
 import { formatWeekday } from '@/services/format';
 import { toast } from '@/services/toast';
 import { HoursSheet } from './hours-sheet';
-import { typedRanges } from './hours-text';
+import { typedRanges } from '@/services/hours-text';
 import { RangeFields, useRangesForm } from './range-fields';
 import { WeekdayChips } from './weekday-chips';
 

@@ -15,7 +15,7 @@ import { useOwnShop } from '@/hooks/own-shop';
 import { refresh } from '@/hooks/query-client';
 import { useCall } from '@/hooks/use-call';
 import { formatCount } from '@/services/format';
-import { describeRanges } from '../hours/hours-text';
+import { describeRanges } from '@/services/hours-text';
 
 export function ShopMenu({ navigation }: RouteProps<'Shop'>): ReactElement {
   const shop = useOwnShop();

@@ -5,7 +5,7 @@ import { Text } from '@/components/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useWrite } from '@/hooks/use-write';
 import { toast } from '@/services/toast';
-import { typedRanges } from '../hours/hours-text';
+import { typedRanges } from '@/services/hours-text';
 import { RangeFields, useRangesForm } from '../hours/range-fields';
 import { ShopClockNote } from '../hours/shop-clock-note';
 import { WeekdayChips } from '../hours/weekday-chips';

@@ -11,7 +11,7 @@ import { Section } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useCall } from '@/hooks/use-call';
 import { formatPhoneNumber } from '@/services/phone';
-import { describeRanges } from '../../barber/hours/hours-text';
+import { describeRanges } from '@/services/hours-text';
 import { styles } from './shop-page-styles';
 
 export function ShopFacts({ shop }: { shop: Shop }): ReactElement {

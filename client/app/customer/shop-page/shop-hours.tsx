@@ -1,7 +1,7 @@
 import { dateAfter, weekdayOf } from '@barbershop/core/calendar-date';
 import { joinRanges, type ClockRange } from '@barbershop/core/clock-time';
 import type { Shop } from '@barbershop/core/contract/shops';
-import type { Hours } from '@barbershop/core/hours';
+import { type Hours, specialDatesOf } from '@barbershop/core/hours';
 import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
@@ -15,8 +15,7 @@ import {
   formatShopTime,
   formatWeekday,
 } from '@/services/format';
-import { specialDatesOf } from '../../barber/hours/day-edits';
-import { describeRanges, WEEK } from '../../barber/hours/hours-text';
+import { describeRanges, WEEK } from '@/services/hours-text';
 import { styles } from './shop-page-styles';
 
 interface LineProps {

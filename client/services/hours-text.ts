@@ -3,7 +3,7 @@ import {
   type ClockRange,
   type ClockTime,
 } from '@barbershop/core/clock-time';
-import { FIRST_WEEKDAY, formatClockTime } from '@/services/format';
+import { FIRST_WEEKDAY, formatClockTime } from './format';
 
 /** The seven weekdays, in the order of the device's calendar. */
 export const WEEK = Array.from(

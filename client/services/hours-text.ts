@@ -11,8 +11,6 @@ export const WEEK = Array.from(
   (_, index) => (FIRST_WEEKDAY + index) % 7,
 );
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export const BLANK_RANGE = { startTime: '', endTime: '' };
 
 /** A time as it goes into a field: in the device's style, unless that could not be read back. */
@@ -32,11 +30,9 @@ export function describeRanges(
   ranges: readonly ClockRange[],
   separator = ', ',
 ): string {
-  const each = ranges.map(({ startTime, endTime }) =>
-    `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`.replaceAll(
-      ' ',
-      NO_BREAK_SPACE,
-    ),
+  const each = ranges.map(
+    ({ startTime, endTime }) =>
+      `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`,
   );
   return each.join(separator) || 'Closed';
 }

@@ -17,9 +17,9 @@ interface Props {
 
 export function CustomerCard({ customer, onPress }: Props): ReactElement {
   const { fullName, phone, guest, balance, lastVisitAt } = customer;
-  const contact = [guest && 'Guest', phone && formatPhoneNumber(phone)]
-    .filter(Boolean)
-    .join(' · ');
+  const unbrokenPhone =
+    phone && formatPhoneNumber(phone).replaceAll(' ', '\u00a0');
+  const contact = [guest && 'Guest', unbrokenPhone].filter(Boolean).join(' · ');
   const visit = lastVisitAt
     ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}`
     : 'No visits yet';

@@ -65,7 +65,7 @@ export function RemovalSheet({
   }
 
   return (
-    <Sheet title={fullName} onClose={onClose}>
+    <Sheet title="Remove this customer" onClose={onClose}>
       <Column>
         <MenuRow
           icon={UserRoundMinus}

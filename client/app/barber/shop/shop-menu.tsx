@@ -37,7 +37,10 @@ export function ShopMenu({ navigation }: RouteProps<'Shop'>): ReactElement {
         <MenuRow
           icon={Clock}
           label="Hours"
-          hint={hours && `Today: ${describeRanges(hoursOn(hours, shop.today))}`}
+          hint={
+            hours &&
+            `Today: ${describeRanges(hoursOn(hours, shop.today), '\n')}`
+          }
           onPress={() => navigation.navigate('Hours')}
         />
       </RowCard>

@@ -1,6 +1,6 @@
 import { blocksOn } from '@barbershop/core/hours';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useWrite } from '@/hooks/use-write';
@@ -45,7 +45,7 @@ export function HoursStep({ draft, keep }: StepProps): ReactElement {
       onNext={submit}
     >
       <ShopClockNote />
-      <Card>
+      <Column gap="sm">
         <WeekdayChips
           label="Days"
           value={weekdays}
@@ -56,10 +56,9 @@ export function HoursStep({ draft, keep }: StepProps): ReactElement {
             Choose at least one day
           </Text>
         )}
-      </Card>
-      <Card>
-        <RangeFields form={form} />
-      </Card>
+      </Column>
+
+      <RangeFields form={form} />
     </StepPage>
   );
 }

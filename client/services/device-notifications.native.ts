@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import type { DeviceNotifications, Message } from './device-notifications';
 
 const channelId = 'appointments';
+let askedSinceLaunch = false;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -29,7 +30,10 @@ export const deviceNotifications: DeviceNotifications = {
       importance: Notifications.AndroidImportance.HIGH,
     });
     const known = await Notifications.getPermissionsAsync();
-    if (known.status !== 'undetermined') return known.granted;
+    // Not by `status`, which on Android 13 reads "denied" before anyone has been asked.
+    if (known.granted || !known.canAskAgain || askedSinceLaunch)
+      return known.granted;
+    askedSinceLaunch = true;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 

@@ -166,13 +166,21 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
+let mockAsked = false;
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => {},
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: 'undetermined' }),
-  requestPermissionsAsync: mockPermission('notifications'),
+  // As on Android 13, where a permission that was never asked for reads as denied.
+  getPermissionsAsync: async () =>
+    mockAsked
+      ? mockPermission('notifications')()
+      : { granted: false, status: 'denied', canAskAgain: true },
+  requestPermissionsAsync: () => {
+    mockAsked = true;
+    return mockPermission('notifications')();
+  },
   scheduleNotificationAsync: async ({ identifier, content, trigger }: any) =>
     trigger.date
       ? mockPhone.scheduled.set(identifier, { at: trigger.date, content })

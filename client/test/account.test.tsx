@@ -83,7 +83,7 @@ test('a confirmed address replaces a forgotten password by link', async () => {
   await openApp(customer, (await mailedLink(email)).link);
   await tap('Continue and set a new password');
   await fillIn('New password', 'a new password');
-  expect(screen.queryByLabelText('Current password')).toBeNull();
+  expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen();
   await tap('Save password');
   await screen.findByText('Password saved');
   await clientFor().signIn({ email, password: 'a new password' });

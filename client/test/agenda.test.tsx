@@ -93,7 +93,7 @@ describe('the day', () => {
     await openApp(barber);
     await tap('Friday, January 15, 1 appointment');
     expect(await button(/Fay Friday.*Outside hours/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Book at/)).toBeNull();
+    expect(screen.queryByLabelText(/^Book at/)).not.toBeOnTheScreen();
   });
 
   test("days are the device's, with the shop's time beside each entry", async () => {
@@ -128,7 +128,9 @@ describe('the day', () => {
     await tap('Needs closing (1)');
     await tap(/^Complete Ol Open/);
     await tap('Complete visit');
-    await waitFor(() => expect(screen.queryByText(/^Needs/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/^Needs/)).not.toBeOnTheScreen(),
+    );
     expect((await booked(barber)).map(({ status }) => status)).toEqual([
       'completed',
       'confirmed',
@@ -205,7 +207,9 @@ describe('booking someone in', () => {
     await tap('Book');
     await screen.findByText('This time was just taken');
     await waitFor(() =>
-      expect(screen.queryByRole('radio', { name: '10:15 AM' })).toBeNull(),
+      expect(
+        screen.queryByRole('radio', { name: '10:15 AM' }),
+      ).not.toBeOnTheScreen(),
     );
 
     await tap('10:30 AM');

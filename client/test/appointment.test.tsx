@@ -100,7 +100,7 @@ test('an appointment keeps its price when the service gets dearer', async () => 
   for (const viewer of [barber, customer]) {
     await openApp(viewer, path);
     await screen.findByText('$20.00');
-    expect(screen.queryByText(/\$25/)).toBeNull();
+    expect(screen.queryByText(/\$25/)).not.toBeOnTheScreen();
   }
 });
 
@@ -169,7 +169,7 @@ test("the barber's move may overlap its own time, and keeps the status", async (
   await tap('2:15 PM');
   await tap('Move here');
   await screen.findByText('2:15 PM – 2:45 PM');
-  expect(screen.queryByText('The time has changed')).toBeNull();
+  expect(screen.queryByText('The time has changed')).not.toBeOnTheScreen();
   expect(await read()).toMatchObject({
     startAt: at(12, '14:15'),
     status: 'requested',

@@ -104,7 +104,7 @@ describe('time zones', () => {
       await tap(/^Tuesday, January 12/);
       await tap('9:00 AM');
       await screen.findByText('Tue, Jan 12 · 9:00 AM');
-      expect(screen.queryByText(/shop time/)).toBeNull();
+      expect(screen.queryByText(/shop time/)).not.toBeOnTheScreen();
       await tap('Confirm booking');
       await screen.findByText('Request sent');
       expect(await booked()).toMatchObject([{ startAt }]);
@@ -133,7 +133,7 @@ describe('moving', () => {
     await screen.findByText(/becomes a request again/);
     expect(await offeredTimes()).toEqual(['9:15 AM', '9:30 AM']);
     await tap('9:15 AM');
-    expect(screen.queryByText('$99.00')).toBeNull();
+    expect(screen.queryByText('$99.00')).not.toBeOnTheScreen();
     await tap('Confirm new time');
     await screen.findByText('Moved to Wed, Jan 13 at 9:15 AM');
     expect(await booked()).toMatchObject([
@@ -144,6 +144,6 @@ describe('moving', () => {
   test('past the cutoff it offers no times', async () => {
     await openMove(at(11, '09:00'));
     await screen.findByText(/too late to change/);
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 });

@@ -48,7 +48,7 @@ describe('confirming', () => {
     await tap('9:00 AM');
     await screen.findByText(/already have another appointment/);
     await screen.findByText(/will not be able to cancel or move/);
-    expect(screen.queryByText(/You can cancel/)).toBeNull();
+    expect(screen.queryByText(/You can cancel/)).not.toBeOnTheScreen();
     await tap('Confirm booking');
     expect(await screen.findByText('Booking confirmed')).toBeOnTheScreen();
   });
@@ -88,7 +88,9 @@ describe('confirming', () => {
     );
 
     await tap('9:30 AM');
-    expect(screen.queryByText('This time was just taken')).toBeNull();
+    expect(
+      screen.queryByText('This time was just taken'),
+    ).not.toBeOnTheScreen();
     await tap('Confirm booking');
     await screen.findByText('Request sent');
     expect(await booked()).toMatchObject([

@@ -56,7 +56,7 @@ test('with no network, a cold start shows the cache, and reconnecting refreshes 
   });
   setNetwork(true);
   await screen.findByText('Newly Booked');
-  expect(screen.queryByText('Offline')).toBeNull();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
 test.each(['unreachable', 'timed_out'] as const)(
@@ -75,7 +75,9 @@ test.each(['unreachable', 'timed_out'] as const)(
     await screen.findByText('Offline');
 
     failCalls(null);
-    await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Offline')).not.toBeOnTheScreen(),
+    );
   },
 );
 
@@ -84,7 +86,7 @@ test('an unknown network state at launch shows no banner and keeps the sign-in',
   setNetwork(null);
   await openApp(barber);
   await screen.findByText('No appointments today');
-  expect(screen.queryByText('Offline')).toBeNull();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
 test('three failures to connect, with nothing to show, sign out and say why', async () => {
@@ -147,7 +149,7 @@ test('an expired token signs out and says so, and the next user finds nothing of
   await setClock('2027-02-11T08:00:00Z');
   await openApp();
   await screen.findByText('Your sign-in has expired. Please sign in again.');
-  expect(screen.queryByText('Cam Cached')).toBeNull();
+  expect(screen.queryByText('Cam Cached')).not.toBeOnTheScreen();
 
   await signIn((await seed.shop()).email);
   await screen.findByText('No appointments today');

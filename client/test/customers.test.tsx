@@ -26,7 +26,7 @@ async function shopWithGuest() {
 }
 
 const gone = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test('an invite code puts the shop under My barbers, and the customer on the list', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({} as any);
@@ -71,7 +71,7 @@ test('a guest is added, and found by name or by phone', async () => {
   await gone('Gus Guest');
   await fillIn('Search name or phone', '555 0143');
   await screen.findByText('Gus Guest');
-  expect(screen.queryByText('Zoë Ødegård')).toBeNull();
+  expect(screen.queryByText('Zoë Ødegård')).not.toBeOnTheScreen();
   await fillIn('Search name or phone', 'nobody');
   await screen.findByText('No customer matches');
 });

@@ -69,7 +69,7 @@ test('a shop with no active service is not listed, and its barber is told why', 
   await openDiscover();
   await screen.findByText('Ready');
   await screen.findByText('1 shop within 10 km');
-  expect(screen.queryByText('Idle')).toBeNull();
+  expect(screen.queryByText('Idle')).not.toBeOnTheScreen();
 
   await openApp(idle, '/shop');
   await screen.findByText('Customers nearby cannot find you');
@@ -108,7 +108,7 @@ test('while the position hangs the address search works, and the wait ends by it
   await openDiscover();
   await screen.findByText('Finding your position…');
   await screen.findByText(/could not be found in time/);
-  expect(screen.queryByLabelText('Loading')).toBeNull();
+  expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
 
   await tap('Use my position');
   await screen.findByText('Finding your position…');
@@ -122,7 +122,7 @@ test('with no Maps key the list works, and the next free time is one tap from co
   await town()('Corner', 1);
   const customer = await openDiscover();
   await screen.findByText('Corner');
-  expect(screen.queryByLabelText(MAP)).toBeNull();
+  expect(screen.queryByLabelText(MAP)).not.toBeOnTheScreen();
   await tap(/^Next free: Today at 9:00/);
   await tap('Confirm booking');
   await screen.findByText('Request sent');
@@ -160,7 +160,7 @@ test('filters narrow the list, and a price that cannot be read is refused beside
   await fillIn('Highest price (USD)', '$12,50');
   await tap('Show shops');
   await screen.findByText('1 shop within 10 km');
-  await waitFor(() => expect(screen.queryByText('Dear')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Dear')).not.toBeOnTheScreen());
   expect(screen.getByText('Cheap')).toBeOnTheScreen();
 
   await tap('Free today');
@@ -193,7 +193,7 @@ test('a pin offers both shops at one position, and a moved map can be searched',
   await tap('Search this area');
   await screen.findByText('Next town');
   await screen.findByText('1 shop within 5 km');
-  expect(screen.queryByText('Chair one')).toBeNull();
+  expect(screen.queryByText('Chair one')).not.toBeOnTheScreen();
 });
 
 test('a failed search can be retried', async () => {

@@ -48,7 +48,7 @@ test('a ready reward says to show it, also with no network', async () => {
   const { customer } = await regularWith(100);
   await openApp(customer, '/points');
   await screen.findByText('Show this to your barber to claim it');
-  expect(screen.queryByText('Redeem reward')).toBeNull();
+  expect(screen.queryByText('Redeem reward')).not.toBeOnTheScreen();
   setNetwork(false);
   expect(screen.getByText('Reward ready')).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ test('the barber redeems once although the answer is lost, and undoes it', async
   await tap(/^Undo the redemption/);
   await tap('Give back 100 points');
   await screen.findByText('Redemption undone');
-  expect(screen.queryByText('Undo')).toBeNull();
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
   expect(await deltas()).toEqual([100, -100, 250]);
 });
 

@@ -28,7 +28,7 @@ beforeEach(() => {
 test('without a Maps key no map is mounted, and an address still places the shop', async () => {
   phone.hasMapsKey = false;
   const saved = await openLocation();
-  expect(screen.queryByLabelText(MAP)).toBeNull();
+  expect(screen.queryByLabelText(MAP)).not.toBeOnTheScreen();
   await fillIn('Address', '1745 t st se, washington');
   await tap(/^1745 T Street Southeast/);
   await tap('Save location');

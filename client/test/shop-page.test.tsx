@@ -67,7 +67,7 @@ test('an approximate shop says so, and directions go to its address', async () =
 test('a shop with no hours offers no booking, and a hidden one is not found', async () => {
   await openShopPage((await seed.shop({ blocks: [] })).shopId);
   await screen.findByText(/not taking bookings/);
-  expect(screen.queryByText('Book')).toBeNull();
+  expect(screen.queryByText('Book')).not.toBeOnTheScreen();
   await openShopPage((await seed.shop({ discoverable: false })).shopId);
   expect(await screen.findByText(/not found/)).toBeOnTheScreen();
 });

@@ -94,5 +94,7 @@ test('the currency is fixed by the first appointment', async () => {
   });
   await openApp(barber, '/shop/settings');
   await screen.findByText('EUR, fixed by your first appointment');
-  expect(screen.queryByRole('button', { name: 'Currency' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Currency' }),
+  ).not.toBeOnTheScreen();
 });

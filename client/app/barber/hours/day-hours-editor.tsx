@@ -28,8 +28,6 @@ import { RangeFields, useRangesForm } from './range-fields';
 export interface DayHoursProps {
   /** On the shop's calendar. */
   date: CalendarDate;
-  /** On the shop's clock: the time to block or to add. */
-  range?: ClockRange;
   /** The last date of a closure that is being edited. */
   until?: CalendarDate;
   /** Unless given: blocking time, or adding hours on a closed day. */
@@ -42,7 +40,6 @@ const later = (a: CalendarDate, b: CalendarDate): CalendarDate =>
 
 export function DayHoursEditor({
   hours,
-  range,
   onClose,
   ...opened
 }: DayHoursProps & { hours: Hours }): ReactElement {
@@ -53,7 +50,7 @@ export function DayHoursEditor({
   const [task, setTask] = useState(
     opened.task ?? (current.length > 0 ? 'block' : 'extend'),
   );
-  const part = useRangesForm(typedRanges(range ? [range] : []));
+  const part = useRangesForm([]);
   const whole = useRangesForm(typedRanges(current));
   const flow = useHoursChange(() => {
     onClose();

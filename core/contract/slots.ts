@@ -15,7 +15,9 @@ export type Slot = z.infer<typeof slot>;
 const day = z.object({
   date: z.string(),
   freeSlots: z.number(),
-  closed: z.boolean(),
+  closed: z
+    .boolean()
+    .describe('It has no hours, or it is today and too late to book'),
 });
 export type Day = z.infer<typeof day>;
 

@@ -85,11 +85,17 @@ export const slotRoutes = {
       : { start: now, end: now + (BOOKING_WINDOW_DAYS + 1) * DAY_MS };
     const { schedule, durationMin } = await readFit(context, input, window);
     const reach = reachOf(input.view, schedule.timeZone, context.now);
+    const unbooked = { ...schedule, busy: [] };
+    const todayIsOver =
+      freeSlots(unbooked, reach.today, durationMin, reach).length === 0;
     return wholeList(
       datesFrom(input.from ?? reach.today, BOOKING_WINDOW_DAYS).map((date) => ({
         date,
         freeSlots: freeSlots(schedule, date, durationMin, reach).length,
-        closed: hoursOn(schedule, date).length === 0,
+        closed:
+          date === reach.today
+            ? todayIsOver
+            : hoursOn(schedule, date).length === 0,
       })),
     );
   },

@@ -26,6 +26,7 @@ test('the demo is filled once, with every status and a reward ready', async () =
   expect(
     items.filter((shop) => shop.balance >= shop.pointsRewardThreshold),
   ).toHaveLength(1);
+  expect((await api.readInbox({})).unread).toBe(2);
   const statuses = await world.sql('select distinct status from appointments');
   expect(statuses.map((row) => row.status).sort()).toEqual(
     [...STATUSES].sort(),

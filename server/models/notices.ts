@@ -24,6 +24,7 @@ interface NewNotice extends Required<NoticeSubject> {
   title: string;
   body: string;
   toggle: NoticeToggle;
+  read: boolean;
   now: Date;
 }
 
@@ -54,7 +55,7 @@ const newNotice = prepared('new_notice', (db) => {
     .insert(notices)
     .select(
       sql`select nextval('notices_id_seq'), id, ${param('kind')}, ${param('appointmentId')}, ${param('shopId')},
-        ${param('customerId')}, ${param('title')}, ${param('body')}, not wanted, false, wanted, ${param('now')} from reader`,
+        ${param('customerId')}, ${param('title')}, ${param('body')}, not wanted, ${param('read')}, wanted, ${param('now')} from reader`,
     );
 });
 

@@ -13,6 +13,7 @@ import { readSchedule } from '../models/schedules';
 import type { ShopRow } from '../models/shops';
 import {
   shopTimeOf,
+  recordAutoConfirmation,
   tellBarber,
   tellCustomer,
 } from '../services/appointment-notices';
@@ -115,7 +116,7 @@ export async function applyMove(
   } else {
     await tellBarber(tx, shop.ownerId, 'moved', moved, now);
     if (moved.status === 'confirmed')
-      await tellCustomer(tx, 'confirmed', moved, now);
+      await recordAutoConfirmation(tx, moved, now);
   }
   return moved;
 }

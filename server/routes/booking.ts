@@ -17,6 +17,7 @@ import { together } from '../models/database';
 import { findRepeat } from '../models/receipts';
 import { lockShopOfService, readService } from '../models/services';
 import {
+  recordAutoConfirmation,
   tellBarber,
   tellCustomer,
   type NoticeTopic,
@@ -90,7 +91,7 @@ function announce(
     return [tellBarber(tx, shop.ownerId, 'requested', booked, now)];
   return [
     tellBarber(tx, shop.ownerId, 'booked', booked, now),
-    tellCustomer(tx, 'confirmed', booked, now),
+    recordAutoConfirmation(tx, booked, now),
   ];
 }
 

@@ -53,10 +53,11 @@ function tell(
   title: string,
   about: NoticeTopic,
   now: Date,
+  { read = false } = {},
 ): Promise<void> {
   const { id, shopId, customerId, serviceName } = about;
   const body = `${serviceName}, ${shopTimeOf(about)}`;
-  return storedNotifier(tx, now).send(userId, title, body, {
+  return storedNotifier(tx, now, { read }).send(userId, title, body, {
     kind,
     appointmentId: id,
     shopId,
@@ -71,6 +72,18 @@ export function tellCustomer(
   now: Date,
 ): Promise<void> {
   return tell(tx, about.customerId, kind, FOR_CUSTOMER[kind], about, now);
+}
+
+/** The customer is looking at the answer, so it is kept in the inbox without interrupting. */
+export function recordAutoConfirmation(
+  tx: Db,
+  about: NoticeTopic,
+  now: Date,
+): Promise<void> {
+  const title = FOR_CUSTOMER.confirmed;
+  return tell(tx, about.customerId, 'confirmed', title, about, now, {
+    read: true,
+  });
 }
 
 export function tellBarber(

@@ -23,7 +23,11 @@ const TOGGLES: Record<NoticeKind, NoticeToggle> = {
  * Stores notices in the transaction that causes them. A title names people only as
  * `{shop}` and `{customer}`; whatever a user typed belongs in the body.
  */
-export function storedNotifier(tx: Db, now: Date): Pick<Notifier, 'send'> {
+export function storedNotifier(
+  tx: Db,
+  now: Date,
+  { read = false } = {},
+): Pick<Notifier, 'send'> {
   return {
     send: (
       userId,
@@ -40,6 +44,7 @@ export function storedNotifier(tx: Db, now: Date): Pick<Notifier, 'send'> {
         shopId,
         customerId,
         toggle: TOGGLES[kind],
+        read,
         now,
       }),
   };

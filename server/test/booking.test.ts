@@ -57,6 +57,18 @@ describe('slots', () => {
     });
   });
 
+  test('count today as closed, not full, once its hours are over', async () => {
+    const { customer, shopId, serviceId } = await setUp({
+      blocks: everyDay('00:00', '00:30'),
+    });
+    const { items } = await customer.api.listDays({ shopId, serviceId });
+    expect(items[0]).toEqual({
+      date: '2027-01-11',
+      freeSlots: 0,
+      closed: true,
+    });
+  });
+
   test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'see the bookings at both ends of a day in %s',
     async (timeZone) => {
@@ -113,7 +125,7 @@ describe("a customer's booking", () => {
     const { customer, book } = await setUp({ autoConfirm: true });
     expect((await book(at(12, '09:00'))).status).toBe('confirmed');
     expect((await customer.api.collectNotices({})).items).toMatchObject([
-      { kind: 'confirmed' },
+      { kind: 'confirmed', read: true },
     ]);
   });
 

@@ -14,7 +14,7 @@ export interface Cluster extends Point {
   splitZoom: number | null;
 }
 
-const PIN_SPACING_PX = 52;
+const PIN_SPACING_PX = 54;
 
 function indexOf(pins: MapPin[]): Supercluster<MapPin> {
   return new Supercluster<MapPin>({
@@ -70,6 +70,6 @@ export function useClusters(
   // By value, so that a caller may build its pins on every render.
   const listed = JSON.stringify(pins ?? []);
   const index = useMemo(() => indexOf(JSON.parse(listed)), [listed]);
-  const level = Math.floor(zoom);
+  const level = Math.round(zoom);
   return useMemo(() => clustersAt(index, level), [index, level]);
 }

@@ -19,8 +19,8 @@ export interface MapProps {
   label: string;
   /** The map moves to fit this circle whenever its numbers change. */
   focus: Circle;
-  /** Draws the `focus` circle and its centre. */
-  showRadius?: boolean;
+  /** Draws the centre of `focus`, and a circle of this radius around it. */
+  ringKm?: number;
   /** The user panned or zoomed. Gives the circle that fits the new view. */
   onViewMove?: (view: Circle) => void;
 

@@ -59,7 +59,7 @@ function viewOf(region: Region): MapProps['focus'] {
 export function Surface({
   label,
   focus,
-  showRadius,
+  ringKm,
   onViewMove,
   pins,
   chosenId,
@@ -133,10 +133,10 @@ export function Surface({
         onPinMove?.(pointOf(nativeEvent.coordinate))
       }
     >
-      {showRadius && (
+      {ringKm !== undefined && (
         <Circle
           center={coordinateOf(focus.centre)}
-          radius={focus.radiusKm * 1000}
+          radius={ringKm * 1000}
           strokeColor={colors.accent}
           fillColor={`${colors.accent}14`}
         />

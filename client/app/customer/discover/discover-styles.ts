@@ -1,7 +1,7 @@
 import { space, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles(({ shadow }) => ({
-  map: { height: 220 },
+  map: { minHeight: 220, maxHeight: 360 },
   overMap: {
     position: 'absolute',
     top: space.sm,

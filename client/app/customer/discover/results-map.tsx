@@ -1,4 +1,5 @@
 import {
+  DEFAULT_RADIUS_KM,
   MOST_CHOSEN_SHOPS,
   type ShopPin,
 } from '@barbershop/core/contract/discovery';
@@ -6,7 +7,7 @@ import { distanceKm } from '@barbershop/core/distance';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { ListingCard } from '@/components/listing-card';
@@ -26,6 +27,23 @@ import { useStyles } from './discover-styles';
 import type { Search } from './filters';
 
 const SAME_SPOT_KM = 0.1;
+const SPOTS_FRAMED = 4;
+const FRAME_MARGIN = 1.15;
+const MAP_SHARE_OF_WINDOW = 0.34;
+
+/** In a town, the whole circle is one cluster. So the map opens on the nearest shops, until a radius is chosen. */
+function framedKm(
+  { centre, radiusKm, origin }: SearchArea,
+  pins: ShopPin[],
+): number {
+  if (origin === 'map' || radiusKm !== DEFAULT_RADIUS_KM) return radiusKm;
+  const steps = new Set(
+    pins.map((pin) => Math.ceil(distanceKm(centre, pin) / SAME_SPOT_KM)),
+  );
+  const farthest =
+    [...steps].sort((a, b) => a - b)[SPOTS_FRAMED - 1] ?? Infinity;
+  return Math.min(radiusKm, farthest * SAME_SPOT_KM * FRAME_MARGIN);
+}
 
 /** A wider cluster needs no cards, since the map zooms in on it. */
 function atOneSpot(pins: ShopPin[]): boolean {
@@ -95,6 +113,7 @@ export function ResultsMap({
   onSearchView,
 }: Props): ReactElement | null {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   // Each is tied to the area that it was made in, and lapses with it.
   const [moved, setMoved] = useState<{ area: SearchArea; view: Circle }>();
   const [choice, setChoice] = useState<{
@@ -111,13 +130,13 @@ export function ResultsMap({
       <View>
         <ShopMap
           label="Map of nearby shops"
-          focus={area}
-          showRadius
+          focus={{ centre: area.centre, radiusKm: framedKm(area, pins) }}
+          ringKm={area.radiusKm}
           pins={mapPinsOf(pins)}
           chosenId={chosenIds.length === 1 ? chosenIds[0] : null}
           onChoose={(ids) => setChoice({ area, ids: new Set(ids) })}
           onViewMove={(view) => setMoved({ area, view })}
-          style={styles.map}
+          style={[styles.map, { height: height * MAP_SHARE_OF_WINDOW }]}
         />
         {moved?.area === area && (
           <View style={styles.overMap}>

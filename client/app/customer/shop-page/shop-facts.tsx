@@ -14,6 +14,9 @@ import { formatPhoneNumber } from '@/services/phone';
 import { describeRanges } from '@/services/hours-text';
 import { styles } from './shop-page-styles';
 
+const TOWN_KM = 3;
+const BLOCK_KM = 0.6;
+
 export function ShopFacts({ shop }: { shop: Shop }): ReactElement {
   const hours = useCall('readHours', { shopId: shop.id }).data;
   return (
@@ -48,8 +51,8 @@ export function ShopWhereabouts({ shop }: { shop: Shop }): ReactElement | null {
       <ShopMap
         still
         label={`Map showing ${shop.name}`}
-        focus={{ centre, radiusKm: shop.approximate ? 3 : 0.6 }}
-        showRadius={shop.approximate}
+        focus={{ centre, radiusKm: shop.approximate ? TOWN_KM : BLOCK_KM }}
+        ringKm={shop.approximate ? TOWN_KM : undefined}
         pin={shop.approximate ? null : centre}
         style={styles.map}
       />

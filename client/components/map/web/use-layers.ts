@@ -32,9 +32,8 @@ export function useGround(
   {
     focus: {
       centre: { lat, lng },
-      radiusKm,
     },
-    showRadius,
+    ringKm,
   }: MapProps,
 ): void {
   const { accent, card } = useTheme().colors;
@@ -43,10 +42,10 @@ export function useGround(
     const { map } = camera;
     const centre = inView(map, { lat, lng });
     const paths = base ? groundOf({ map, base, colors }) : [];
-    if (showRadius) {
+    if (ringKm) {
       paths.push(
         L.circle(centre, {
-          radius: radiusKm * 1000,
+          radius: ringKm * 1000,
           color: accent,
           weight: 1.5,
           opacity: 0.7,
@@ -63,7 +62,7 @@ export function useGround(
     }
     for (const path of paths) path.options.interactive = false;
     return show(map, paths);
-  }, [camera, base, colors, accent, card, lat, lng, radiusKm, showRadius]);
+  }, [camera, base, colors, accent, card, lat, lng, ringKm]);
 }
 
 export function useLabels(

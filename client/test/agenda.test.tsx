@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   at,
   callsMade,
+  everyDay,
   failCalls,
   fillIn,
   openApp,
@@ -42,6 +43,18 @@ describe('the day', () => {
     await tap('Book at 9:00 AM, free until 5:00 PM');
     expect(
       await screen.findByRole('radio', { name: '9:00 AM', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a break stands between its two free stretches', async () => {
+    const blocks = [
+      ...everyDay('09:00', '12:00'),
+      ...everyDay('13:00', '17:00'),
+    ];
+    await openApp(await seed.shop({ blocks }));
+    expect(await screen.findByText(/^Closed until 1:00.PM$/)).toBeOnTheScreen();
+    expect(
+      await button('Book at 1:00 PM, free until 5:00 PM'),
     ).toBeOnTheScreen();
   });
 

@@ -40,6 +40,13 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
+  break: {
+    flex: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.slot,
+    backgroundColor: tones.neutral.fill,
+  },
   nowDot: {
     width: 8,
     height: 8,

@@ -31,6 +31,8 @@ export interface DayPlan {
   cancelled: Appointment[];
   /** Open, unbooked and still ahead. */
   gaps: Span[];
+  /** Closed between two open stretches, and not yet over. */
+  breaks: Span[];
 }
 
 export interface Totals {
@@ -53,6 +55,13 @@ export function partWithin(span: Span, bounds: Span): Span {
     start: Math.max(span.start, bounds.start),
     end: Math.min(span.end, bounds.end),
   };
+}
+
+function breaksIn(open: Span[]): Span[] {
+  return open.flatMap(({ end }, index) => {
+    const next = open[index + 1];
+    return next && next.start > end ? { start: end, end: next.start } : [];
+  });
 }
 
 /** Seven days in the device's zone. */
@@ -90,6 +99,7 @@ export function planWeek(
       cancelled: ofDay
         .map(({ appointment }) => appointment)
         .filter(({ status }) => status === 'cancelled'),
+      breaks: breaksIn(open ?? []).filter(({ end }) => end > soonest),
       gaps: freeGaps(open ?? [], [
         { start: -Infinity, end: soonest },
         ...busy,

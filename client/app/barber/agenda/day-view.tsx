@@ -1,8 +1,10 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import { isLive } from '@barbershop/core/status';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
+import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/stack';
@@ -13,7 +15,7 @@ import { useNow } from '@/hooks/use-now';
 import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
 import { DayHoursSheet } from '../hours/day-hours-sheet';
 import type { Booking, DayPlan } from './day-plan';
-import { Entry, Gap, NowLine } from './entries';
+import { Break, Entry, Gap, NowLine } from './entries';
 import { Fold } from './fold';
 import { TotalsLine } from './totals-line';
 
@@ -31,8 +33,7 @@ function entryOf({ appointment, outsideHours }: Booking): ReactElement {
 }
 
 function hoursInWords({ open }: DayPlan): string | null {
-  if (!open) return null;
-  if (open.length === 0) return 'Closed all day';
+  if (!open?.length) return null;
   return `Open ${open.map(({ start, end }) => `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`).join(', ')}`;
 }
 
@@ -52,6 +53,10 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
     ...(isToday && day.bookings.length > 0
       ? [{ at: now.getTime(), line: <NowLine key="now" now={now} /> }]
       : []),
+    ...day.breaks.map((span) => ({
+      at: span.start,
+      line: <Break key={`break ${span.start}`} {...span} />,
+    })),
     // A gap starts no earlier than now, though the plan's clock may be a tick behind this one.
     ...day.gaps.map((gap) => ({
       at: Math.max(gap.start, now.getTime()),
@@ -90,6 +95,7 @@ export function DayView({
   const [changingHours, setChangingHours] = useState(false);
   const { date, open } = day;
   const hours = hoursInWords(day);
+  const closed = open?.length === 0;
   const ahead = date >= today;
   const bookIt = {
     label: 'Book someone in',
@@ -114,10 +120,15 @@ export function DayView({
           )}
         </Row>
         <TotalsLine days={[day]} />
+        {closed && (
+          <Row>
+            <Badge tone="neutral" label="Closed all day" />
+          </Row>
+        )}
       </Column>
       {day.bookings.length === 0 && (
         <EmptyState
-          icon={CalendarCheck}
+          icon={closed ? CalendarOff : CalendarCheck}
           title={
             date === today
               ? 'No appointments today'

@@ -3,6 +3,7 @@ import type { Appointment } from '@barbershop/core/contract/appointments';
 import { isRewardReady } from '@barbershop/core/points';
 import type { Span } from '@barbershop/core/spans';
 import { STATUS_WORDS } from '@barbershop/core/status';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -143,6 +144,26 @@ export function Gap({ start, end }: Span): ReactElement {
         <Plus size={20} color={colors.accent} />
       </Row>
     </Touchable>
+  );
+}
+
+export function Break({ start, end }: Span): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.line, styles.gapLine]}>
+      <Text variant="small" style={[styles.time, styles.gapTime]}>
+        {formatTimeOfDay(start)}
+      </Text>
+      <Row gap="sm" style={styles.break}>
+        <Coffee size={16} color={colors.body} />
+        <Column grow>
+          <Text variant="small" color="body">
+            Closed until {formatTimeOfDay(end)}
+          </Text>
+        </Column>
+      </Row>
+    </View>
   );
 }
 

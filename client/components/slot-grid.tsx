@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatShopTime, formatTimeOfDay } from '@/services/format';
+import {
+  formatShopClock,
+  formatShopTime,
+  formatTimeOfDay,
+} from '@/services/format';
 import { radius, size, space, themedStyles } from '@/theme';
-import { TimeLabel } from './time-label';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface Props<Slot> {
@@ -21,12 +25,14 @@ export function SlotGrid<
       {slots.map((slot) => {
         const { startAt, shopOffsetMin } = slot;
         const selected = Date.parse(startAt) === Date.parse(value ?? '');
-        const spoken = [
-          formatTimeOfDay(startAt),
-          formatShopTime(startAt, shopOffsetMin),
-        ];
+        const shopTime = formatShopTime(startAt, shopOffsetMin);
+        const spoken = [formatTimeOfDay(startAt), shopTime];
+        const color = selected ? 'onAccent' : undefined;
         return (
-          <View key={startAt} style={styles.cell}>
+          <View
+            key={startAt}
+            style={[styles.cell, shopTime !== null && styles.wideCell]}
+          >
             <Touchable
               role="radio"
               aria-checked={selected}
@@ -34,13 +40,14 @@ export function SlotGrid<
               onPress={() => onChange(slot)}
               style={[styles.slot, selected && styles.selected]}
             >
-              <TimeLabel
-                startAt={startAt}
-                shopOffsetMin={shopOffsetMin}
-                variant="label"
-                color={selected ? 'onAccent' : undefined}
-                centered
-              />
+              <Text variant="label" color={color} centered>
+                {formatTimeOfDay(startAt)}
+              </Text>
+              {shopTime && (
+                <Text variant="caption" color={color} centered>
+                  {formatShopClock(startAt, shopOffsetMin)}
+                </Text>
+              )}
             </Touchable>
           </View>
         );
@@ -52,6 +59,7 @@ export function SlotGrid<
 const useStyles = themedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
+  wideCell: { width: '50%' },
   slot: {
     flexGrow: 1,
     minHeight: size.target,

@@ -3,10 +3,7 @@ import { View } from 'react-native';
 import { formatDay, formatShopTime, formatTimeOfDay } from '@/services/format';
 import { Text } from './text';
 
-interface Props extends Pick<
-  ComponentProps<typeof Text>,
-  'variant' | 'color' | 'centered'
-> {
+interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'color'> {
   startAt: string;
   endAt?: string;
   shopOffsetMin: number;
@@ -21,18 +18,17 @@ export function TimeLabel({
   withDay,
   variant = 'strong',
   color,
-  centered,
 }: Props): ReactElement {
   const day = withDay ? `${formatDay(startAt)} · ` : '';
   const end = endAt ? ` – ${formatTimeOfDay(endAt)}` : '';
   const shopTime = formatShopTime(startAt, shopOffsetMin);
   return (
     <View>
-      <Text variant={variant} color={color} centered={centered}>
+      <Text variant={variant} color={color}>
         {day + formatTimeOfDay(startAt) + end}
       </Text>
       {shopTime && (
-        <Text variant="caption" color={color} centered={centered}>
+        <Text variant="caption" color={color}>
           {shopTime}
         </Text>
       )}

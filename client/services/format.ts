@@ -106,7 +106,14 @@ export function formatWeekday(
   return formatCalendarDate(dateAfter(aSunday, weekday), style);
 }
 
-/** "9:00 AM shop time", or null where the shop's clock and the device's agree. */
+export function formatShopClock(
+  instant: Instant,
+  shopOffsetMin: number,
+): string {
+  return `${formatTimeOfDay(instant, shopOffsetMin)} shop time`;
+}
+
+/** "Jan 12, 9:00 AM shop time", or null where the shop's clock and the device's agree. */
 export function formatShopTime(
   instant: Instant,
   shopOffsetMin: number,
@@ -117,7 +124,7 @@ export function formatShopTime(
     shopDate === dateOf(instant)
       ? ''
       : `${formatCalendarDate(shopDate, 'monthDay')}, `;
-  return `${day}${formatTimeOfDay(instant, shopOffsetMin)} shop time`;
+  return day + formatShopClock(instant, shopOffsetMin);
 }
 
 export function formatDistance(km: number): string {

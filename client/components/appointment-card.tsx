@@ -19,7 +19,7 @@ import { Touchable } from './touchable';
 
 interface Props {
   appointment: Appointment;
-  /** Who is looking: a barber sees the customer's name, and a customer the shop's. */
+  /** Who is looking: a customer needs the shop's name, and a barber is on the customer's page. */
   viewer: Role;
   onPress: () => void;
   /** False in a list of one day. */
@@ -38,8 +38,13 @@ export function AppointmentCard({
   const { tones } = useTheme();
   const { startAt, status, serviceName, durationMin, priceCents, currency } =
     appointment;
-  const who =
-    viewer === 'barber' ? appointment.customerName : appointment.shopName;
+  const names =
+    viewer === 'barber' ? [serviceName] : [appointment.shopName, serviceName];
+  const [heading, ...details] = [
+    ...names,
+    formatDuration(durationMin),
+    formatMoney(priceCents, currency),
+  ];
   const time = formatTimeOfDay(startAt);
   const when = withDay
     ? `${formatRelativeDate(dateOf(startAt), dateOf(new Date()))} · ${time}`
@@ -48,7 +53,7 @@ export function AppointmentCard({
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={[when, who, serviceName, STATUS_WORDS[status]].join(', ')}
+        aria-label={[when, ...names, STATUS_WORDS[status]].join(', ')}
         onPress={onPress}
         style={styles.summary}
       >
@@ -65,14 +70,10 @@ export function AppointmentCard({
           </Row>
           {shopTime && <Text variant="caption">{shopTime}</Text>}
           <Text color="strong" numberOfLines={2}>
-            {who}
+            {heading}
           </Text>
           <Text variant="small" numberOfLines={2}>
-            {[
-              serviceName,
-              formatDuration(durationMin),
-              formatMoney(priceCents, currency),
-            ].join(' · ')}
+            {details.join(' · ')}
           </Text>
         </Column>
       </Touchable>

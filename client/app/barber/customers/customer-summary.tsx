@@ -7,7 +7,7 @@ import { Card } from '@/components/card';
 import { Avatar } from '@/components/photo';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { formatCount, formatDay } from '@/services/format';
+import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
 import { callNumber, formatPhoneNumber, messageNumber } from '@/services/phone';
 
 export function CustomerSummary({
@@ -33,7 +33,8 @@ export function CustomerSummary({
           </Text>
           {lastVisitAt && (
             <Text variant="small">
-              Last visit: {formatDay(lastVisitAt, 'dated')}
+              Last visit:{' '}
+              {formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}
             </Text>
           )}
         </Column>

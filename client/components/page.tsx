@@ -29,6 +29,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A name of more characters than this is set smaller, so that it can be read whole. */
+const LONG_TITLE = 28;
+
 export function Page({
   title,
   subtitle,
@@ -49,6 +52,7 @@ export function Page({
   const usualBack =
     !inTabs && navigation?.canGoBack() ? navigation.goBack : null;
   const goBack = onBack === undefined ? usualBack : onBack;
+  const longTitle = (title ?? '').length > LONG_TITLE;
   const bottom = inTabs ? 0 : insets.bottom;
 
   return (
@@ -59,7 +63,7 @@ export function Page({
     >
       <OfflineBanner />
       <View style={styles.header}>
-        <Row style={styles.titleRow}>
+        <Row style={Boolean(title) && styles.titleRow}>
           {goBack && (
             <IconButton icon={ArrowLeft} label="Back" onPress={goBack} />
           )}
@@ -67,14 +71,17 @@ export function Page({
             {Boolean(title) && (
               <Text
                 variant="title"
-                numberOfLines={2}
-                style={goBack && styles.innerTitle}
+                numberOfLines={longTitle ? 3 : 2}
+                style={[
+                  goBack && styles.innerTitle,
+                  longTitle && styles.longTitle,
+                ]}
               >
                 {title}
               </Text>
             )}
             {Boolean(subtitle) && (
-              <Text variant="small" numberOfLines={2}>
+              <Text variant="small" numberOfLines={goBack ? 1 : 2}>
                 {subtitle}
               </Text>
             )}
@@ -120,6 +127,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   titleRow: { minHeight: size.target },
   innerTitle: { fontSize: 20, lineHeight: 26 },
+  longTitle: { fontSize: 16, lineHeight: 20 },
   content: {
     ...column,
     flexGrow: 1,

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { passToastOn, type ToastAction } from '@/services/toast';
@@ -33,13 +33,21 @@ function ToastCard({
   const { action } = props;
   return (
     <View role="alert" style={styles.toast}>
-      <IconTile {...LOOKS[type as keyof typeof LOOKS]} size={36} />
-      <Column grow>
-        <Text variant="label" color="strong">
-          {text1}
-        </Text>
-        {Boolean(text2) && <Text variant="small">{text2}</Text>}
-      </Column>
+      {/* It lies over the header's buttons, so a tap clears it. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => hide()}
+        style={styles.message}
+      >
+        <IconTile {...LOOKS[type as keyof typeof LOOKS]} size={32} />
+        <Column grow>
+          <Text variant="label" color="strong">
+            {text1}
+          </Text>
+          {Boolean(text2) && <Text variant="small">{text2}</Text>}
+        </Column>
+      </Pressable>
       {action && (
         <Button
           compact
@@ -72,13 +80,19 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
     borderRadius: radius.sheet,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
     boxShadow: `0 8px 24px -8px ${colors.scrim}`,
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: space.sm,
+    paddingVertical: space.sm,
   },
 }));

@@ -20,7 +20,7 @@ export function HoursCard({ when, ranges, onPress }: Props): ReactElement {
   return (
     <Card label={`${when}, ${describeRanges(ranges)}`} onPress={onPress}>
       <Row gap="sm">
-        <Row gap="xs" wrap style={styles.sides}>
+        <Row gap="xs" style={styles.sides}>
           <Text variant="strong" style={styles.when}>
             {when}
           </Text>

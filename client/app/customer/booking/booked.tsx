@@ -73,21 +73,26 @@ export function Booked({
   return (
     <Page
       onBack={null}
-      footer={<Button label="Done" onPress={() => openTab('Home')} />}
+      footer={
+        <>
+          {booked.data && isLive(booked.data.status) && (
+            <Button
+              compact
+              variant="outline"
+              icon={CalendarPlus}
+              label="Add to calendar"
+              onPress={() => saveToCalendar(booked.data)}
+            />
+          )}
+          <Button label="Done" onPress={() => openTab('Home')} />
+        </>
+      }
     >
       <QueryState query={booked}>
         {(appointment) => (
           <>
             <Outcome {...appointment} />
             <VisitCard visit={appointment} />
-            {isLive(appointment.status) && (
-              <Button
-                variant="outline"
-                icon={CalendarPlus}
-                label="Add to calendar"
-                onPress={() => saveToCalendar(appointment)}
-              />
-            )}
             <Button
               compact
               variant="plain"

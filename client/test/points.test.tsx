@@ -60,6 +60,20 @@ test('a customer with no shop is pointed to Discover', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the barber redeems straight from the agenda', async () => {
+  const { barber, link, deltas } = await regularWith(100);
+  await barber.api.requestAppointment({
+    ...link,
+    serviceId: barber.serviceId,
+    startAt: at(11, '09:00'),
+  });
+  await openApp(barber);
+  await tap('Redeem reward for Ana Souza');
+  await tap('Redeem 100 points');
+  await screen.findByText('Reward redeemed');
+  expect(await deltas()).toEqual([-100, 100]);
+});
+
 test('the barber redeems once although the answer is lost, and undoes it', async () => {
   const { barber, deltas, history } = await regularWith(250);
   await openApp(barber, history);

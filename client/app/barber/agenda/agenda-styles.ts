@@ -1,5 +1,7 @@
 import { radius, size, space, themedStyles } from '@/theme';
 
+const TIME_WIDTH = 68;
+
 export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
   views: { width: 116 },
   today: { paddingHorizontal: space.xs },
@@ -10,7 +12,8 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     columnGap: space.sm,
   },
   line: { flexDirection: 'row', gap: space.sm },
-  time: { width: 68, paddingTop: 10 },
+  time: { width: TIME_WIDTH, paddingTop: 10 },
+  underEntry: { marginLeft: TIME_WIDTH + space.sm },
   entry: {
     flex: 1,
     gap: 2,

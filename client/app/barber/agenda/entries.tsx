@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
+import { RedeemButton } from '@/components/points/redeem-button';
 import { RewardReadyBadge } from '@/components/points/reward-ready-badge';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -71,7 +72,7 @@ export const Entry = memo(function Entry(props: EntryProps): ReactElement {
   const tone = STATUS_TONES[status];
   const shopTime = formatShopTime(startAt, appointment.shopOffsetMin);
   const rewarded = offersReward(appointment);
-  return (
+  const card = (
     <Touchable
       aria-label={spokenEntry(props)}
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
@@ -115,6 +116,22 @@ export const Entry = memo(function Entry(props: EntryProps): ReactElement {
         )}
       </View>
     </Touchable>
+  );
+  return (
+    <Column gap="xs">
+      {card}
+      {rewarded && (
+        <RedeemButton
+          compact
+          shopId={appointment.shopId}
+          customerId={appointment.customerId}
+          customerName={appointment.customerName}
+          balance={balance}
+          threshold={appointment.pointsRewardThreshold}
+          style={styles.underEntry}
+        />
+      )}
+    </Column>
   );
 });
 

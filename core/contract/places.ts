@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { listOf, type Call } from './call';
-import { queryNumber, searchText } from './fields';
+import { latitude, longitude, queryNumber, searchText } from './fields';
 
 export const queryPoint = z.object({
-  lat: queryNumber('Latitude', -90, 90),
-  lng: queryNumber('Longitude', -180, 180),
+  lat: queryNumber('Latitude', -90, 90).pipe(latitude),
+  lng: queryNumber('Longitude', -180, 180).pipe(longitude),
 });
 
 export const place = z.object({

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -51,13 +52,23 @@ const OBSTACLES: Fix[] = [
   },
 ];
 
-const ROUGH_PIN: Fix = {
-  needed: (shop) => shop.approximate,
-  icon: MapPin,
-  label: 'Put the pin on your door',
-  hint: "It is at your city's centre, so customers see it as approximate",
-  screen: 'ShopLocation',
-};
+/** Each leaves the shop listed, but harder to reach. */
+const SHORTFALLS: Fix[] = [
+  {
+    needed: (shop) => shop.approximate,
+    icon: MapPin,
+    label: 'Put the pin on your door',
+    hint: "It is at your city's centre, so customers see it as approximate",
+    screen: 'ShopLocation',
+  },
+  {
+    needed: (shop) => !shop.phone,
+    icon: Phone,
+    label: 'Add a phone number',
+    hint: 'For customers who are late, or past the cutoff',
+    screen: 'ShopSettings',
+  },
+];
 
 function Preview({
   shop,
@@ -92,7 +103,9 @@ export function VisibilityCard(): ReactElement {
   const shop = useOwnShop();
   const navigation = useAppNavigation();
   const findable = !OBSTACLES.some(({ needed }) => needed(shop));
-  const fixes = [...OBSTACLES, ROUGH_PIN].filter(({ needed }) => needed(shop));
+  const fixes = [...OBSTACLES, ...SHORTFALLS].filter(({ needed }) =>
+    needed(shop),
+  );
   return (
     <Card>
       <Row>
@@ -112,7 +125,7 @@ export function VisibilityCard(): ReactElement {
         <Column>
           {fixes.map(({ icon, label, hint, screen }) => (
             <MenuRow
-              key={screen}
+              key={label}
               tone="warning"
               icon={icon}
               label={label}

@@ -169,6 +169,15 @@ describe('invites', () => {
     }
   });
 
+  test('an expired link says so as it opens', async () => {
+    const { code } = await invitingShop();
+    await setClock(at(26, '08:00'));
+    await openApp(await seed.customer(), `/invite/${code}`);
+    expect(
+      await screen.findByText('Invite expired, ask your barber for a new one'),
+    ).toBeOnTheScreen();
+  });
+
   test('a link that is opened before sign-up survives it', async () => {
     const { code, customers } = await invitingShop();
     await openApp(null, `/invite/${code}`);
@@ -179,6 +188,8 @@ describe('invites', () => {
     await tap('Create account');
     await tap('Customer');
     await tap('Continue as a customer');
+    await screen.findByText('Back Room');
+    expect(await customers()).toEqual([]);
     await tap('Accept invite');
     await screen.findByRole('button', { name: 'Book at Back Room' });
     expect(await customers()).toMatchObject([{ fullName: 'Ana Souza' }]);

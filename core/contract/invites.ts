@@ -37,6 +37,14 @@ export const inviteCalls = {
     input: inShop.extend({ guestId: uuid.optional() }),
     output: invite,
   },
+  previewInvite: {
+    method: 'POST',
+    path: '/invites/preview',
+    access: 'customer',
+    summary: 'See whose invite a code is, without accepting it',
+    input: z.object({ code: inviteCode }),
+    output: shop,
+  },
   redeemInvite: {
     method: 'POST',
     path: '/invites/redeem',

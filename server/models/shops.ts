@@ -141,6 +141,16 @@ export async function readShop(
   return items[0];
 }
 
+/** An invite opens even a hidden shop to whoever holds it. */
+export async function readInvitingShop(
+  db: Db,
+  viewer: Viewer,
+  shopId: string,
+): Promise<Shop | undefined> {
+  const inviting = and(eq(shops.id, shopId), isNull(shops.closedAt));
+  return (await readShops(db, viewer, inviting)).items[0];
+}
+
 export function readFollowedShops(
   db: Db,
   viewer: Viewer,

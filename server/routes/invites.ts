@@ -8,7 +8,7 @@ import {
   recordInviteUse,
   type InviteRow,
 } from '../models/invites';
-import { lockShop, readShop } from '../models/shops';
+import { lockShop, readInvitingShop, readShop } from '../models/shops';
 import { storedNotifier } from '../services/notifier';
 import { assertGuest } from './customers';
 import type { Context, Routes } from './route';
@@ -28,17 +28,31 @@ const unknownInvite = (): Refusal =>
     'No invite has this code. Check it and try again',
   );
 
-async function accept(
+/** Each wrong code counts as a guess. */
+async function inviteOf(
+  { db, backend, caller, address }: Context,
+  code: string,
+): Promise<InviteRow> {
+  await backend.limits.wrongInvitesByUser.check(caller.id);
+  await backend.limits.wrongInvitesByAddress.check(address);
+  const invite = await findInvite(db, code);
+  if (invite) return invite;
+  await backend.limits.wrongInvitesByUser.spend(caller.id);
+  await backend.limits.wrongInvitesByAddress.spend(address);
+  throw unknownInvite();
+}
+
+/** Refuses a spent or expired invite. A personal one that the caller used has nothing left to do. */
+async function stateOf(
   tx: Db,
   { caller, now }: Context,
   invite: InviteRow,
-): Promise<void> {
-  const { shopId, guestId } = invite;
-  const shop = await lockShop(tx, shopId);
-  if (shop.closedAt) throw unknownInvite();
+): Promise<'open' | 'accepted'> {
+  const { guestId } = invite;
   if (guestId && !(await isLivingGuest(tx, guestId))) {
     // Read again under the lock: this may be the second copy of the call that used it.
-    if ((await findInvite(tx, invite.code))?.redeemedBy === caller.id) return;
+    if ((await findInvite(tx, invite.code))?.redeemedBy === caller.id)
+      return 'accepted';
     throw refusedCode(
       410,
       'invite_used',
@@ -51,6 +65,19 @@ async function accept(
       'invite_expired',
       'Invite expired, ask your barber for a new one',
     );
+  return 'open';
+}
+
+async function accept(
+  tx: Db,
+  context: Context,
+  invite: InviteRow,
+): Promise<void> {
+  const { caller, now } = context;
+  const { shopId, guestId } = invite;
+  const shop = await lockShop(tx, shopId);
+  if (shop.closedAt) throw unknownInvite();
+  if ((await stateOf(tx, context, invite)) === 'accepted') return;
 
   const link = { shopId, customerId: caller.id };
   const isNew = await linkCustomer(tx, link, 'invite', now);
@@ -83,17 +110,17 @@ export const inviteRoutes = {
     };
   },
 
+  async previewInvite({ code }, context) {
+    const invite = await inviteOf(context, code);
+    const shop = await readInvitingShop(context.db, context, invite.shopId);
+    if (!shop) throw unknownInvite();
+    await stateOf(context.db, context, invite);
+    return shop;
+  },
+
   async redeemInvite({ code }, context) {
-    const { db, backend, caller, address } = context;
-    await backend.limits.wrongInvitesByUser.check(caller.id);
-    await backend.limits.wrongInvitesByAddress.check(address);
-    const invite = await findInvite(db, code);
-    if (!invite) {
-      await backend.limits.wrongInvitesByUser.spend(caller.id);
-      await backend.limits.wrongInvitesByAddress.spend(address);
-      throw unknownInvite();
-    }
+    const invite = await inviteOf(context, code);
     await context.transaction((tx) => accept(tx, context, invite));
-    return readShop(db, context, invite.shopId);
+    return readShop(context.db, context, invite.shopId);
   },
 } satisfies Partial<Routes>;

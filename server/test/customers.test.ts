@@ -177,6 +177,24 @@ describe('an invite', () => {
     ).toEqual([{ uses: 2 }]);
   });
 
+  test('shows its shop without linking, until it expires, and a wrong code counts as a guess', async () => {
+    const { api, shopId } = await world.shop({ discoverable: false });
+    const { code } = await api.issueInvite({ shopId });
+    const customer = await world.customer();
+    expect((await customer.api.previewInvite({ code })).id).toBe(shopId);
+    expect((await api.listCustomers({ shopId })).items).toEqual([]);
+
+    world.setClock(at(25, '08:00'));
+    expect((await refusal(customer.api.previewInvite({ code }))).status).toBe(
+      410,
+    );
+    for (let guess = 0; guess < 10; guess++)
+      await refusal(customer.api.previewInvite({ code: 'AAAAAAAA' }));
+    expect((await refusal(customer.api.redeemInvite({ code }))).status).toBe(
+      429,
+    );
+  });
+
   test('says whether it is expired or unknown, and allows few guesses', async () => {
     const { api, shopId } = await world.shop();
     const { code } = await api.issueInvite({ shopId });

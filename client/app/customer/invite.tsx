@@ -2,14 +2,32 @@ import { contract } from '@barbershop/core/contract';
 import { INVITE_CODE_LENGTH } from '@barbershop/core/contract/invites';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
+import { Callout } from '@/components/callout';
 import { FormField } from '@/components/form-field';
 import { Page } from '@/components/page';
+import { ShopCard } from '@/components/shop-card';
 import { Text } from '@/components/text';
 import { WriteButton } from '@/components/write-button';
 import { useOpenTab, type RouteProps } from '@/hooks/navigation';
+import { useCall } from '@/hooks/use-call';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWrite } from '@/hooks/use-write';
+import { isWorthRetrying } from '@/services/failures';
 import { toast } from '@/services/toast';
+
+/** Whose invite it is, or why it is of no use, before anything is shared. */
+function Invitation({ code }: { code: string }): ReactElement | null {
+  const { data: shop, error } = useCall(
+    'previewInvite',
+    { code },
+    { background: true },
+  );
+  if (shop) return <ShopCard shop={shop} status={shop.barberName} />;
+  if (!error || isWorthRetrying(error)) return null;
+  return (
+    <Callout tone="warning" message={error.fields?.code ?? error.message} />
+  );
+}
 
 /** A link only fills in the code, since accepting shows a barber who you are. */
 function InviteForm({ code = '' }: { code?: string }): ReactElement {
@@ -22,6 +40,7 @@ function InviteForm({ code = '' }: { code?: string }): ReactElement {
       openTab('Home');
     },
   });
+  const { isDirty, errors } = form.formState;
   const submit = form.handleSubmit(redeem.run);
   return (
     <Page
@@ -30,6 +49,7 @@ function InviteForm({ code = '' }: { code?: string }): ReactElement {
         <WriteButton write={redeem} label="Accept invite" onPress={submit} />
       }
     >
+      {code !== '' && !isDirty && !errors.code && <Invitation code={code} />}
       <Text>
         Accepting adds the shop to My barbers, and puts your name, photo and
         phone on its customer list.

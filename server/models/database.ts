@@ -15,6 +15,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** Named, because only then does it leave in one write with the statements after it. */
+const BEGIN = { name: 'begin', text: 'begin' };
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
@@ -76,7 +78,7 @@ async function transact<Result>(
     for (let attempt = 1; ; attempt++) {
       try {
         const [, result] = await together([
-          client.query('begin'),
+          client.query(BEGIN),
           work(dbOn(client)),
         ]);
         await client.query('commit');

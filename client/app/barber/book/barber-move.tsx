@@ -67,7 +67,7 @@ function MoveTo({ appointment }: { appointment: Appointment }): ReactElement {
       <Callout
         icon={CalendarClock}
         title={`${appointment.customerName}, ${appointment.serviceName}`}
-        message={`Now on ${formatDayAndTime(startAt)}`}
+        message={`Currently ${formatDayAndTime(startAt)}`}
       />
       <TimeChooser fit={fit} time={time} />
     </Page>

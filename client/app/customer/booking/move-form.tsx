@@ -75,7 +75,7 @@ export function MoveForm({ shop, appointment }: Props): ReactElement {
     >
       <Callout
         icon={CalendarClock}
-        title={`${serviceName}, now on ${formatDayAndTime(appointment.startAt)}${shopTime ? ` (${shopTime})` : ''}`}
+        title={`${serviceName}, currently ${formatDayAndTime(appointment.startAt)}${shopTime ? ` (${shopTime})` : ''}`}
         message={
           shop.autoConfirm
             ? 'A new time is confirmed at once, at the same price.'

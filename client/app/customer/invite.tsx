@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Callout } from '@/components/callout';
 import { FormField } from '@/components/form-field';
 import { Page } from '@/components/page';
+import { Spinner } from '@/components/query-state';
 import { ShopCard } from '@/components/shop-card';
 import { Text } from '@/components/text';
 import { WriteButton } from '@/components/write-button';
@@ -17,12 +18,13 @@ import { toast } from '@/services/toast';
 
 /** Whose invite it is, or why it is of no use, before anything is shared. */
 function Invitation({ code }: { code: string }): ReactElement | null {
-  const { data: shop, error } = useCall(
-    'previewInvite',
-    { code },
-    { background: true },
-  );
+  const {
+    data: shop,
+    error,
+    isLoading,
+  } = useCall('previewInvite', { code }, { background: true });
   if (shop) return <ShopCard shop={shop} status={shop.barberName} />;
+  if (isLoading) return <Spinner />;
   if (!error || isWorthRetrying(error)) return null;
   return (
     <Callout tone="warning" message={error.fields?.code ?? error.message} />

@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
 
 export const styles = StyleSheet.create({
+  line: { marginRight: -space.sm },
   sides: { flex: 1, justifyContent: 'space-between' },
-  when: { flexShrink: 0, maxWidth: '60%' },
-  ranges: { flex: 1, textAlign: 'right' },
+  when: { flexShrink: 1 },
+  ranges: { textAlign: 'right' },
 });

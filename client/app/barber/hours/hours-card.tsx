@@ -19,8 +19,8 @@ export function HoursCard({ when, ranges, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Card label={`${when}, ${describeRanges(ranges)}`} onPress={onPress}>
-      <Row gap="sm">
-        <Row gap="xs" style={styles.sides}>
+      <Row gap="xs" style={styles.line}>
+        <Row gap="xs" wrap style={styles.sides}>
           <Text variant="strong" style={styles.when}>
             {when}
           </Text>

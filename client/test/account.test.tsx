@@ -57,7 +57,9 @@ test('a link makes an account for a new address, and an invite opened before it 
   await fillIn('Full name', 'Lin Ked');
   await tap('Continue as a customer');
   await tap('Accept invite');
-  expect(await screen.findByText('Inviting Cuts')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Book at Inviting Cuts' }),
+  ).toBeOnTheScreen();
 });
 
 test('a link to an unconfirmed address says that it cleared the password, and asks for a new one', async () => {

@@ -8,18 +8,26 @@ function minorDigits(currency: string): number {
   return THOUSANDTHS.includes(currency) ? 3 : 2;
 }
 
+/** Building a formatter costs far more than using one. */
+const formatters = new Map<string, Intl.NumberFormat>();
+
 export function formatMoney(
   cents: number,
   currency: string,
   locale?: string,
 ): string {
   const digits = minorDigits(currency);
-  return new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  }).format(cents / 10 ** digits);
+  const key = `${currency} ${locale}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  formatters.set(key, formatter);
+  return formatter.format(cents / 10 ** digits);
 }
 
 /** A price as it goes into a text field; `readPrice` reads it back. */

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Profile } from '@barbershop/core/contract/accounts';
 import { ConfirmHost } from '@/components/confirm-dialog';
@@ -20,7 +20,7 @@ import {
   useSession,
 } from '@/hooks/session';
 import { useCall } from '@/hooks/use-call';
-import { AccentRole, FONT_FILES, useTheme } from '@/theme';
+import { AccentRole, FONT_FILES, Scheme, useTheme } from '@/theme';
 import { NewcomerLayout, SignedOutLayout } from './auth/layout';
 
 void SplashScreen.preventAutoHideAsync();
@@ -41,7 +41,7 @@ function SignedIn({ profile }: { profile: Profile }): ReactElement {
   );
 }
 
-export function App(): ReactElement {
+function Shell(): ReactElement {
   const { colors } = useTheme();
   const session = useSession();
   const [fontsReady, fontFailure] = useFonts(FONT_FILES);
@@ -77,5 +77,13 @@ export function App(): ReactElement {
         </AccentRole>
       </QueryClientProvider>
     </SafeAreaProvider>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <Scheme value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <Shell />
+    </Scheme>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';
 import { Text } from './text';
 
@@ -16,15 +16,7 @@ export function Row({
 }: Props & { wrap?: boolean }): ReactElement {
   return (
     <View
-      style={[
-        {
-          flexDirection: 'row',
-          alignItems: 'center',
-          flexWrap: wrap ? 'wrap' : 'nowrap',
-          gap: space[gap],
-        },
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, gaps[gap], style]}
       {...rest}
     />
   );
@@ -38,14 +30,7 @@ export function Column({
   ...rest
 }: Props & { grow?: boolean }): ReactElement {
   return (
-    <View
-      style={[
-        gap && { gap: space[gap] },
-        grow && { flex: 1, minWidth: 0 },
-        style,
-      ]}
-      {...rest}
-    />
+    <View style={[gap && gaps[gap], grow && styles.grow, style]} {...rest} />
   );
 }
 
@@ -70,3 +55,15 @@ export function Section({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1, minWidth: 0 },
+});
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);

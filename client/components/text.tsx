@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { type, useTheme, type Tone } from '@/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themedStyles, type, type Tone } from '@/theme';
 
 type Variant = keyof typeof type;
 type Ink = 'strong' | 'body' | 'muted' | 'onAccent';
@@ -34,20 +34,30 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const { colors, tones } = useTheme();
+  const inks = useInks();
   const level = HEADING_LEVELS[variant];
-  const ink = color in tones ? tones[color as Tone].text : colors[color as Ink];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={level ? 1.5 : 2}
-      style={[
-        type[variant],
-        { color: ink },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+// In a browser a sheet's styles become classes, which cost far less to draw than inline ones.
+const styles = StyleSheet.create({
+  ...type,
+  centered: { textAlign: 'center' },
+});
+
+const useInks = themedStyles(({ colors, tones }) => ({
+  strong: { color: colors.strong },
+  body: { color: colors.body },
+  muted: { color: colors.muted },
+  onAccent: { color: colors.onAccent },
+  ...(Object.fromEntries(
+    Object.entries(tones).map(([tone, { text }]) => [tone, { color: text }]),
+  ) as Record<Tone, { color: string }>),
+}));

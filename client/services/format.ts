@@ -140,13 +140,15 @@ export function formatDuration(minutes: number): string {
   return minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 }
 
+const COUNTS = new Intl.NumberFormat();
+
 /** "1 visit", "1,200 points". */
 export function formatCount(
   count: number,
   one: string,
   many = `${one}s`,
 ): string {
-  return `${count.toLocaleString()} ${Math.abs(count) === 1 ? one : many}`;
+  return `${COUNTS.format(count)} ${Math.abs(count) === 1 ? one : many}`;
 }
 
 /** The weekday that the device's calendar starts on; 0 is Sunday. */

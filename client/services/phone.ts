@@ -6,10 +6,11 @@ import {
 } from 'libphonenumber-js/min';
 import { toast } from './toast';
 
+const REGION = getLocales()[0].regionCode as CountryCode | null;
+
 /** Spaced for reading where the number is valid, and otherwise as it was stored. */
 export function formatPhoneNumber(phone: string): string {
-  const region = getLocales()[0].regionCode as CountryCode | null;
-  const parsed = parsePhoneNumberFromString(phone, region ?? undefined);
+  const parsed = parsePhoneNumberFromString(phone, REGION ?? undefined);
   if (!parsed?.isValid()) return phone;
   if (phone.startsWith('+')) return parsed.formatInternational();
   const national = parsed.formatNational();

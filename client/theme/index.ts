@@ -1,6 +1,6 @@
 import type { Role } from '@barbershop/core/status';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   DARK,
   GRADIENTS,
@@ -50,9 +50,11 @@ const THEMES = {
 /** Whose colour the screens inside it take. */
 export const AccentRole = createContext<Role>('customer');
 
+/** Read from the device once, at the root: otherwise every text would listen for itself. */
+export const Scheme = createContext<'light' | 'dark'>('light');
+
 export function useTheme(): Theme {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[useContext(AccentRole)][scheme];
+  return THEMES[useContext(AccentRole)][useContext(Scheme)];
 }
 
 /** Makes a `useStyles` hook whose sheet is built once per theme. */

@@ -4,13 +4,15 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
 const KEY = 'offline-cache';
 /** Android cannot read back a stored value above 2 MB. */
 const MAX_CHARACTERS = 900_000;
+/** Keeps a save out of the tap that caused it, and gathers the answers that come together. */
+const SAVE_DELAY_MS = 300;
 
 /** What may be written to the device. No call that carries a position belongs here. */
 const KEPT_CALLS: CallName[] = [
@@ -50,13 +52,14 @@ function withinLimit(saved: PersistedClient): string {
         isInvalidated: true,
       },
     }))
-    .filter((query) => {
-      const { length } = JSON.stringify(query);
+    .map((query) => JSON.stringify(query))
+    .filter(({ length }) => {
       if (length > room) return false;
       room -= length;
       return true;
     });
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+  const { buster, timestamp } = saved;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
 /** Restores this user's answers, dropping anyone else's, and saves changes until stopped. */
@@ -68,11 +71,11 @@ export async function keepOffline(
   const persister = createAsyncStoragePersister({
     key: KEY,
     serialize: withinLimit,
-    throttleTime: 300,
+    throttleTime: 0,
     storage: {
       getItem: AsyncStorage.getItem,
       removeItem: AsyncStorage.removeItem,
-      // A throttled save may come due after sign-out.
+      // A save under way may end after sign-out.
       setItem: (key, value) =>
         stopped ? undefined : AsyncStorage.setItem(key, value),
     },
@@ -82,15 +85,27 @@ export async function keepOffline(
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
     () => undefined,
   );
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && isKeptOffline(queryKey),
-    },
+  let due: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    due = undefined;
+    void persistQueryClientSave({
+      ...options,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          state.data !== undefined && isKeptOffline(queryKey),
+      },
+    });
+  }
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const changed =
+      event.type === 'removed' ||
+      (event.type === 'updated' && event.action.type === 'success');
+    if (changed && isKeptOffline(event.query.queryKey))
+      due ??= setTimeout(save, SAVE_DELAY_MS);
   });
   return () => {
     stopped = true;
+    clearTimeout(due);
     unsubscribe();
   };
 }

@@ -1,7 +1,7 @@
 import type { Listing } from '@barbershop/core/contract/discovery';
 import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useNow } from '@/hooks/use-now';
@@ -73,7 +73,10 @@ function NextFreeTime({ listing, preview }: Props): ReactElement {
 }
 
 /** A shop as Discover lists it. */
-export function ListingCard({ listing, preview }: Props): ReactElement {
+export const ListingCard = memo(function ListingCard({
+  listing,
+  preview,
+}: Props): ReactElement {
   const navigation = useAppNavigation();
   const distance = `${listing.approximate ? 'About ' : ''}${formatDistance(listing.distanceKm)} · `;
   return (
@@ -96,7 +99,7 @@ export function ListingCard({ listing, preview }: Props): ReactElement {
       <NextFreeTime listing={listing} preview={preview} />
     </ShopCard>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   next: {

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@barbershop/core/calendar-date';
 import { calendarDate } from '@barbershop/core/contract/fields';
 import { LIMITS } from '@barbershop/core/limits';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
@@ -71,7 +71,11 @@ export function Agenda({
   );
   const planOf = (wanted: CalendarDate): DayPlan | undefined =>
     days.find((day) => day.date === wanted);
-  const day = planOf(date);
+  // The header answers a tap at once, and the day or week under it follows.
+  const shown = useDeferredValue(
+    useMemo(() => ({ view, date, first, days }), [view, date, first, days]),
+  );
+  const day = shown.days.find((each) => each.date === shown.date);
 
   /** Today is left unnamed, so that an agenda left open turns over at midnight. */
   function turnTo(wanted: CalendarDate): void {
@@ -81,7 +85,7 @@ export function Agenda({
   return (
     <Page
       title="Agenda"
-      scroll={view === 'day'}
+      scroll={shown.view === 'day'}
       onRefresh={refresh}
       action={
         <>
@@ -122,7 +126,7 @@ export function Agenda({
         />
       }
     >
-      {view === 'day' && <Waiting requests={requests} />}
+      {shown.view === 'day' && <Waiting requests={requests} />}
       <QueryState query={appointments}>
         {({ next }) => (
           <>
@@ -132,9 +136,11 @@ export function Agenda({
                 message={`Only the first ${LIMITS.pageSize} appointments of this week are shown.`}
               />
             )}
-            {view === 'week' && <WeekView first={first} days={days} />}
-            {view === 'day' && day && (
-              <DayView key={date} day={day} today={today} />
+            {shown.view === 'week' && (
+              <WeekView first={shown.first} days={shown.days} />
+            )}
+            {shown.view === 'day' && day && (
+              <DayView key={day.date} day={day} today={today} />
             )}
           </>
         )}

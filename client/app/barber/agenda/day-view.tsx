@@ -3,7 +3,7 @@ import { isLive } from '@barbershop/core/status';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -83,7 +83,7 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
   );
 }
 
-export function DayView({
+export const DayView = memo(function DayView({
   day,
   today,
 }: {
@@ -157,4 +157,4 @@ export function DayView({
       )}
     </Column>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type CalendarDate } from '@barbershop/core/calendar-date';
 import { STATUS_WORDS, STATUSES } from '@barbershop/core/status';
 import Plus from 'lucide-react-native/icons/plus';
-import { lazy, Suspense, useMemo, type ReactElement } from 'react';
+import { memo, lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Spinner } from '@/components/query-state';
 import { Column, Row } from '@/components/stack';
@@ -106,7 +106,7 @@ function blocksOf(
   ];
 }
 
-export function WeekView({
+export const WeekView = memo(function WeekView({
   first,
   days,
 }: {
@@ -143,4 +143,4 @@ export function WeekView({
       </Column>
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Customer } from '@barbershop/core/contract/customers';
 import { rewardsReady } from '@barbershop/core/points';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Avatar } from '@/components/photo';
 import { RewardReadyBadge } from '@/components/points/reward-ready-badge';
@@ -12,10 +12,13 @@ import { formatPhoneNumber } from '@/services/phone';
 
 interface Props {
   customer: Customer;
-  onPress: () => void;
+  onPick: (customer: Customer) => void;
 }
 
-export function CustomerCard({ customer, onPress }: Props): ReactElement {
+export const CustomerCard = memo(function CustomerCard({
+  customer,
+  onPick,
+}: Props): ReactElement {
   const { fullName, phone, guest, balance, lastVisitAt } = customer;
   const unbrokenPhone =
     phone && formatPhoneNumber(phone).replaceAll(' ', '\u00a0');
@@ -28,7 +31,7 @@ export function CustomerCard({ customer, onPress }: Props): ReactElement {
   const reward = rewardsReady(balance, threshold) > 0 && 'reward ready';
   return (
     <Card
-      onPress={onPress}
+      onPress={() => onPick(customer)}
       label={[fullName, contact, visit, points, reward]
         .filter(Boolean)
         .join(', ')}
@@ -54,4 +57,4 @@ export function CustomerCard({ customer, onPress }: Props): ReactElement {
       </Row>
     </Card>
   );
-}
+});

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
 import { useCustomerSearch } from '@/hooks/customers';
+import { useSteadyCallback } from '@/hooks/use-steady-callback';
 import { CustomerCard } from './customer-card';
 
 interface Props {
@@ -24,6 +25,7 @@ export function CustomerList({
   header,
 }: Props): ReactElement {
   const customers = useCustomerSearch(search);
+  const pick = useSteadyCallback(onPick);
   // Otherwise the last list would pass for the result of this search.
   if (customers.isPlaceholderData && customers.isPaused) {
     return (
@@ -46,9 +48,7 @@ export function CustomerList({
       query={customers}
       header={header}
       empty={search.trim() === '' ? empty : noMatch}
-      row={(customer) => (
-        <CustomerCard customer={customer} onPress={() => onPick(customer)} />
-      )}
+      row={(customer) => <CustomerCard customer={customer} onPick={pick} />}
     />
   );
 }

@@ -162,7 +162,7 @@ export function PointsOverview({
           row={(customer) => (
             <CustomerCard
               customer={customer}
-              onPress={() =>
+              onPick={() =>
                 navigation.navigate('CustomerDetail', {
                   customerId: customer.id,
                 })

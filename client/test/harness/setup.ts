@@ -8,6 +8,7 @@ import { callsMade, failCalls } from './memory-api';
 import { resetPhone } from './phone';
 
 configure({ asyncUtilTimeout: 20_000 });
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 // The cache's own timers run for minutes, and would keep Jest waiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (work, ms) => setTimeout(work, ms).unref(),

@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
@@ -37,8 +37,6 @@ export function StepPage({
   const [accountOpen, setAccountOpen] = useState(false);
   const index = STEPS.indexOf(step);
   const previous = STEPS[index - 1];
-  // Pins the step, which the wizard would otherwise guess anew as the shop fills in.
-  useEffect(() => keep({ step }), [keep, step]);
 
   return (
     <Page

@@ -1,5 +1,5 @@
 import type { Shop } from '@barbershop/core/contract/shops';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { addressOf } from '@/components/address-picker';
 import { useOwnShopIfOpen } from '@/hooks/own-shop';
 import { AddressStep } from './address-step';
@@ -26,13 +26,19 @@ function progressOf(shop: Shop): Draft {
   };
 }
 
-export function Wizard(): ReactElement | null {
+function CurrentStep({ draft: kept, keep }: StepProps): ReactElement {
   const shop = useOwnShopIfOpen();
-  const kept = useDraft();
-  if (!kept) return null;
-  const draft = { ...(shop && progressOf(shop)), ...kept.draft };
+  const draft = { ...(shop && progressOf(shop)), ...kept };
   const { step = 'name' } = draft;
+  // Pins the step, which would otherwise be guessed anew as the shop fills in.
+  useEffect(() => keep({ step }), [keep, step]);
+  // The cache may be older than the shop, so this detour is never kept as the step.
   const lacksShop = !shop && (step === 'services' || step === 'hours');
   const Current = PAGES[lacksShop ? 'address' : step];
-  return <Current draft={draft} keep={kept.keep} />;
+  return <Current draft={draft} keep={keep} />;
+}
+
+export function Wizard(): ReactElement | null {
+  const kept = useDraft();
+  return kept && <CurrentStep {...kept} />;
 }

@@ -30,7 +30,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Wizard: undefined;
-  NewAppointment:
+  BookSomeoneIn:
     | {
         startAt?: string;
         date?: CalendarDate;

@@ -19,10 +19,10 @@ import type { Caller } from './sessions';
 import type { ShopRow } from './shops';
 
 export type AppointmentRow = typeof appointments.$inferSelect;
-type NewAppointment = Omit<AppointmentRow, 'cancelledBy' | 'reminded'>;
+type FreshRow = Omit<AppointmentRow, 'cancelledBy' | 'reminded'>;
 const param = sql.placeholder;
 
-const newAppointment = prepared('new_appointment', (db) =>
+const appointmentInsert = prepared('new_appointment', (db) =>
   db.insert(appointments).values({
     id: param('id'),
     shopId: param('shopId'),
@@ -45,9 +45,9 @@ const newAppointment = prepared('new_appointment', (db) =>
 
 export async function insertAppointment(
   tx: Db,
-  values: NewAppointment,
+  values: FreshRow,
 ): Promise<void> {
-  await newAppointment(tx).execute(values);
+  await appointmentInsert(tx).execute(values);
 }
 
 export async function changeAppointment(

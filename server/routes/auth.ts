@@ -18,7 +18,7 @@ export async function signInAs(
   };
 }
 
-export const authRoutes = {
+export const signInRoutes = {
   async signUp(
     { email, password, fullName },
     { backend, transaction, address, now },

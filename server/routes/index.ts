@@ -1,5 +1,5 @@
 import { appointmentRoutes } from './appointments';
-import { authRoutes } from './auth';
+import { signInRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './booking';
 import { customerRoutes } from './customers';
@@ -22,7 +22,7 @@ import { systemRoutes } from './system';
 
 export const routes: Routes = {
   ...systemRoutes,
-  ...authRoutes,
+  ...signInRoutes,
   ...mailedLinkRoutes,
   ...passwordRoutes,
   ...deletionRoutes,

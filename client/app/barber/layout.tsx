@@ -43,7 +43,7 @@ const PATHS: Paths = {
         Profile: 'profile',
       },
     },
-    NewAppointment: 'agenda/new',
+    BookSomeoneIn: 'agenda/new',
     BarberMove: 'appointments/:appointmentId/move',
     CustomerDetail: 'customers/:customerId',
     Services: 'shop/services',
@@ -97,7 +97,7 @@ export default function BarberLayout(): ReactElement {
       {shop?.setUp ? (
         <LinkedStack key="open" paths={PATHS}>
           <Stack.Screen name="Tabs" component={BarberTabs} />
-          <Stack.Screen name="NewAppointment" component={BookSomeoneIn} />
+          <Stack.Screen name="BookSomeoneIn" component={BookSomeoneIn} />
           <Stack.Screen name="BarberMove" component={BarberMove} />
           <Stack.Screen name="PointsProgram" component={PointsProgram} />
           <Stack.Screen name="PointsOverview" component={PointsOverview} />

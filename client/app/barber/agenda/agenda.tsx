@@ -103,7 +103,7 @@ export function Agenda({
             variant="primary"
             icon={Plus}
             label="New appointment"
-            onPress={() => navigation.navigate('NewAppointment', { date })}
+            onPress={() => navigation.navigate('BookSomeoneIn', { date })}
           />
         </>
       }

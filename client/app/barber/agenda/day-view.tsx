@@ -99,7 +99,7 @@ export const DayView = memo(function DayView({
   const ahead = date >= today;
   const bookIt = {
     label: 'Book someone in',
-    onPress: () => navigation.navigate('NewAppointment', { date }),
+    onPress: () => navigation.navigate('BookSomeoneIn', { date }),
   };
   return (
     <Column gap="md">

@@ -143,7 +143,7 @@ export function Gap({ start, end }: Span): ReactElement {
     <Touchable
       aria-label={spokenGap({ start, end })}
       onPress={() =>
-        navigation.navigate('NewAppointment', {
+        navigation.navigate('BookSomeoneIn', {
           startAt: new Date(start).toISOString(),
         })
       }

@@ -92,7 +92,7 @@ function blocksOf(
       .filter(({ start, end }) => end - start >= SHORTEST_BLOCK_MS)
       .map((gap) => {
         const onPress = (): void =>
-          navigation.navigate('NewAppointment', {
+          navigation.navigate('BookSomeoneIn', {
             startAt: new Date(gap.start).toISOString(),
           });
         return {

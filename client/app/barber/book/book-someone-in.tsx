@@ -38,7 +38,7 @@ import { WhoSection } from './who-section';
 const TITLE = 'New appointment';
 
 interface Props {
-  asked: NonNullable<StackRoutes['NewAppointment']>;
+  asked: NonNullable<StackRoutes['BookSomeoneIn']>;
   services: Service[];
   /** Chosen until the barber chooses another. */
   usual: Service;
@@ -148,7 +148,7 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
 export function BookSomeoneIn({
   route,
   navigation,
-}: RouteProps<'NewAppointment'>): ReactElement {
+}: RouteProps<'BookSomeoneIn'>): ReactElement {
   const query = useCall('listServices', { shopId: useOwnShop().id });
   const services = query.data?.items.filter(({ active }) => active) ?? [];
   const [usual] = services;

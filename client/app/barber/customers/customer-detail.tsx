@@ -56,7 +56,7 @@ export function CustomerDetail({
         <Button
           icon={CalendarPlus}
           label="Book"
-          onPress={() => navigation.navigate('NewAppointment', { customerId })}
+          onPress={() => navigation.navigate('BookSomeoneIn', { customerId })}
         />
       }
     >

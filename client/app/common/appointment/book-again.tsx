@@ -35,7 +35,7 @@ export function BookAgainInWeeks({
             spokenLabel={`Book again in ${weeks} weeks`}
             style={styles.weeks}
             onPress={() =>
-              navigation.navigate('NewAppointment', {
+              navigation.navigate('BookSomeoneIn', {
                 customerId,
                 serviceId,
                 startAt: addWeeks(startAt, weeksSince + weeks).toISOString(),

@@ -20,6 +20,13 @@
       #root {
         display: flex;
       }
+      /* A covered screen or tab keeps its layout and is not drawn, which makes coming back to it cheap. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true']:has([role='main']) {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

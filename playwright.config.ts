@@ -1,5 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './scripts/chromium';
 
 const port = process.env.E2E_PORT ?? '3900';
 const origin = `http://127.0.0.1:${port}`;
@@ -21,10 +21,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: execSync(
-        'command -v chromium || command -v chromium-browser || command -v google-chrome',
-        { encoding: 'utf8' },
-      ).trim(),
+      executablePath: chromiumPath(),
     },
   },
   webServer: {

@@ -8,7 +8,8 @@ const workers = new Piscina({
   filename: join(packageRoot, 'server/services/password-worker.js'),
   minThreads: 0,
   maxThreads: Math.min(4, Math.ceil(availableParallelism() / 2)),
-  idleTimeout: 30_000,
+  idleTimeout: 10_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 2 },
   execArgv: [],
 });
 

@@ -31,6 +31,8 @@ export async function preparePhoto(base64: string): Promise<PhotoSizes> {
   }
 
   const { default: sharp } = await import('sharp');
+  // No upload comes twice, so a cache would only hold memory.
+  sharp.cache(false);
   const image = sharp(upload, {
     limitInputPixels: false,
     autoOrient: true,

@@ -19,6 +19,8 @@ export function postgresDatabase(connectionString: string): Database {
     connectionString,
     application_name: APPLICATION_NAME,
     pipeline: true,
+    // Compiling a query takes longer than any of ours takes to run.
+    onConnect: (client) => client.query('set jit = off'),
     stream: () => new BatchingSocket(),
     connectionTimeoutMillis: 10_000,
     // A connection holds its prepared statements, so it is worth keeping.

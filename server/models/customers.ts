@@ -4,7 +4,7 @@ import type { Customer, LinkSource } from '@barbershop/core/contract/customers';
 import { notFound } from '@barbershop/core/refusal';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from './database';
-import { nameKey, pageOf, readCursor, type PageRequest } from './paging';
+import { afterNameCursor, pageOf, type PageRequest } from './paging';
 import { photoUrlOf } from './photos';
 import { insertProfile } from './profiles';
 import { profiles, shopCustomers } from './schema';
@@ -35,7 +35,6 @@ export async function readCustomers(
   page: PageRequest = {},
 ): Promise<List<Customer>> {
   const limit = page.limit ?? PAGE_SIZE;
-  const after = readCursor(page, nameKey);
   const inOrder = sql`${shopCustomers.searchKey} collate "C", ${shopCustomers.customerId}`;
   const rows = await db
     .select({
@@ -61,9 +60,7 @@ export async function readCustomers(
         eq(shopCustomers.shopId, shopId),
         isNull(profiles.deletionRequestedAt),
         where,
-        after
-          ? sql`(${inOrder}) > (${after[0]}, ${after[1]}::uuid)`
-          : undefined,
+        afterNameCursor(inOrder, page),
       ),
     )
     .orderBy(inOrder)

@@ -1,6 +1,7 @@
 import type { List } from '@barbershop/core/contract/call';
 import { line, uuid } from '@barbershop/core/contract/fields';
 import { invalid } from '@barbershop/core/refusal';
+import { sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
 export interface PageRequest {
@@ -25,6 +26,17 @@ export function readCursor<Key>(
   } catch {
     throw invalid({ cursor: 'This cursor is not valid' });
   }
+}
+
+/** Keeps the rows past the cursor of a list that is sorted by `nameAndId`. */
+export function afterNameCursor(
+  nameAndId: SQL,
+  page: PageRequest,
+): SQL | undefined {
+  const after = readCursor(page, nameKey);
+  return after
+    ? sql`(${nameAndId}) > (${after[0]}, ${after[1]}::uuid)`
+    : undefined;
 }
 
 /** Makes a page of rows fetched with `limit + 1`; the extra row only shows that more follow. */

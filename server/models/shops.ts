@@ -14,7 +14,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { onlyRow, prepared, type Db } from './database';
-import { nameKey, pageOf, readCursor, type PageRequest } from './paging';
+import { afterNameCursor, pageOf, type PageRequest } from './paging';
 import { photoUrlOf } from './photos';
 import { profiles, shopCustomers, shops } from './schema';
 import { hasEveryWord, searchKey } from './search-text';
@@ -59,19 +59,11 @@ async function readShops(
   page: PageRequest = {},
 ): Promise<List<Shop>> {
   const limit = page.limit ?? PAGE_SIZE;
-  const after = readCursor(page, nameKey);
   const inOrder = sql`${shops.searchName} collate "C", ${shops.id}`;
   const pageIds = db
     .select({ id: shops.id })
     .from(shops)
-    .where(
-      and(
-        where,
-        after
-          ? sql`(${inOrder}) > (${after[0]}, ${after[1]}::uuid)`
-          : undefined,
-      ),
-    )
+    .where(and(where, afterNameCursor(inOrder, page)))
     .orderBy(inOrder)
     .limit(limit + 1);
   const rows = await db

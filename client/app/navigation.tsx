@@ -9,15 +9,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { StackRoutes } from '@/hooks/navigation';
-import { takeLaunchLink } from '@/services/launch-link';
+import { launchLink, spendLaunchLink } from '@/services/launch-link';
 import { watchNoticeTaps } from '@/services/notifier';
 import { holdLink, takePendingLinks } from '@/services/pending-link';
 import { useTheme } from '@/theme';
@@ -47,32 +41,26 @@ export function LinkedStack({
   const { dark, colors } = useTheme();
   const container = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
-  const linking = useMemo<LinkingOptions<StackRoutes>>(
-    () => ({
-      prefixes: [createURL('/'), 'barbershop://'],
-      config: paths,
-      getInitialURL: takeLaunchLink,
-      getStateFromPath: (path, config) => {
-        if (holdsLinks && WORTH_HOLDING.test(path)) void holdLink(path);
-        return getStateFromPath(path, config);
-      },
-    }),
-    [paths, holdsLinks],
-  );
-  const theme = useMemo(
-    () => ({
-      ...(dark ? DarkTheme : DefaultTheme),
-      colors: {
-        primary: colors.accent,
-        background: colors.page,
-        card: colors.card,
-        text: colors.strong,
-        border: colors.divider,
-        notification: colors.danger,
-      },
-    }),
-    [dark, colors],
-  );
+  const linking: LinkingOptions<StackRoutes> = {
+    prefixes: [createURL('/'), 'barbershop://'],
+    config: paths,
+    getInitialURL: launchLink,
+    getStateFromPath: (path, config) => {
+      if (holdsLinks && WORTH_HOLDING.test(path)) void holdLink(path);
+      return getStateFromPath(path, config);
+    },
+  };
+  const theme = {
+    ...(dark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.strong,
+      border: colors.divider,
+      notification: colors.danger,
+    },
+  };
 
   useEffect(() => {
     if (!ready || holdsLinks) return;
@@ -94,7 +82,10 @@ export function LinkedStack({
       linking={linking}
       theme={theme}
       documentTitle={TITLE}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        spendLaunchLink();
+        setReady(true);
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {children}

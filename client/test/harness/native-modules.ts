@@ -111,11 +111,8 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('@/services/launch-link', () => ({
-  takeLaunchLink: async () => {
-    const link = mockPhone.launchLink;
-    mockPhone.launchLink = null;
-    return link;
-  },
+  launchLink: async () => mockPhone.launchLink,
+  spendLaunchLink: () => (mockPhone.launchLink = null),
 }));
 
 jest.mock('expo-clipboard', () => ({

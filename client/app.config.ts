@@ -72,6 +72,7 @@ const config: ExpoConfig = {
       { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey },
     ],
   ],
+  experiments: { reactCompiler: true },
   extra: { hasMapsKey: Boolean(mapsKey) },
 };
 

@@ -3,15 +3,21 @@ process.env.TZ = 'UTC';
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babel, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const transformer = (supportsReactCompiler) => [
+    babel,
+    {
+      caller: { ...babelOptions.caller, supportsReactCompiler },
+      plugins: ['dynamic-import-node'],
+    },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     setupFilesAfterEnv: ['<rootDir>/test/harness/setup.ts'],
     transform: {
-      '\\.[jt]sx?$': [
-        babel,
-        { ...babelOptions, plugins: ['dynamic-import-node'] },
-      ],
+      // The tests run the same compiled components as the app.
+      '/client/(app|components|hooks|theme)/': transformer(true),
+      '\\.[jt]sx?$': transformer(false),
     },
     transformIgnorePatterns: [
       '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|supercluster|kdbush)',

@@ -27,5 +27,6 @@ export function freeGaps(open: readonly Span[], busy: readonly Span[]): Span[] {
 }
 
 export function liesWithin(span: Span, open: readonly Span[]): boolean {
-  return freeGaps([span], open).length === 0;
+  const touched = open.filter((stretch) => overlaps(stretch, span));
+  return freeGaps([span], touched).length === 0;
 }

@@ -2,6 +2,7 @@ import type { Appointment } from '@barbershop/core/contract/appointments';
 import { STATUS_WORDS, type Role } from '@barbershop/core/status';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/hooks/clock';
 import {
   dateOf,
   formatDuration,
@@ -22,8 +23,6 @@ interface Props {
   /** Who is looking: a customer needs the shop's name, and a barber is on the customer's page. */
   viewer: Role;
   onPress: () => void;
-  /** False in a list of one day. */
-  withDay?: boolean;
   /** Buttons or notes under the summary. */
   children?: ReactNode;
 }
@@ -32,10 +31,10 @@ export function AppointmentCard({
   appointment,
   viewer,
   onPress,
-  withDay = true,
   children,
 }: Props): ReactElement {
   const { tones } = useTheme();
+  const today = useToday();
   const { startAt, status, serviceName, durationMin, priceCents, currency } =
     appointment;
   const names =
@@ -45,10 +44,7 @@ export function AppointmentCard({
     formatDuration(durationMin),
     formatMoney(priceCents, currency),
   ];
-  const time = formatTimeOfDay(startAt);
-  const when = withDay
-    ? `${formatRelativeDate(dateOf(startAt), dateOf(new Date()))} · ${time}`
-    : time;
+  const when = `${formatRelativeDate(dateOf(startAt), today)} · ${formatTimeOfDay(startAt)}`;
   const shopTime = formatShopTime(startAt, appointment.shopOffsetMin);
   return (
     <Card style={styles.card}>

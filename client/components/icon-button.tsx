@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, size, space, useTheme } from '@/theme';
-import { Text } from './text';
+import { StyleSheet } from 'react-native';
+import { radius, size, useTheme } from '@/theme';
+import { CornerCount } from './corner-count';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -40,13 +40,7 @@ export function IconButton({
       style={[styles.round, { backgroundColor: fill, borderColor }]}
     >
       <Icon color={text} size={22} />
-      {count > 0 && (
-        <View style={[styles.count, { backgroundColor: colors.danger }]}>
-          <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1.2}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
-      )}
+      <CornerCount count={count} />
     </Touchable>
   );
 }
@@ -57,17 +51,6 @@ const styles = StyleSheet.create({
     height: size.target,
     borderRadius: radius.round,
     borderWidth: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  count: {
-    position: 'absolute',
-    top: -space.xs,
-    right: -space.xs,
-    minWidth: 20,
-    minHeight: 20,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',
   },

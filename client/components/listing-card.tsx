@@ -1,10 +1,10 @@
 import type { Listing } from '@barbershop/core/contract/discovery';
 import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/clock';
 import {
   dateOf,
   formatDistance,
@@ -29,7 +29,7 @@ function NextFreeTime({ listing, preview }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const today = dateOf(useNow(60_000));
+  const today = useToday();
   const { nextFreeAt: startAt, nextFreeService: service } = listing;
   if (!startAt || !service) {
     return (
@@ -73,10 +73,7 @@ function NextFreeTime({ listing, preview }: Props): ReactElement {
 }
 
 /** A shop as Discover lists it. */
-export const ListingCard = memo(function ListingCard({
-  listing,
-  preview,
-}: Props): ReactElement {
+export function ListingCard({ listing, preview }: Props): ReactElement {
   const navigation = useAppNavigation();
   const distance = `${listing.approximate ? 'About ' : ''}${formatDistance(listing.distanceKm)} · `;
   return (
@@ -99,7 +96,7 @@ export const ListingCard = memo(function ListingCard({
       <NextFreeTime listing={listing} preview={preview} />
     </ShopCard>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   next: {

@@ -5,8 +5,8 @@ import { createContext, useContext, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
+import { useToday } from '@/hooks/clock';
 import {
-  dateOf,
   FIRST_WEEKDAY,
   formatCalendarDate,
   formatWeekday,
@@ -25,14 +25,10 @@ export interface DayMark {
 
 export interface MonthPickerProps {
   value: CalendarDate | null;
-  /** With `value`, highlights a range. */
-  until?: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
   marks?: Record<CalendarDate, DayMark>;
-  /** Told the first date of the month that is turned to. */
-  onMonthChange?: (first: CalendarDate) => void;
 }
 
 /** The library memoises its days, so they read what changes from here. */
@@ -45,20 +41,15 @@ const CLEAR = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const styles = useStyles();
+  const today = useToday();
   const picker = useContext(Picker);
   if (!date || !picker) return null;
   const day = date.dateString;
-  const {
-    value,
-    until,
-    minDate = day,
-    maxDate = day,
-    marks,
-    onChange,
-  } = picker;
-  const { note, disabled = day < minDate || day > maxDate } =
-    marks?.[day] ?? {};
-  const selected = value !== null && day >= value && day <= (until ?? value);
+  const { value, minDate = day, maxDate = day, marks, onChange } = picker;
+  const mark = marks?.[day];
+  const note = mark?.note;
+  const disabled = mark?.disabled ?? (day < minDate || day > maxDate);
+  const selected = day === value;
   const ink = selected ? 'onAccent' : disabled ? 'muted' : 'strong';
   return (
     <Touchable
@@ -69,7 +60,7 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
       onPress={() => onChange(day)}
       style={[
         styles.day,
-        day === dateOf(new Date()) && styles.today,
+        day === today && styles.today,
         selected && styles.selected,
       ]}
     >
@@ -97,7 +88,8 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
 
 export default function MonthGrid(props: MonthPickerProps): ReactElement {
   const styles = useStyles();
-  const { value, minDate, maxDate, onMonthChange } = props;
+  const today = useToday();
+  const { value, minDate, maxDate } = props;
   const [turned, setTurned] = useState<{
     from: CalendarDate | null;
     to: CalendarDate;
@@ -105,13 +97,10 @@ export default function MonthGrid(props: MonthPickerProps): ReactElement {
   const month =
     turned?.from === value
       ? turned.to
-      : firstOfMonth(value ?? minDate ?? dateOf(new Date()));
+      : firstOfMonth(value ?? minDate ?? today);
   const previous = firstOfMonth(dateAfter(month, -1));
   const next = firstOfMonth(dateAfter(month, 31));
-  const turnTo = (to: CalendarDate): void => {
-    setTurned({ from: value, to });
-    onMonthChange?.(to);
-  };
+  const turnTo = (to: CalendarDate): void => setTurned({ from: value, to });
 
   return (
     <View>

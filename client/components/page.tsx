@@ -5,6 +5,7 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, size, space, themedStyles } from '@/theme';
+import { AfterPaint } from './after-paint';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -71,7 +72,7 @@ export function Page({
             {Boolean(title) && (
               <Text
                 variant="title"
-                numberOfLines={longTitle ? 3 : 2}
+                numberOfLines={longTitle ? 5 : 2}
                 style={[
                   goBack && styles.innerTitle,
                   longTitle && styles.longTitle,
@@ -90,29 +91,31 @@ export function Page({
         </Row>
         {header}
       </View>
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[
-            styles.content,
-            !footer && { paddingBottom: space.xl + bottom },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
-          {children}
-        </View>
-      )}
-      {footer ? (
-        <View style={[styles.footerBar, { paddingBottom: bottom }]}>
-          <View style={styles.footer}>{footer}</View>
-        </View>
-      ) : null}
+      <AfterPaint>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              !footer && { paddingBottom: space.xl + bottom },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={[styles.footerBar, { paddingBottom: bottom }]}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
+      </AfterPaint>
     </KeyboardAvoidingView>
   );
 }

@@ -9,7 +9,7 @@ import { MissingAnswer, Spinner, StaleNote } from './query-state';
 interface Props<Item> {
   query: UseInfiniteQueryResult<{ items: Item[] }>;
   row: (item: Item, index: number) => ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   /** What a pull asks for again, where that is more than the list. */
@@ -26,28 +26,32 @@ export function PagedList<Item extends { id: string | number }>({
   row,
   empty,
   header,
-  onRefresh = query.refetch,
+  onRefresh,
 }: Props<Item>): ReactElement {
+  // The query is a new object after every refresh. Its parts are not, so an unchanged list is left alone.
+  const { data, error, hasNextPage, fetchNextPage, refetch } = query;
+  const missing = data ? null : <MissingAnswer query={query} />;
+  const staleNote = data && error && <StaleNote query={query} />;
   return (
     <FlashList
-      data={query.data?.items ?? []}
+      data={data?.items}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item, index }) => row(item, index)}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <View style={[styles.header, Boolean(header) && styles.spaced]}>
           {header}
-          {query.data && <StaleNote query={query} />}
+          {staleNote}
         </View>
       }
-      ListEmptyComponent={query.data ? empty : <MissingAnswer query={query} />}
+      ListEmptyComponent={missing ?? empty}
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
       onEndReached={() =>
-        query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })
+        hasNextPage && void fetchNextPage({ cancelRefetch: false })
       }
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={usePullToRefresh(onRefresh)}
+      refreshControl={usePullToRefresh(onRefresh ?? refetch)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

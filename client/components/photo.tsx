@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { photoAddress } from '@/services/server-address';
-import { ON_GRADIENT, radius, useTheme } from '@/theme';
+import { ON_GRADIENT, radius } from '@/theme';
+import { SlantedGradient } from './slanted-gradient';
 import { Text } from './text';
 
 interface Pictured {
@@ -35,18 +35,11 @@ export function Photo({
   initialsSize = 48,
   style,
 }: PhotoProps): ReactElement {
-  const { gradient } = useTheme();
   const uri =
     localUri ??
     (photoUrl && photoAddress(photoUrl, thumbnail ? 'thumbnail' : 'full'));
   return (
-    <LinearGradient
-      aria-hidden
-      colors={gradient}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.frame, style]}
-    >
+    <SlantedGradient aria-hidden style={[styles.frame, style]}>
       <Text
         variant="strong"
         allowFontScaling={false}
@@ -66,7 +59,7 @@ export function Photo({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-    </LinearGradient>
+    </SlantedGradient>
   );
 }
 

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useSurroundings } from '@/hooks/places';
+import { formatZone } from '@/services/format';
 import { RowCard } from './card';
 import { InfoRow } from './rows';
 
@@ -29,7 +30,7 @@ export function PinRegion({
       </InfoRow>
       {showRegion && data && (
         <InfoRow icon={Clock} label="Time zone">
-          {data.timeZone.replaceAll('_', ' ')}
+          {formatZone(data.timeZone)}
         </InfoRow>
       )}
       {showRegion && data && (

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '@/theme';
+import { AfterPaint } from './after-paint';
 import { confirmDiscard, ConfirmHost } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { SheetPanel } from './sheet-panel';
@@ -18,8 +19,6 @@ import { Text } from './text';
 import { ToastHost } from './toast-host';
 
 interface Props {
-  /** May be left out by a parent that only mounts the sheet while it is open. */
-  visible?: boolean;
   title: string;
   onClose: () => void;
   /** Asks before closing. */
@@ -28,17 +27,16 @@ interface Props {
   children: ReactNode;
 }
 
+/** Open for as long as it is mounted. */
 export function Sheet({
-  visible = true,
   title,
   onClose,
   dirty,
   footer,
   children,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
 
   async function dismiss(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -61,32 +59,34 @@ export function Sheet({
           onPress={dismiss}
           style={StyleSheet.absoluteFill}
         />
-        <SheetPanel
-          onDraggedDown={dismiss}
-          style={[styles.panel, { paddingBottom: insets.bottom }]}
-          header={
-            <Row style={styles.header}>
-              <Column grow>
-                <Text variant="section">{title}</Text>
-              </Column>
-              <IconButton
-                variant="plain"
-                icon={X}
-                label="Close"
-                onPress={dismiss}
-              />
-            </Row>
-          }
-        >
-          <ScrollView
-            key={title}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+        <AfterPaint>
+          <SheetPanel
+            onDraggedDown={dismiss}
+            style={[styles.panel, { paddingBottom: insets.bottom }]}
+            header={
+              <Row style={styles.header}>
+                <Column grow>
+                  <Text variant="section">{title}</Text>
+                </Column>
+                <IconButton
+                  variant="plain"
+                  icon={X}
+                  label="Close"
+                  onPress={dismiss}
+                />
+              </Row>
+            }
           >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </SheetPanel>
+            <ScrollView
+              key={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetPanel>
+        </AfterPaint>
       </KeyboardAvoidingView>
       <ConfirmHost />
       <ToastHost />

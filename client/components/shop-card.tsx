@@ -34,7 +34,7 @@ export function ShopCard({
       <Summary {...(onPress && { onPress })} style={styles.summary}>
         <Avatar square size={72} name={shop.name} photoUrl={shop.photoUrl} />
         <Column grow style={styles.lines}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {shop.name}
           </Text>
           <Row wrap style={styles.facts}>

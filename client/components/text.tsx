@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { themedStyles, type, type Tone } from '@/theme';
+import { byTone, themedStyles, type, type Tone } from '@/theme';
 
 type Variant = keyof typeof type;
 type Ink = 'strong' | 'body' | 'muted' | 'onAccent';
@@ -57,7 +57,5 @@ const useInks = themedStyles(({ colors, tones }) => ({
   body: { color: colors.body },
   muted: { color: colors.muted },
   onAccent: { color: colors.onAccent },
-  ...(Object.fromEntries(
-    Object.entries(tones).map(([tone, { text }]) => [tone, { color: text }]),
-  ) as Record<Tone, { color: string }>),
+  ...byTone(tones, ({ text }) => ({ color: text })),
 }));

@@ -63,10 +63,8 @@ export function useWaiting(
   );
 }
 
-/** For the tab's badge: undefined when nothing waits. */
-export function useWaitingBadge(): number | string | undefined {
+export function useWaitingCount(): number {
   const requests = useWaiting('needs_answer', true).data?.items.length ?? 0;
   const unclosed = useWaiting('needs_closing', true).data?.items.length ?? 0;
-  const count = requests + unclosed;
-  return count > 99 ? '99+' : count || undefined;
+  return requests + unclosed;
 }

@@ -1,7 +1,6 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { List } from '@barbershop/core/contract/call';
 import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { queryClient } from './query-client';
 import { useCall } from './use-call';
 
@@ -29,9 +28,6 @@ function adoptListedCopy(appointmentId: string): void {
 export function useAppointment(
   appointmentId: string,
 ): UseQueryResult<Appointment> {
-  const input = useMemo(() => {
-    adoptListedCopy(appointmentId);
-    return { appointmentId };
-  }, [appointmentId]);
-  return useCall('readAppointment', input, { staleTime: 0 });
+  adoptListedCopy(appointmentId);
+  return useCall('readAppointment', { appointmentId }, { staleTime: 0 });
 }

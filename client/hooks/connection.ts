@@ -9,7 +9,7 @@ import {
 } from '@/services/connectivity';
 import { isOutage } from '@/services/failures';
 import { callServer } from './call-server';
-import { queryClient, refresh } from './query-client';
+import { isOnScreen, queryClient, refresh } from './query-client';
 import { endSession, sessionToken } from './session';
 
 const PROBE_INTERVAL_MS = 2000;
@@ -23,7 +23,10 @@ export function useOffline(): boolean {
 function leavesScreenBlank(failed: Query): boolean {
   const onScreen = queryClient.getQueryCache().findAll({
     predicate: ({ observers }) =>
-      observers.some(({ options }) => options.meta?.isOnScreen?.()),
+      observers.some(
+        (observer) =>
+          isOnScreen(observer) && !observer.options.meta?.background,
+      ),
   });
   return (
     onScreen.includes(failed) &&

@@ -20,14 +20,16 @@ export function useServiceChoice(
       askedId ? id === askedId : services.length === 1,
     ),
   );
-  const wantedId = seen?.id ?? askedId;
+  const wantedId = seen ? seen.id : askedId;
   const service = services.find(({ id }) => id === wantedId);
   const changed =
-    service?.priceCents !== seen?.priceCents ||
-    service?.durationMin !== seen?.durationMin;
+    service &&
+    seen &&
+    (service.priceCents !== seen.priceCents ||
+      service.durationMin !== seen.durationMin);
   return {
     service,
-    former: service && changed ? seen : undefined,
+    former: changed ? seen : undefined,
     withdrawn: wantedId !== undefined && !service,
     choose,
   };

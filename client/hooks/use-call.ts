@@ -40,13 +40,22 @@ interface SharedOptions {
   placeholderData?: typeof keepPreviousData;
 }
 
+/** Sends in a task of its own, so that the tap that asked is answered first. */
+async function read<Name extends CallName>(
+  name: Name,
+  input: InputOf<Name>,
+): Promise<OutputOf<Name>> {
+  await new Promise((resume) => setTimeout(resume));
+  return callServer(name, input);
+}
+
 function keptFor(queryKey: QueryKey): number {
   return isKeptOffline(queryKey) ? Infinity : 5 * MINUTE_MS;
 }
 
 function useSharedOptions(
   queryKey: QueryKey,
-  { keepPrevious, background, ...timing }: ReadOptions,
+  { keepPrevious, background = false, ...timing }: ReadOptions,
 ): SharedOptions {
   const navigation = useContext(NavigationContext);
   const enabled = queryKey[1] !== null;
@@ -75,8 +84,8 @@ function useSharedOptions(
       queryClient.getQueryData(queryKey) === undefined,
     retryDelay: CONNECT_PAUSE_MS,
     meta: {
-      isOnScreen: () =>
-        enabled && !background && (navigation?.isFocused() ?? true),
+      background,
+      isOnScreen: () => enabled && (navigation?.isFocused() ?? true),
     },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
@@ -90,7 +99,7 @@ export function useCall<Name extends CallName>(
 ): UseQueryResult<OutputOf<Name>> {
   return useQuery<unknown>({
     ...useSharedOptions([name, input], options),
-    queryFn: () => callServer(name, input as InputOf<Name>),
+    queryFn: () => read(name, input as InputOf<Name>),
   }) as UseQueryResult<OutputOf<Name>>;
 }
 
@@ -102,7 +111,7 @@ export function prefetchCall<Name extends CallName>(
   const queryKey = [name, input];
   void queryClient.prefetchQuery({
     queryKey,
-    queryFn: () => callServer(name, input),
+    queryFn: () => read(name, input),
     gcTime: keptFor(queryKey),
   });
 }
@@ -124,7 +133,7 @@ export function usePagedCall<Name extends ListCall>(
   return useInfiniteQuery({
     ...useSharedOptions([name, input, 'paged'], options),
     queryFn: ({ pageParam }) =>
-      callServer(name, {
+      read(name, {
         ...input,
         cursor: pageParam ?? undefined,
       } as InputOf<Name>) as Promise<List<unknown>>,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -15,5 +16,9 @@ export function useCheckedForm<
   schema: z.ZodType<Clean, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
 ): UseFormReturn<Typed, unknown, Clean> {
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+  // The library changes one object in place, which compiled components would take for no change.
+  'use no memo';
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { formState } = form;
+  return useMemo(() => ({ ...form, formState }), [form, formState]);
 }

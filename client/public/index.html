@@ -20,6 +20,19 @@
       #root {
         display: flex;
       }
+      /* Otherwise a change of tab passes a new value down to every element of both screens. */
+      [role='main'] {
+        pointer-events: auto;
+      }
+      /* As on a phone. It also spares the browser a search for the caret's place at every tap. */
+      button,
+      [role='checkbox'],
+      [role='radio'],
+      [role='switch'],
+      [role='tab'] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       /* A covered screen or tab keeps its layout and is not drawn, which makes coming back to it cheap. */
       @supports (content-visibility: hidden) {
         [aria-hidden='true']:has([role='main']) {

@@ -127,6 +127,11 @@ export function formatShopTime(
   return day + formatShopClock(instant, shopOffsetMin);
 }
 
+/** "America/New York". */
+export function formatZone(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
+}
+
 export function formatDistance(km: number): string {
   const metres = Math.round(km * 100) * 10;
   return metres < 1000

@@ -1,7 +1,11 @@
 import type { CallName } from '@barbershop/core/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -11,6 +15,7 @@ import {
 const KEY = 'offline-cache';
 /** Android cannot read back a stored value above 2 MB. */
 const MAX_CHARACTERS = 900_000;
+const MOST_PAGES = 6;
 /** Keeps a save out of the tap that caused it, and gathers the answers that come together. */
 const SAVE_DELAY_MS = 300;
 
@@ -36,6 +41,16 @@ export function isKeptOffline(queryKey: QueryKey): boolean {
   return KEPT_CALLS.includes(name) && !input?.q;
 }
 
+/** A list that was scrolled far would crowd out the agenda, or not fit at all. */
+function firstPagesOf(data: object): object {
+  if (!('pages' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return {
+    pages: pages.slice(0, MOST_PAGES),
+    pageParams: pageParams.slice(0, MOST_PAGES),
+  };
+}
+
 /** Keeps the freshest answers that fit, without the errors of failed refreshes. */
 function withinLimit(saved: PersistedClient): string {
   let room = MAX_CHARACTERS;
@@ -46,6 +61,7 @@ function withinLimit(saved: PersistedClient): string {
       promise: undefined,
       state: {
         ...query.state,
+        data: firstPagesOf(query.state.data as object),
         status: 'success',
         error: null,
         fetchFailureReason: null,
@@ -96,13 +112,19 @@ export async function keepOffline(
       },
     });
   }
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    const changed =
-      event.type === 'removed' ||
-      (event.type === 'updated' && event.action.type === 'success');
-    if (changed && isKeptOffline(event.query.queryKey))
+  // A refresh that finds nothing new leaves the same object in place, and needs no save.
+  const lastSeen = new WeakMap<object, unknown>();
+  const unsubscribe = queryClient
+    .getQueryCache()
+    .subscribe(({ type, query }) => {
+      const { data } = query.state;
+      const changed =
+        type === 'removed' ||
+        (type === 'updated' && lastSeen.get(query) !== data);
+      if (!changed || !isKeptOffline(query.queryKey)) return;
+      lastSeen.set(query, data);
       due ??= setTimeout(save, SAVE_DELAY_MS);
-  });
+    });
   return () => {
     stopped = true;
     clearTimeout(due);

@@ -66,7 +66,7 @@ test.each(['unreachable', 'timed_out'] as const)(
     failCalls(fault);
     await openApp();
     await screen.findByText('Offline');
-    expect(screen.getByText('Cam Cached')).toBeOnTheScreen();
+    expect(await screen.findByText('Cam Cached')).toBeOnTheScreen();
 
     // The failed refreshes must not have cost the saved copy.
     await new Promise((resume) => setTimeout(resume, 700));

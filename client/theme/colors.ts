@@ -9,6 +9,16 @@ export interface Shade {
 export type Tone =
   'accent' | 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
+/** One style for each tone. */
+export function byTone<Style>(
+  tones: Record<Tone, Shade>,
+  styleOf: (shade: Shade) => Style,
+): Record<Tone, Style> {
+  return Object.fromEntries(
+    Object.entries(tones).map(([tone, shade]) => [tone, styleOf(shade)]),
+  ) as Record<Tone, Style>;
+}
+
 export const STATUS_TONES: Record<Status, Tone> = {
   requested: 'warning',
   confirmed: 'success',

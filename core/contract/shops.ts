@@ -47,6 +47,12 @@ export const shop = z.object({
 });
 export type Shop = z.infer<typeof shop>;
 
+export function takesBookings(
+  which: Shop,
+): which is Shop & { fromPriceCents: number } {
+  return which.hasHours && which.fromPriceCents !== null;
+}
+
 export const inShop = z.object({ shopId: uuid });
 
 export const shopDetails = z.object({

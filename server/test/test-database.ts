@@ -5,7 +5,7 @@ import { postgresDatabase } from '../models/connection/postgres';
 import { memoryDatabase } from './memory-database';
 
 /** A new, empty database on the PostgreSQL server at `serverUrl`. */
-export async function emptyPostgresUrl(serverUrl: string) {
+async function emptyPostgresUrl(serverUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Client(serverUrl);
   await admin.connect();

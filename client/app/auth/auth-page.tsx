@@ -1,19 +1,9 @@
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { styles } from './auth-page-styles';
-
-export const EMAIL_FIELD = {
-  label: 'Email',
-  icon: Mail,
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
 
 interface Props {
   title: string;

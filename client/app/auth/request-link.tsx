@@ -2,13 +2,14 @@ import { contract } from '@barbershop/core/contract';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
+import { EMAIL_FIELD } from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { WriteButton } from '@/components/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWrite } from '@/hooks/use-write';
-import { AuthPage, EMAIL_FIELD } from './auth-page';
+import { AuthPage } from './auth-page';
 
 export function RequestLink({
   route,

@@ -1,6 +1,5 @@
 import { contract } from '@barbershop/core/contract';
 import type { Role } from '@barbershop/core/status';
-import { LinearGradient } from 'expo-linear-gradient';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -9,8 +8,10 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { NAME_FIELD } from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { Page } from '@/components/page';
+import { SlantedGradient } from '@/components/slanted-gradient';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -52,12 +53,7 @@ function RoleCard({ role, chosen, onChoose }: CardProps): ReactElement {
       accessibilityHint={hint}
       onPress={() => onChoose(role)}
     >
-      <LinearGradient
-        colors={GRADIENTS[role]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
+      <SlantedGradient colors={GRADIENTS[role]} style={styles.card}>
         <View style={styles.disc}>
           <Icon size={28} color={ON_GRADIENT.strong} />
         </View>
@@ -74,7 +70,7 @@ function RoleCard({ role, chosen, onChoose }: CardProps): ReactElement {
           color={role === chosen ? GRADIENTS[role][0] : ON_GRADIENT.soft}
           fill={role === chosen ? ON_GRADIENT.strong : 'none'}
         />
-      </LinearGradient>
+      </SlantedGradient>
     </Touchable>
   );
 }
@@ -102,14 +98,7 @@ export function RoleChoice(): ReactElement {
         }
       >
         {fullName === '' && (
-          <FormField
-            control={form.control}
-            name="fullName"
-            label="Full name"
-            icon={UserRound}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
+          <FormField control={form.control} name="fullName" {...NAME_FIELD} />
         )}
         <Column gap="lg" role="radiogroup" aria-label="Role">
           <RoleCard role="customer" chosen={chosen} onChoose={field.onChange} />

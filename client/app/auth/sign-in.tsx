@@ -3,13 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { EMAIL_FIELD } from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { WriteButton } from '@/components/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { beginSession } from '@/hooks/session';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWrite } from '@/hooks/use-write';
-import { AuthPage, EMAIL_FIELD } from './auth-page';
+import { AuthPage } from './auth-page';
 
 export function SignIn({ navigation }: RouteProps<'SignIn'>): ReactElement {
   const form = useCheckedForm(contract.signIn.input, {

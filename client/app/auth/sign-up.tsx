@@ -1,16 +1,16 @@
 import { contract } from '@barbershop/core/contract';
 import { LIMITS } from '@barbershop/core/limits';
 import Lock from 'lucide-react-native/icons/lock';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
+import { EMAIL_FIELD, NAME_FIELD } from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { WriteButton } from '@/components/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { beginSession } from '@/hooks/session';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useWrite } from '@/hooks/use-write';
-import { AuthPage, EMAIL_FIELD } from './auth-page';
+import { AuthPage } from './auth-page';
 
 export function SignUp({ navigation }: RouteProps<'SignUp'>): ReactElement {
   const form = useCheckedForm(contract.signUp.input, {
@@ -28,10 +28,7 @@ export function SignUp({ navigation }: RouteProps<'SignUp'>): ReactElement {
       <FormField
         control={form.control}
         name="fullName"
-        label="Full name"
-        icon={UserRound}
-        autoComplete="name"
-        autoCapitalize="words"
+        {...NAME_FIELD}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
       />

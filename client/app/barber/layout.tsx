@@ -1,16 +1,11 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Store from 'lucide-react-native/icons/store';
-import UserRound from 'lucide-react-native/icons/user-round';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/page';
 import { MissingAnswer } from '@/components/query-state';
-import { useWaitingBadge } from '@/hooks/agenda';
+import { useWaitingCount } from '@/hooks/agenda';
 import { OwnShop } from '@/hooks/own-shop';
 import { useCall } from '@/hooks/use-call';
 import { COMMON_PATHS, commonRoutes } from '../common/layout';
-import { ProfileMenu } from '../common/profile';
-import { Tab, TabBar, tabIcon } from '../common/tabs';
+import { RoleTabs, Tab } from '../common/tabs';
 import { LinkedStack, Stack, type Paths } from '../navigation';
 import { Agenda } from './agenda/agenda';
 import { BarberMove } from './book/barber-move';
@@ -56,26 +51,13 @@ const PATHS: Paths = {
 };
 
 function BarberTabs(): ReactElement {
-  const tabBarBadge = useWaitingBadge();
+  const tabBarBadge = useWaitingCount();
   return (
-    <TabBar>
-      <Tab.Screen
-        name="Agenda"
-        component={Agenda}
-        options={{ ...tabIcon(CalendarDays), tabBarBadge }}
-      />
-      <Tab.Screen
-        name="Customers"
-        component={Customers}
-        options={tabIcon(Users)}
-      />
-      <Tab.Screen name="Shop" component={ShopMenu} options={tabIcon(Store)} />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileMenu}
-        options={tabIcon(UserRound)}
-      />
-    </TabBar>
+    <RoleTabs>
+      <Tab.Screen name="Agenda" component={Agenda} options={{ tabBarBadge }} />
+      <Tab.Screen name="Customers" component={Customers} />
+      <Tab.Screen name="Shop" component={ShopMenu} />
+    </RoleTabs>
   );
 }
 

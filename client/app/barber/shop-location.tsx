@@ -13,10 +13,11 @@ import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useSurroundings } from '@/hooks/places';
 import { useWrite } from '@/hooks/use-write';
+import { formatZone } from '@/services/format';
 import { toast } from '@/services/toast';
 
 function confirmZone(from: string, to: string): Promise<boolean> {
-  const [kept, offered] = [from, to].map((zone) => zone.replaceAll('_', ' '));
+  const [kept, offered] = [from, to].map(formatZone);
   return confirm({
     title: 'Change the time zone too?',
     message: `The new pin is in ${offered}, and your shop keeps ${kept} time. Opening hours follow the zone; booked appointments keep their moment in time.`,

@@ -1,8 +1,7 @@
 import { contract } from '@barbershop/core/contract';
-import Phone from 'lucide-react-native/icons/phone';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useDiscardGuard } from '@/components/discard-guard';
+import { NAME_FIELD, PHONE_FIELD } from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { Page } from '@/components/page';
 import { PhotoChooser } from '@/components/photo-chooser';
@@ -50,26 +49,16 @@ export function EditDetails({
         disabled={Boolean(setPhoto.blocked)}
         onChange={(photo) => setPhoto.run({ base64: photo?.base64 ?? null })}
       />
-      <FormField
-        control={form.control}
-        name="fullName"
-        label="Full name"
-        icon={UserRound}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <FormField control={form.control} name="fullName" {...NAME_FIELD} />
       <FormField
         control={form.control}
         name="phone"
-        label="Phone (optional)"
+        {...PHONE_FIELD}
         hint={
           role === 'customer'
             ? 'Your barbers see it, so that they can reach you.'
             : "Customers see your shop's phone, not this one."
         }
-        icon={Phone}
-        inputMode="tel"
-        autoComplete="tel"
       />
     </Page>
   );

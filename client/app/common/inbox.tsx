@@ -17,6 +17,7 @@ import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useToday } from '@/hooks/clock';
 import { useInbox } from '@/hooks/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
 import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
@@ -48,6 +49,7 @@ function NoticeCard({
   isNew: boolean;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const today = useToday();
   const { kind, title, body, createdAt } = notice;
   const [icon, tone] = LOOKS[kind];
   return (
@@ -64,7 +66,7 @@ function NoticeCard({
             </Text>
           )}
           <Row gap="sm" wrap>
-            <Text variant="caption">{`${formatRelativeDate(dateOf(createdAt), dateOf(new Date()))}, ${formatTimeOfDay(createdAt)}`}</Text>
+            <Text variant="caption">{`${formatRelativeDate(dateOf(createdAt), today)}, ${formatTimeOfDay(createdAt)}`}</Text>
             {isNew && <Badge label="New" tone="accent" />}
           </Row>
         </Column>

@@ -1,12 +1,6 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Compass from 'lucide-react-native/icons/compass';
-import Gift from 'lucide-react-native/icons/gift';
-import House from 'lucide-react-native/icons/house';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { COMMON_PATHS, commonRoutes } from '../common/layout';
-import { ProfileMenu } from '../common/profile';
-import { Tab, TabBar, tabIcon } from '../common/tabs';
+import { RoleTabs, Tab } from '../common/tabs';
 import { LinkedStack, Stack, type Paths } from '../navigation';
 import { MyAppointments } from './appointments';
 import { Booked } from './booking/booked';
@@ -39,25 +33,12 @@ const PATHS: Paths = {
 
 function CustomerTabs(): ReactElement {
   return (
-    <TabBar>
-      <Tab.Screen name="Home" component={Home} options={tabIcon(House)} />
-      <Tab.Screen
-        name="Discover"
-        component={Discover}
-        options={tabIcon(Compass)}
-      />
-      <Tab.Screen
-        name="Appointments"
-        component={MyAppointments}
-        options={tabIcon(CalendarDays)}
-      />
-      <Tab.Screen name="Points" component={Points} options={tabIcon(Gift)} />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileMenu}
-        options={tabIcon(UserRound)}
-      />
-    </TabBar>
+    <RoleTabs>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Discover" component={Discover} />
+      <Tab.Screen name="Appointments" component={MyAppointments} />
+      <Tab.Screen name="Points" component={Points} />
+    </RoleTabs>
   );
 }
 

@@ -67,9 +67,7 @@ export function useClusters(
   pins: MapPin[] | undefined,
   zoom: number,
 ): Cluster[] {
-  // By value, so that a caller may build its pins on every render.
-  const listed = JSON.stringify(pins ?? []);
-  const index = useMemo(() => indexOf(JSON.parse(listed)), [listed]);
+  const index = useMemo(() => indexOf(pins ?? []), [pins]);
   const level = Math.round(zoom);
   return useMemo(() => clustersAt(index, level), [index, level]);
 }

@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ON_GRADIENT, radius, space, useTheme } from '@/theme';
+import { SlantedGradient } from '../slanted-gradient';
 
 /** A card in the role's gradient. Its text takes `onPanel`. */
 export function GradientPanel({
@@ -11,14 +11,9 @@ export function GradientPanel({
 }): ReactElement {
   const { gradient } = useTheme();
   return (
-    <LinearGradient
-      colors={gradient}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.panel, { backgroundColor: gradient[1] }]}
-    >
+    <SlantedGradient style={[styles.panel, { backgroundColor: gradient[1] }]}>
       {children}
-    </LinearGradient>
+    </SlantedGradient>
   );
 }
 

@@ -4,7 +4,7 @@ import {
   type CalendarDate,
 } from '@barbershop/core/calendar-date';
 import type { Span } from '@barbershop/core/spans';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { TimelineEventProps } from 'react-native-calendars';
 import library from 'react-native-calendars/src/commons/constants';
@@ -55,8 +55,8 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
   // The library always draws as wide as the window was at first, so the excess is slid out of sight.
   const width = Math.min(useWindowDimensions().width, size.column);
   const excess = library.screenWidth - width;
-  const dates = useMemo(() => datesFrom(first, 7), [first]);
-  const events = useMemo(() => blocks.map(eventOf), [blocks]);
+  const dates = datesFrom(first, 7);
+  const events = blocks.map(eventOf);
   const earliest =
     blocks.length > 0
       ? Math.min(...blocks.map(({ start }) => minutesOnClock(start)))

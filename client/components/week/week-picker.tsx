@@ -112,21 +112,19 @@ export function WeekPicker({
           <WeekTiles {...tiles} />
         </Suspense>
       </View>
-      <Sheet
-        visible={jumping}
-        title="Choose a date"
-        onClose={() => setJumping(false)}
-      >
-        <MonthPicker
-          value={date}
-          minDate={minDate}
-          maxDate={maxDate}
-          onChange={(chosen) => {
-            setJumping(false);
-            onTurn(chosen);
-          }}
-        />
-      </Sheet>
+      {jumping && (
+        <Sheet title="Choose a date" onClose={() => setJumping(false)}>
+          <MonthPicker
+            value={date}
+            minDate={minDate}
+            maxDate={maxDate}
+            onChange={(chosen) => {
+              setJumping(false);
+              onTurn(chosen);
+            }}
+          />
+        </Sheet>
+      )}
     </Column>
   );
 }

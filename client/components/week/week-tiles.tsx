@@ -3,6 +3,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import type { DateData } from 'react-native-calendars';
 // The row that WeekCalendar pages through. Its pager throws in a browser once the screen is hidden.
 import Week from 'react-native-calendars/src/expandableCalendar/week';
+import { useSteadyCallback } from '@/hooks/use-steady-callback';
 import { FIRST_WEEKDAY, formatCalendarDate } from '@/services/format';
 import { firstOfWeek } from '@/services/week';
 import { Text } from '../text';
@@ -35,6 +36,8 @@ function Tile({ date }: { date?: DateData }): ReactElement | null {
   const tiles = useContext(Tiles);
   if (!date || !tiles) return null;
   const day = date.dateString;
+  const { onPick } = tiles;
+  const isToday = day === tiles.today;
   const { note, spokenNote, closed, disabled } = tiles.markOf(day);
   const selected = day === tiles.date && !tiles.overGrid;
   const counted = typeof note === 'number';
@@ -51,11 +54,11 @@ function Tile({ date }: { date?: DateData }): ReactElement | null {
         .filter(Boolean)
         .join(', ')}
       disabled={disabled}
-      onPress={() => tiles.onPick(day)}
+      onPress={() => onPick(day)}
       style={[
         styles.tile,
         closed && styles.quiet,
-        day === tiles.today && styles.today,
+        isToday && styles.today,
         selected && styles.selected,
       ]}
     >
@@ -86,8 +89,9 @@ function Tile({ date }: { date?: DateData }): ReactElement | null {
 
 export function WeekTiles(props: WeekTilesProps): ReactElement {
   const styles = useStyles();
+  const onPick = useSteadyCallback(props.onPick);
   return (
-    <Tiles value={props}>
+    <Tiles value={{ ...props, onPick }}>
       <Week
         current={firstOfWeek(props.date)}
         firstDay={FIRST_WEEKDAY}

@@ -101,7 +101,6 @@ export async function fillIn(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Presses a tab of the bottom bar, which iOS labels "Home, tab, 1 of 5". */
 export async function tapTab(name: string) {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
 }

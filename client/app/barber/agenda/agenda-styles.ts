@@ -1,4 +1,4 @@
-import { radius, size, space, themedStyles } from '@/theme';
+import { byTone, radius, size, space, themedStyles } from '@/theme';
 
 const TIME_WIDTH = 68;
 
@@ -98,5 +98,14 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  blockText: { fontSize: 10, lineHeight: 13 },
+  // Wider than its block, so that a long name is cut off and does not wrap.
+  blockText: { width: 200, fontSize: 10, lineHeight: 13 },
+  plus: { fontSize: 16, lineHeight: 16 },
 }));
+
+export const useToneFills = themedStyles(({ tones }) =>
+  byTone(tones, ({ text, fill }) => ({
+    backgroundColor: fill,
+    borderColor: text,
+  })),
+);

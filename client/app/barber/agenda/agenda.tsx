@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
-import { calendarDate } from '@barbershop/core/contract/fields';
 import { LIMITS } from '@barbershop/core/limits';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -16,9 +15,10 @@ import type { TileMark } from '@/components/week/week-tiles';
 import { useAgendaWeek, useWaiting } from '@/hooks/agenda';
 import type { RouteProps } from '@/hooks/navigation';
 import { refresh } from '@/hooks/query-client';
-import { useNow } from '@/hooks/use-now';
-import { dateOf, formatCount } from '@/services/format';
+import { useClock } from '@/hooks/clock';
+import { formatCount } from '@/services/format';
 import { firstOfWeek } from '@/services/week';
+import { useAgendaDate } from './agenda-date';
 import { useStyles } from './agenda-styles';
 import { planWeek, soonestStart, totalsOf, type DayPlan } from './day-plan';
 import { DayView } from './day-view';
@@ -49,14 +49,12 @@ export function Agenda({
 }: RouteProps<'Agenda'>): ReactElement {
   const styles = useStyles();
   const [view, setView] = useState<'day' | 'week'>('day');
-  const now = useNow();
-  const today = dateOf(now);
-  const date = calendarDate.safeParse(route.params?.date).data ?? today;
+  const { date, today, turnTo } = useAgendaDate({ route, navigation });
   const first = firstOfWeek(date);
   const { appointments, openings } = useAgendaWeek(date);
   // Read here in both views, so that turning to an unsaved week on a weak signal never counts as a blank screen.
   const requests = useWaiting('needs_answer').data;
-  const soonest = soonestStart(now);
+  const soonest = useClock(soonestStart);
   const days = useMemo(
     () =>
       appointments.data
@@ -76,11 +74,6 @@ export function Agenda({
     useMemo(() => ({ view, date, first, days }), [view, date, first, days]),
   );
   const day = shown.days.find((each) => each.date === shown.date);
-
-  /** Today is left unnamed, so that an agenda left open turns over at midnight. */
-  function turnTo(wanted: CalendarDate): void {
-    navigation.setParams({ date: wanted === today ? undefined : wanted });
-  }
 
   return (
     <Page
@@ -139,9 +132,7 @@ export function Agenda({
             {shown.view === 'week' && (
               <WeekView first={shown.first} days={shown.days} />
             )}
-            {shown.view === 'day' && day && (
-              <DayView key={day.date} day={day} today={today} />
-            )}
+            {shown.view === 'day' && day && <DayView day={day} today={today} />}
           </>
         )}
       </QueryState>

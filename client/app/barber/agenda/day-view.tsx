@@ -3,7 +3,7 @@ import { isLive } from '@barbershop/core/status';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
 import { DayHoursSheet } from '../hours/day-hours-sheet';
 import type { Booking, DayPlan } from './day-plan';
@@ -22,13 +22,13 @@ import { TotalsLine } from './totals-line';
 /** More finished visits than this are folded, so that today opens near the line for now. */
 const MOST_EARLIER_SHOWN = 2;
 
-function entryOf({ appointment, outsideHours }: Booking): ReactElement {
+/** Keyed by place, so that another day fills the same rows in, which costs far less than new ones. */
+function entryOf(
+  { appointment, outsideHours }: Booking,
+  place: number,
+): ReactElement {
   return (
-    <Entry
-      key={appointment.id}
-      appointment={appointment}
-      outsideHours={outsideHours}
-    />
+    <Entry key={place} appointment={appointment} outsideHours={outsideHours} />
   );
 }
 
@@ -49,31 +49,40 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
   const lines = [
     ...day.bookings
       .filter((booking) => !folded.includes(booking))
-      .map((booking) => ({ at: booking.start, line: entryOf(booking) })),
+      .map((booking, place) => ({
+        at: booking.start,
+        line: entryOf(booking, place),
+      })),
     ...(isToday && day.bookings.length > 0
       ? [{ at: now.getTime(), line: <NowLine key="now" now={now} /> }]
       : []),
-    ...day.breaks.map((span) => ({
+    ...day.breaks.map((span, place) => ({
       at: span.start,
-      line: <Break key={`break ${span.start}`} {...span} />,
+      line: <Break key={`break ${place}`} {...span} />,
     })),
     // A gap starts no earlier than now, though the plan's clock may be a tick behind this one.
-    ...day.gaps.map((gap) => ({
+    ...day.gaps.map((gap, place) => ({
       at: Math.max(gap.start, now.getTime()),
-      line: <Gap key={gap.start} {...gap} />,
+      line: <Gap key={`gap ${place}`} {...gap} />,
     })),
   ].sort((a, b) => a.at - b.at);
 
   return (
     <Column gap="sm">
       {folded.length > 0 && (
-        <Fold label={`Finished earlier (${folded.length})`}>
+        <Fold
+          key={`finished ${day.date}`}
+          label={`Finished earlier (${folded.length})`}
+        >
           {folded.map(entryOf)}
         </Fold>
       )}
       {lines.map(({ line }) => line)}
       {day.cancelled.length > 0 && (
-        <Fold label={`Cancelled (${day.cancelled.length})`}>
+        <Fold
+          key={`cancelled ${day.date}`}
+          label={`Cancelled (${day.cancelled.length})`}
+        >
           {day.cancelled.map((appointment) => (
             <Entry key={appointment.id} appointment={appointment} />
           ))}
@@ -83,7 +92,7 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
   );
 }
 
-export const DayView = memo(function DayView({
+export function DayView({
   day,
   today,
 }: {
@@ -157,4 +166,4 @@ export const DayView = memo(function DayView({
       )}
     </Column>
   );
-});
+}

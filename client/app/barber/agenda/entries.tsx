@@ -5,7 +5,7 @@ import type { Span } from '@barbershop/core/spans';
 import { STATUS_WORDS } from '@barbershop/core/status';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { RedeemButton } from '@/components/points/redeem-button';
@@ -63,7 +63,7 @@ export function spokenGap({ start, end }: Span): string {
   return `Book at ${formatTimeOfDay(start)}, free until ${formatTimeOfDay(end)}`;
 }
 
-export const Entry = memo(function Entry(props: EntryProps): ReactElement {
+export function Entry(props: EntryProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const navigation = useAppNavigation();
@@ -118,7 +118,7 @@ export const Entry = memo(function Entry(props: EntryProps): ReactElement {
     </Touchable>
   );
   return (
-    <Column gap="xs">
+    <>
       {card}
       {rewarded && (
         <RedeemButton
@@ -131,9 +131,9 @@ export const Entry = memo(function Entry(props: EntryProps): ReactElement {
           style={styles.underEntry}
         />
       )}
-    </Column>
+    </>
   );
-});
+}
 
 export function Gap({ start, end }: Span): ReactElement {
   const styles = useStyles();

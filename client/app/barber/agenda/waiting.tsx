@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useWaiting } from '@/hooks/agenda';
+import { useToday } from '@/hooks/clock';
 import { useOffline } from '@/hooks/connection';
 import { useAppNavigation } from '@/hooks/navigation';
 import { OFFLINE_REASON } from '@/hooks/use-write';
@@ -30,10 +31,11 @@ function WaitingRow({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const today = useToday();
   const write = useStatusChange('barber');
   const { id: appointmentId, customerName, serviceName, startAt } = appointment;
   const verb = next === 'confirmed' ? 'Confirm' : 'Complete';
-  const when = `${formatRelativeDate(dateOf(startAt), dateOf(new Date()))}, ${formatTimeOfDay(startAt)}`;
+  const when = `${formatRelativeDate(dateOf(startAt), today)}, ${formatTimeOfDay(startAt)}`;
   const about = [
     formatShopTime(startAt, appointment.shopOffsetMin),
     serviceName,

@@ -1,18 +1,17 @@
 import { MINUTE_MS, type CalendarDate } from '@barbershop/core/calendar-date';
+import type { Appointment } from '@barbershop/core/contract/appointments';
 import { STATUS_WORDS, STATUSES } from '@barbershop/core/status';
-import Plus from 'lucide-react-native/icons/plus';
-import { memo, lazy, Suspense, useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Spinner } from '@/components/query-state';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import type { GridBlock } from '@/components/week/week-grid';
 import { useAppNavigation, type AppNavigation } from '@/hooks/navigation';
 import { formatCalendarDate, formatTimeOfDay } from '@/services/format';
-import { STATUS_TONES, useTheme } from '@/theme';
-import { useStyles } from './agenda-styles';
-import { partWithin, type Booking, type DayPlan } from './day-plan';
+import { STATUS_TONES, useTheme, type Tone } from '@/theme';
+import { useStyles, useToneFills } from './agenda-styles';
+import { partWithin, type DayPlan } from './day-plan';
 import { spokenEntry, spokenGap } from './entries';
 import { TotalsLine } from './totals-line';
 
@@ -25,48 +24,38 @@ const SHORTEST_BLOCK_MS = 15 * MINUTE_MS;
 
 interface FaceProps {
   label: string;
-  onPress: () => void;
-  /** Left out for a free gap. */
-  booking?: Booking;
+  /** Both are left out for a free gap. */
+  words?: string;
+  tone?: Tone;
 }
 
-/** The library's own touchable around it takes the keyboard's focus, but has no role or label. */
-function BlockFace({ label, onPress, booking }: FaceProps): ReactElement {
+/** The library's own touchable around it takes the press and the focus, but has no role or label. */
+function BlockFace({ label, words, tone }: FaceProps): ReactElement {
   const styles = useStyles();
-  const { tones, colors } = useTheme();
-  const control = { 'aria-label': label, tabIndex: -1, onPress } as const;
-  if (!booking) {
-    return (
-      <Touchable {...control} style={[styles.block, styles.freeBlock]}>
-        <Plus size={14} color={colors.accent} />
-      </Touchable>
-    );
-  }
-  const { status, startAt, customerName } = booking.appointment;
-  const tone = STATUS_TONES[status];
-  const small = {
-    variant: 'caption',
-    numberOfLines: 1,
-    ellipsizeMode: 'clip',
-    maxFontSizeMultiplier: 1.2,
-    style: styles.blockText,
-  } as const;
+  const fills = useToneFills();
   return (
-    <Touchable
-      {...control}
-      style={[
-        styles.block,
-        { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
-      ]}
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      tabIndex={-1}
+      style={[styles.block, tone ? fills[tone] : styles.freeBlock]}
     >
-      <Text {...small} color="strong">
-        {customerName.split(' ')[0]}
+      <Text
+        variant="caption"
+        color={tone ? 'strong' : 'accent'}
+        maxFontSizeMultiplier={1.2}
+        style={tone ? styles.blockText : styles.plus}
+      >
+        {words ?? '+'}
       </Text>
-      <Text {...small} color={tone}>
-        {/\d+\D\d\d/.exec(formatTimeOfDay(startAt))?.[0]}
-      </Text>
-    </Touchable>
+    </View>
   );
+}
+
+function wordsOn({ customerName, startAt }: Appointment): string {
+  const [time] = /\d+\D\d\d/.exec(formatTimeOfDay(startAt)) ?? [];
+  return [customerName.split(' ')[0], time].join('\n');
 }
 
 function blocksOf(
@@ -75,38 +64,34 @@ function blocksOf(
 ): GridBlock[] {
   const day = formatCalendarDate(date);
   return [
-    ...bookings.map((booking) => {
-      const onPress = (): void =>
+    ...bookings.map((booking) => ({
+      ...partWithin(booking, span),
+      onPress: () =>
         navigation.navigate('Appointment', {
           appointmentId: booking.appointment.id,
-        });
-      const face = (
+        }),
+      face: (
         <BlockFace
           label={`${day}, ${spokenEntry(booking)}`}
-          {...{ onPress, booking }}
+          words={wordsOn(booking.appointment)}
+          tone={STATUS_TONES[booking.appointment.status]}
         />
-      );
-      return { ...partWithin(booking, span), onPress, face };
-    }),
+      ),
+    })),
     ...gaps
       .filter(({ start, end }) => end - start >= SHORTEST_BLOCK_MS)
-      .map((gap) => {
-        const onPress = (): void =>
+      .map((gap) => ({
+        ...gap,
+        onPress: () =>
           navigation.navigate('BookSomeoneIn', {
             startAt: new Date(gap.start).toISOString(),
-          });
-        return {
-          ...gap,
-          onPress,
-          face: (
-            <BlockFace label={`${day}, ${spokenGap(gap)}`} onPress={onPress} />
-          ),
-        };
-      }),
+          }),
+        face: <BlockFace label={`${day}, ${spokenGap(gap)}`} />,
+      })),
   ];
 }
 
-export const WeekView = memo(function WeekView({
+export function WeekView({
   first,
   days,
 }: {
@@ -116,10 +101,7 @@ export const WeekView = memo(function WeekView({
   const styles = useStyles();
   const { tones } = useTheme();
   const navigation = useAppNavigation();
-  const blocks = useMemo(
-    () => days.flatMap((day) => blocksOf(day, navigation)),
-    [days, navigation],
-  );
+  const blocks = days.flatMap((day) => blocksOf(day, navigation));
   return (
     <>
       <Suspense fallback={<Spinner />}>
@@ -143,4 +125,4 @@ export const WeekView = memo(function WeekView({
       </Column>
     </>
   );
-});
+}

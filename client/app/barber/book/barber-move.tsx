@@ -8,7 +8,7 @@ import { MissingAnswer } from '@/components/query-state';
 import { useAppointment } from '@/hooks/appointment';
 import { useBarberTime } from '@/hooks/barber-time';
 import { useAppNavigation, type RouteProps } from '@/hooks/navigation';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import { useWrite } from '@/hooks/use-write';
 import { dateOf, formatDayAndTime, formatMoney } from '@/services/format';
 import { toast } from '@/services/toast';

@@ -1,10 +1,12 @@
-import Phone from 'lucide-react-native/icons/phone';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement, type Ref } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import {
+  GUEST_NAME_FIELD,
+  GUEST_PHONE_FIELD,
+} from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { QueryState } from '@/components/query-state';
 import { Row, Section } from '@/components/stack';
@@ -93,18 +95,12 @@ export function WhoSection({
           <FormField
             control={control}
             name="guest.fullName"
-            label="Name"
-            icon={UserRound}
-            autoCapitalize="words"
-            autoComplete="off"
+            {...GUEST_NAME_FIELD}
           />
           <FormField
             control={control}
             name="guest.phone"
-            label="Phone (optional)"
-            icon={Phone}
-            inputMode="tel"
-            autoComplete="off"
+            {...GUEST_PHONE_FIELD}
           />
         </>
       ) : (

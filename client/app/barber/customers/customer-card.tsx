@@ -1,11 +1,12 @@
 import type { Customer } from '@barbershop/core/contract/customers';
 import { rewardsReady } from '@barbershop/core/points';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Avatar } from '@/components/photo';
 import { RewardReadyBadge } from '@/components/points/reward-ready-badge';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useToday } from '@/hooks/clock';
 import { useOwnShop } from '@/hooks/own-shop';
 import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
 import { formatPhoneNumber } from '@/services/phone';
@@ -15,16 +16,14 @@ interface Props {
   onPick: (customer: Customer) => void;
 }
 
-export const CustomerCard = memo(function CustomerCard({
-  customer,
-  onPick,
-}: Props): ReactElement {
+export function CustomerCard({ customer, onPick }: Props): ReactElement {
+  const today = useToday();
   const { fullName, phone, guest, balance, lastVisitAt } = customer;
   const unbrokenPhone =
     phone && formatPhoneNumber(phone).replaceAll(' ', '\u00a0');
   const contact = [guest && 'Guest', unbrokenPhone].filter(Boolean).join(' · ');
   const visit = lastVisitAt
-    ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}`
+    ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), today)}`
     : 'No visits yet';
   const points = formatCount(balance, 'point');
   const threshold = useOwnShop().pointsRewardThreshold;
@@ -57,4 +56,4 @@ export const CustomerCard = memo(function CustomerCard({
       </Row>
     </Card>
   );
-});
+}

@@ -1,11 +1,10 @@
 import type { Customer } from '@barbershop/core/contract/customers';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { PagedList } from '@/components/paged-list';
 import { useCustomerSearch } from '@/hooks/customers';
-import { useSteadyCallback } from '@/hooks/use-steady-callback';
 import { CustomerCard } from './customer-card';
 
 interface Props {
@@ -14,18 +13,11 @@ interface Props {
   onPick: (customer: Customer) => void;
   /** Shown while the shop has no customers at all. */
   empty: ReactElement;
-  header?: ReactNode;
 }
 
 /** The customers that match a search. It fills a `Page` that has `scroll={false}`. */
-export function CustomerList({
-  search,
-  onPick,
-  empty,
-  header,
-}: Props): ReactElement {
+export function CustomerList({ search, onPick, empty }: Props): ReactElement {
   const customers = useCustomerSearch(search);
-  const pick = useSteadyCallback(onPick);
   // Otherwise the last list would pass for the result of this search.
   if (customers.isPlaceholderData && customers.isPaused) {
     return (
@@ -46,9 +38,8 @@ export function CustomerList({
   return (
     <PagedList
       query={customers}
-      header={header}
       empty={search.trim() === '' ? empty : noMatch}
-      row={(customer) => <CustomerCard customer={customer} onPick={pick} />}
+      row={(customer) => <CustomerCard customer={customer} onPick={onPick} />}
     />
   );
 }

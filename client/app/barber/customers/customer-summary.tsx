@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { Avatar } from '@/components/photo';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useToday } from '@/hooks/clock';
 import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
 import { callNumber, formatPhoneNumber, messageNumber } from '@/services/phone';
 
@@ -15,6 +16,7 @@ export function CustomerSummary({
 }: {
   customer: Customer;
 }): ReactElement {
+  const today = useToday();
   const { phone, visits, noShows, lastVisitAt } = customer;
   return (
     <Card>
@@ -33,8 +35,7 @@ export function CustomerSummary({
           </Text>
           {lastVisitAt && (
             <Text variant="small">
-              Last visit:{' '}
-              {formatRelativeDate(dateOf(lastVisitAt), dateOf(new Date()))}
+              Last visit: {formatRelativeDate(dateOf(lastVisitAt), today)}
             </Text>
           )}
         </Column>

@@ -2,9 +2,11 @@ import {
   guestDetails,
   type Customer,
 } from '@barbershop/core/contract/customers';
-import Phone from 'lucide-react-native/icons/phone';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import {
+  GUEST_NAME_FIELD,
+  GUEST_PHONE_FIELD,
+} from '@/components/common-fields';
 import { FormField } from '@/components/form-field';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -61,21 +63,15 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
       <FormField
         control={form.control}
         name="fullName"
-        label="Name"
-        icon={UserRound}
+        {...GUEST_NAME_FIELD}
         autoFocus={!guest}
-        autoCapitalize="words"
-        autoComplete="off"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormField
         control={form.control}
         name="phone"
-        label="Phone (optional)"
-        icon={Phone}
-        inputMode="tel"
-        autoComplete="off"
+        {...GUEST_PHONE_FIELD}
         onSubmitEditing={() => submit()}
       />
     </Sheet>

@@ -36,6 +36,8 @@ const EDGES = [
 
 /** The From and To of each of a day's blocks. */
 export function RangeFields({ form }: { form: RangesForm }): ReactElement {
+  // The library changes `errors` in place.
+  'use no memo';
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'ranges' });
   const { errors } = useFormState({ control });

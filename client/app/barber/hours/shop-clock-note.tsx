@@ -2,8 +2,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/callout';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useNow } from '@/hooks/use-now';
-import { deviceOffsetAt, formatTimeOfDay } from '@/services/format';
+import { useNow } from '@/hooks/clock';
+import { deviceOffsetAt, formatTimeOfDay, formatZone } from '@/services/format';
 
 /** Shown only where the device keeps another time than the shop. */
 export function ShopClockNote(): ReactElement | null {
@@ -14,7 +14,7 @@ export function ShopClockNote(): ReactElement | null {
     <Callout
       tone="info"
       icon={Globe}
-      message={`Hours are on the shop’s clock (${timeZone.replaceAll('_', ' ')}), where it is now ${formatTimeOfDay(now, shopOffsetMin)}.`}
+      message={`Hours are on the shop’s clock (${formatZone(timeZone)}), where it is now ${formatTimeOfDay(now, shopOffsetMin)}.`}
     />
   );
 }

@@ -14,7 +14,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { TextInputProps } from 'react-native';
 import type * as z from 'zod';
 import { typedCount } from '@/services/typed-count';
-import { formatCount, formatDuration } from '@/services/format';
+import { formatCount, formatDuration, formatZone } from '@/services/format';
 import { formatPhoneNumber } from '@/services/phone';
 
 export interface TypedSetting {
@@ -35,7 +35,6 @@ export interface TypedSetting {
 const details = shopDetails.shape;
 const rules = shopSettings.shape;
 const deviceZone = getCalendars()[0].timeZone;
-const spaced = (zone: string): string => zone.replaceAll('_', ' ');
 
 /** The settings that are typed, under their names in `editShop`. */
 export const TYPED_SETTINGS = {
@@ -84,8 +83,8 @@ export const TYPED_SETTINGS = {
     icon: Globe,
     hint: 'A name such as America/New York. Your hours follow this clock; booked appointments do not move with it.',
     schema: details.timeZone,
-    text: ({ timeZone }) => spaced(timeZone),
-    suggestions: deviceZone ? [spaced(deviceZone)] : [],
+    text: ({ timeZone }) => formatZone(timeZone),
+    suggestions: deviceZone ? [formatZone(deviceZone)] : [],
     keyboard: { autoCapitalize: 'none' },
   },
   currency: {

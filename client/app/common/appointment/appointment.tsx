@@ -8,7 +8,7 @@ import { MissingAnswer, StaleNote } from '@/components/query-state';
 import { useAppointment } from '@/hooks/appointment';
 import type { RouteProps } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/session';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import { formatDayAndTime } from '@/services/format';
 import { BookAgain, BookAgainInWeeks } from './book-again';
 import { LiveActions } from './live-actions';

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import type { Day } from '@barbershop/core/contract/slots';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { DayMark } from '@/components/month-grid';
 import { Text } from '@/components/text';
@@ -21,7 +21,7 @@ export function markOf({ freeSlots, closed }: Day): DayMark {
   return { note: closed ? 'Closed' : 'Full', disabled: true };
 }
 
-const DayTile = memo(function DayTile({
+function DayTile({
   day,
   selected,
   onChange,
@@ -61,7 +61,7 @@ const DayTile = memo(function DayTile({
       </Text>
     </Touchable>
   );
-});
+}
 
 export function DayStrip({ days, value, onChange }: Props): ReactElement {
   const styles = useStyles();

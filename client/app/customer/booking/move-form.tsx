@@ -4,13 +4,14 @@ import { changeRefusal } from '@barbershop/core/status';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
+import { AfterPaint } from '@/components/after-paint';
 import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useSlotWrite } from '@/hooks/slot-write';
 import { useTimeChoice } from '@/hooks/time-choice';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import {
   formatDayAndTime,
   formatMoney,
@@ -89,15 +90,16 @@ export function MoveForm({ shop, appointment }: Props): ReactElement {
         onChange={move.startOver}
       />
       {slot && (
-        <BookingSummary
-          key={slot.startAt}
-          shop={shop}
-          service={{ ...appointment, id: serviceId, name: serviceName }}
-          slot={slot}
-          moving={appointment}
-          unanswered={move.unanswered}
-          onLayout={onSummaryLayout}
-        />
+        <AfterPaint key={slot.startAt}>
+          <BookingSummary
+            shop={shop}
+            service={{ ...appointment, id: serviceId, name: serviceName }}
+            slot={slot}
+            moving={appointment}
+            unanswered={move.unanswered}
+            onLayout={onSummaryLayout}
+          />
+        </AfterPaint>
       )}
     </Page>
   );

@@ -4,6 +4,7 @@ import type { Shop } from '@barbershop/core/contract/shops';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
+import { AfterPaint } from '@/components/after-paint';
 import { Callout } from '@/components/callout';
 import { useDiscardGuard } from '@/components/discard-guard';
 import { FormField } from '@/components/form-field';
@@ -97,32 +98,35 @@ export function RequestForm({
         onChange={booking.startOver}
       />
       {service && (
-        <TimePicker
-          shop={shop}
-          choice={time}
-          value={slot}
-          onChange={booking.startOver}
-        />
+        <AfterPaint>
+          <TimePicker
+            shop={shop}
+            choice={time}
+            value={slot}
+            onChange={booking.startOver}
+          />
+        </AfterPaint>
       )}
       {service && slot && (
-        <BookingSummary
-          key={slot.startAt}
-          shop={shop}
-          service={service}
-          slot={slot}
-          unanswered={booking.unanswered}
-          onLayout={onSummaryLayout}
-        >
-          <FormField
-            control={form.control}
-            name="note"
-            label="Note for your barber (optional)"
-            placeholder="Anything they should know"
-            icon={MessageSquareText}
-            multiline
-            readOnly={booking.unanswered}
-          />
-        </BookingSummary>
+        <AfterPaint key={slot.startAt}>
+          <BookingSummary
+            shop={shop}
+            service={service}
+            slot={slot}
+            unanswered={booking.unanswered}
+            onLayout={onSummaryLayout}
+          >
+            <FormField
+              control={form.control}
+              name="note"
+              label="Note for your barber (optional)"
+              placeholder="Anything they should know"
+              icon={MessageSquareText}
+              multiline
+              readOnly={booking.unanswered}
+            />
+          </BookingSummary>
+        </AfterPaint>
       )}
     </Page>
   );

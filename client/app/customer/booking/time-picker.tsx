@@ -99,19 +99,19 @@ export function TimePicker({
           )
         }
       </QueryState>
-      <Sheet
-        visible={monthOpen}
-        title="Choose a date"
-        onClose={() => setMonthOpen(false)}
-      >
-        <MonthPicker
-          value={date}
-          minDate={days.at(0)?.date}
-          maxDate={days.at(-1)?.date}
-          marks={Object.fromEntries(days.map((day) => [day.date, markOf(day)]))}
-          onChange={chooseDate}
-        />
-      </Sheet>
+      {monthOpen && (
+        <Sheet title="Choose a date" onClose={() => setMonthOpen(false)}>
+          <MonthPicker
+            value={date}
+            minDate={days.at(0)?.date}
+            maxDate={days.at(-1)?.date}
+            marks={Object.fromEntries(
+              days.map((day) => [day.date, markOf(day)]),
+            )}
+            onChange={chooseDate}
+          />
+        </Sheet>
+      )}
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Callout } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
@@ -25,6 +25,8 @@ export function Discover(): ReactElement {
     useSearchArea();
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
+  // The chips answer a tap at once, and the map and list follow.
+  const searchedFor = useDeferredValue(filters);
   const cause = problem && POSITION_PROBLEMS[problem];
 
   return (
@@ -83,7 +85,7 @@ export function Discover(): ReactElement {
       {area ? (
         <Results
           area={area}
-          filters={filters}
+          filters={searchedFor}
           onRadius={setRadius}
           onClearFilters={() => setFilters({})}
           onSearchView={(view) => {

@@ -14,8 +14,8 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { useNow } from '@/hooks/use-now';
-import { dateOf, formatCalendarDate } from '@/services/format';
+import { useToday } from '@/hooks/clock';
+import { formatCalendarDate } from '@/services/format';
 import { useStyles } from './discover-styles';
 import { NAMED_DAYS, pickedDate, type Filters } from './filters';
 
@@ -28,7 +28,7 @@ interface DayProps {
 
 function DayChoice({ value, onChange }: DayProps): ReactElement {
   const [picking, setPicking] = useState(false);
-  const today = dateOf(useNow());
+  const today = useToday();
   const date = pickedDate(value);
   function choose(day: string | undefined): void {
     setPicking(false);

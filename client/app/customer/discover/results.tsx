@@ -54,6 +54,7 @@ export function Results({
     background: true,
   });
   const overview = survey.isPlaceholderData ? undefined : survey.data;
+  const foundNone = !list.isPlaceholderData && list.data?.items.length === 0;
 
   return (
     <PagedList
@@ -61,6 +62,15 @@ export function Results({
       row={(listing) => <ListingCard listing={listing} />}
       header={
         <>
+          {/* Above the map, which on a small phone would push its button out of sight. */}
+          {foundNone && (
+            <NoShops
+              filters={filters}
+              overview={overview}
+              onRadius={onRadius}
+              onClearFilters={onClearFilters}
+            />
+          )}
           <ResultsMap
             area={area}
             search={search}
@@ -82,18 +92,6 @@ export function Results({
             </Row>
           )}
         </>
-      }
-      empty={
-        list.isPlaceholderData ? (
-          <></>
-        ) : (
-          <NoShops
-            filters={filters}
-            overview={overview}
-            onRadius={onRadius}
-            onClearFilters={onClearFilters}
-          />
-        )
       }
     />
   );

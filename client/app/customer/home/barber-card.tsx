@@ -1,4 +1,4 @@
-import type { Shop } from '@barbershop/core/contract/shops';
+import { takesBookings, type Shop } from '@barbershop/core/contract/shops';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -13,7 +13,7 @@ import { styles } from './home-styles';
 export function BarberCard({ shop }: { shop: Shop }): ReactElement {
   const navigation = useAppNavigation();
   const { id: shopId, name, barberName, address, balance } = shop;
-  const bookable = shop.hasHours && shop.fromPriceCents !== null;
+  const bookable = takesBookings(shop);
   return (
     <Card>
       <Row>

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { useMyAppointments } from '@/hooks/my-appointments';
 import { useAppNavigation, useOpenTab } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import { formatDay } from '@/services/format';
 import { BookAgainButton } from '../booking/book-again-button';
 import { BarberCard } from './barber-card';

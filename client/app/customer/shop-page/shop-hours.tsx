@@ -9,7 +9,7 @@ import { QueryState } from '@/components/query-state';
 import { Row, Section } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useCall } from '@/hooks/use-call';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/clock';
 import {
   formatCalendarDate,
   formatShopTime,

@@ -1,4 +1,4 @@
-import type { Shop } from '@barbershop/core/contract/shops';
+import { takesBookings, type Shop } from '@barbershop/core/contract/shops';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
@@ -19,10 +19,6 @@ import { ShareButton, ShopActions } from './shop-actions';
 import { ShopFacts, ShopWhereabouts } from './shop-facts';
 import { ShopHours } from './shop-hours';
 import { styles } from './shop-page-styles';
-
-function takesBookings(shop: Shop): shop is Shop & { fromPriceCents: number } {
-  return shop.hasHours && shop.fromPriceCents !== null;
-}
 
 function BookBar({ shop }: { shop: Shop }): ReactElement {
   const navigation = useAppNavigation();

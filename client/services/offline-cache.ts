@@ -1,6 +1,5 @@
 import type { CallName } from '@barbershop/core/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   InfiniteData,
   QueryClient,
@@ -10,6 +9,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 
 const KEY = 'offline-cache';
@@ -78,24 +78,19 @@ function withinLimit(saved: PersistedClient): string {
   return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
+// The library's own persister stops saving when the device's clock is set back, until it catches up.
+const persister: Persister = {
+  persistClient: (saved) => AsyncStorage.setItem(KEY, withinLimit(saved)),
+  restoreClient: async () =>
+    JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null'),
+  removeClient: () => AsyncStorage.removeItem(KEY),
+};
+
 /** Restores this user's answers, dropping anyone else's, and saves changes until stopped. */
 export async function keepOffline(
   queryClient: QueryClient,
   userId: string,
 ): Promise<() => void> {
-  let stopped = false;
-  const persister = createAsyncStoragePersister({
-    key: KEY,
-    serialize: withinLimit,
-    throttleTime: 0,
-    storage: {
-      getItem: AsyncStorage.getItem,
-      removeItem: AsyncStorage.removeItem,
-      // A save under way may end after sign-out.
-      setItem: (key, value) =>
-        stopped ? undefined : AsyncStorage.setItem(key, value),
-    },
-  });
   const options = { queryClient, persister, buster: userId };
   // An unreadable cache has been discarded by the time this rejects.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
@@ -104,13 +99,14 @@ export async function keepOffline(
   let due: ReturnType<typeof setTimeout> | undefined;
   function save(): void {
     due = undefined;
-    void persistQueryClientSave({
+    // On a full device, the last copy stays.
+    persistQueryClientSave({
       ...options,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey, state }) =>
           state.data !== undefined && isKeptOffline(queryKey),
       },
-    });
+    }).catch(() => undefined);
   }
   // A refresh that finds nothing new leaves the same object in place, and needs no save.
   const lastSeen = new WeakMap<object, unknown>();
@@ -126,7 +122,6 @@ export async function keepOffline(
       due ??= setTimeout(save, SAVE_DELAY_MS);
     });
   return () => {
-    stopped = true;
     clearTimeout(due);
     unsubscribe();
   };

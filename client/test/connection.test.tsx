@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FlashList } from '@shopify/flash-list';
+import { queryClient, refresh } from '@/hooks/query-client';
 import {
   at,
   callsMade,
@@ -57,6 +59,45 @@ test('with no network, a cold start shows the cache, and reconnecting refreshes 
   setNetwork(true);
   await screen.findByText('Newly Booked');
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+});
+
+test('the agenda is still saved after the clock was set back', async () => {
+  const { api, serviceId } = await barberWithSavedAgenda();
+  await setClock(at(11, '06:00'));
+  await api.requestAppointment({
+    serviceId,
+    guest: { fullName: 'Late Addition' },
+    startAt: at(11, '11:00'),
+  });
+  await refresh();
+  await waitFor(async () => expect(await stored()).toContain('Late Addition'));
+});
+
+test('a long list on a covered tab is asked for again only once it is seen', async () => {
+  const barber = await seed.shop();
+  const { shopId, api } = barber;
+  for (let nth = 100; nth < 260; nth++)
+    await api.addGuest({ shopId, fullName: `Guest ${nth}` });
+  const pagesAsked = () =>
+    callsMade.filter(({ name }) => name === 'listCustomers').length;
+  const savedPages = () =>
+    queryClient.getQueriesData<any>({ queryKey: ['listCustomers'] })[0]?.[1]
+      ?.pages.length ?? 0;
+  await openApp(barber, '/customers');
+  await screen.findByText('Guest 100');
+  await waitFor(() => {
+    screen.UNSAFE_getByType(FlashList).props.onEndReached();
+    expect(savedPages()).toBe(4);
+  });
+  await tapTab('Agenda');
+  await screen.findByText('No appointments today');
+
+  await api.addGuest({ shopId, fullName: 'Abe Added' });
+  const before = pagesAsked();
+  await refresh();
+  expect(pagesAsked()).toBe(before);
+  await tapTab('Customers');
+  expect(await screen.findByText('Abe Added')).toBeOnTheScreen();
 });
 
 test.each(['unreachable', 'timed_out'] as const)(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { List } from '@barbershop/core/contract/call';
 import type { Customer, LinkSource } from '@barbershop/core/contract/customers';
 import { notFound } from '@barbershop/core/refusal';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from './database';
 import { afterNameCursor, pageOf, type PageRequest } from './paging';
 import { photoUrlOf } from './photos';
@@ -20,6 +20,9 @@ const PAGE_SIZE = 50;
 const PHONE_LIKE = /^[\d\s+.()/-]*\d[\d\s.()/-]*$/;
 const param = sql.placeholder;
 
+/** A condition on `shop_customers`. */
+export const IS_NOT_DELETED = sql`customer_id not in (select id from profiles where deletion_requested_at is not null)`;
+
 export function isLink({ shopId, customerId }: Link): SQL | undefined {
   return and(
     eq(shopCustomers.shopId, shopId),
@@ -36,6 +39,14 @@ export async function readCustomers(
 ): Promise<List<Customer>> {
   const limit = page.limit ?? PAGE_SIZE;
   const inOrder = sql`${shopCustomers.searchKey} collate "C", ${shopCustomers.customerId}`;
+  const inShop = eq(shopCustomers.shopId, shopId);
+  // The page is chosen first, so that only its own profiles are read.
+  const pageIds = db
+    .select({ id: shopCustomers.customerId })
+    .from(shopCustomers)
+    .where(and(inShop, IS_NOT_DELETED, where, afterNameCursor(inOrder, page)))
+    .orderBy(inOrder)
+    .limit(limit + 1);
   const rows = await db
     .select({
       searchKey: shopCustomers.searchKey,
@@ -56,15 +67,9 @@ export async function readCustomers(
     .from(shopCustomers)
     .innerJoin(profiles, eq(profiles.id, shopCustomers.customerId))
     .where(
-      and(
-        eq(shopCustomers.shopId, shopId),
-        isNull(profiles.deletionRequestedAt),
-        where,
-        afterNameCursor(inOrder, page),
-      ),
+      and(inShop, sql`${shopCustomers.customerId} = any(array(${pageIds}))`),
     )
-    .orderBy(inOrder)
-    .limit(limit + 1);
+    .orderBy(inOrder);
   return pageOf(
     rows,
     limit,

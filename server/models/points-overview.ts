@@ -6,6 +6,7 @@ import type {
 import { CHART_MONTHS, LAPSED_DAYS } from '@barbershop/core/points';
 import { dateIn, instantAt } from '@barbershop/core/zone';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { IS_NOT_DELETED } from './customers';
 import { onlyRow, type Db } from './database';
 import { pointsPerVisit } from './points-cards';
 import { shops } from './schema';
@@ -31,8 +32,7 @@ export async function readProgram(db: Db, shopId: string): Promise<Program> {
 
 /** The `from` and `where` of a query over everyone who can still spend points at a shop. */
 export function fromHolders(shopId: string): SQL {
-  return sql`from shop_customers where shop_id = ${shopId} and balance > 0
-    and customer_id not in (select id from profiles where deletion_requested_at is not null)`;
+  return sql`from shop_customers where shop_id = ${shopId} and balance > 0 and ${IS_NOT_DELETED}`;
 }
 
 /** Conditions on `shop_customers`. Someone whom the barber took off the list is in no group. */

@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
-  foreignKey,
   index,
   integer,
   pgEnum,
@@ -13,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { role } from './accounts';
 import { instant } from './columns';
-import { shopCustomers } from './customers';
+import { customerKey } from './customers';
 import { services } from './shops';
 
 export const status = pgEnum('status', STATUSES);
@@ -45,11 +44,7 @@ export const appointments = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    foreignKey({
-      name: 'appointments_customer',
-      columns: [table.shopId, table.customerId],
-      foreignColumns: [shopCustomers.shopId, shopCustomers.customerId],
-    }),
+    customerKey('appointments_customer', table),
     index().on(table.shopId, table.startAt, table.id),
     index('appointments_live')
       .on(table.shopId, table.startAt, table.id, table.endAt)

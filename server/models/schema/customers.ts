@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  foreignKey,
   index,
   integer,
   pgEnum,
@@ -11,6 +12,8 @@ import {
   primaryKey,
   text,
   uuid,
+  type AnyPgColumn,
+  type ForeignKeyBuilder,
 } from 'drizzle-orm/pg-core';
 import { profiles } from './accounts';
 import { instant } from './columns';
@@ -60,6 +63,18 @@ export const shopCustomers = pgTable(
     ),
   ],
 );
+
+/** Ties a row to the link between its shop and its customer. */
+export function customerKey(
+  name: string,
+  table: Record<'shopId' | 'customerId', AnyPgColumn>,
+): ForeignKeyBuilder {
+  return foreignKey({
+    name,
+    columns: [table.shopId, table.customerId],
+    foreignColumns: [shopCustomers.shopId, shopCustomers.customerId],
+  });
+}
 
 export const invites = pgTable(
   'invites',

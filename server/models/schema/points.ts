@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   check,
-  foreignKey,
   index,
   integer,
   pgEnum,
@@ -15,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { appointments } from './appointments';
 import { instant } from './columns';
-import { shopCustomers } from './customers';
+import { customerKey } from './customers';
 
 export const pointsReason = pgEnum('points_reason', POINTS_REASONS);
 
@@ -37,11 +36,7 @@ export const pointsTransactions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    foreignKey({
-      name: 'points_transactions_customer',
-      columns: [table.shopId, table.customerId],
-      foreignColumns: [shopCustomers.shopId, shopCustomers.customerId],
-    }),
+    customerKey('points_transactions_customer', table),
     index().on(table.shopId, table.customerId, table.position),
     uniqueIndex('points_one_visit_per_appointment')
       .on(table.appointmentId)

@@ -72,7 +72,7 @@ export function Page({
             {Boolean(title) && (
               <Text
                 variant="title"
-                numberOfLines={longTitle ? 5 : 2}
+                numberOfLines={longTitle ? 3 : 2}
                 style={[
                   goBack && styles.innerTitle,
                   longTitle && styles.longTitle,

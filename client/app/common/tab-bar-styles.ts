@@ -7,16 +7,15 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tabs: { ...column, flexDirection: 'row' },
-  // Equal shares, except that a long label takes what it needs on a narrow phone.
   tab: {
-    flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: 56,
+    flex: 1,
     height: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  // More than a fifth of a narrow phone.
+  longest: { minWidth: 78 },
   count: { top: -6, right: -space.md },
   label: { fontSize: 11 },
 }));

@@ -53,7 +53,7 @@ function TabButton({
       aria-label={waiting > 0 ? `${name}, ${waiting} waiting` : name}
       testID={`tab-${name}`}
       onPress={() => navigation.navigate(name, undefined, { merge: true })}
-      style={styles.tab}
+      style={[styles.tab, name === 'Appointments' && styles.longest]}
     >
       <View>
         <Icon size={24} color={colors[ink]} />

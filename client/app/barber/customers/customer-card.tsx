@@ -19,9 +19,13 @@ interface Props {
 export function CustomerCard({ customer, onPick }: Props): ReactElement {
   const today = useToday();
   const { fullName, phone, guest, balance, lastVisitAt } = customer;
-  const unbrokenPhone =
-    phone && formatPhoneNumber(phone).replaceAll(' ', '\u00a0');
-  const contact = [guest && 'Guest', unbrokenPhone].filter(Boolean).join(' · ');
+  // Where it has to wrap, it does so between the two.
+  const contact = [
+    phone && formatPhoneNumber(phone).replaceAll(' ', '\u00a0'),
+    guest && (phone ? '(guest)' : 'Guest'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const visit = lastVisitAt
     ? `Last visit: ${formatRelativeDate(dateOf(lastVisitAt), today)}`
     : 'No visits yet';

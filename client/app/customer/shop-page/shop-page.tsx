@@ -79,8 +79,7 @@ export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
 
   return (
     <Page
-      title={found?.name ?? 'Shop'}
-      subtitle={found?.barberName}
+      title="Shop"
       action={found?.discoverable && <ShareButton shop={found} />}
       footer={found && <BookBar shop={found} />}
       onRefresh={() => refresh(['readShop', 'listServices', 'readHours'])}
@@ -93,6 +92,10 @@ export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
               photoUrl={shop.photoUrl}
               style={shop.photoUrl ? styles.hero : styles.heroOfInitials}
             />
+            <Column>
+              <Text variant="title">{shop.name}</Text>
+              <Text color="muted">{shop.barberName}</Text>
+            </Column>
             <ShopActions shop={shop} />
             <ShopFacts shop={shop} />
             {takesBookings(shop) && <ServiceList shop={shop} />}

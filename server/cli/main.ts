@@ -14,8 +14,6 @@ Settings are environment variables:
   PUBLIC_URL    where people reach the server; every link starts with it
   SMTP_URL      mail server; without one, mail goes to the outbox
   MAIL_FROM     sender's address (no-reply at PUBLIC_URL's host)
-program
-  MAIL_FROM     the sender's address (no-reply@ the host of PUBLIC_URL)
   TRUST_PROXY   number or addresses of the reverse proxies in front (0)`;
 
 program

@@ -26,3 +26,6 @@ export const LIMITS = {
   radiusKm: 50,
   waitSeconds: 60,
 } as const;
+
+export const PHOTO_LIMIT = `${LIMITS.photoBytes / 2 ** 20} MB`;
+export const PHOTO_TOO_LARGE = `A photo can be at most ${PHOTO_LIMIT}`;

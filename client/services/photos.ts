@@ -1,4 +1,4 @@
-import { LIMITS } from '@barbershop/core/limits';
+import { LIMITS, PHOTO_TOO_LARGE } from '@barbershop/core/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
@@ -50,10 +50,7 @@ export async function pickPhoto(): Promise<Pick> {
   if (!asset) return null;
   if (asset.mimeType && !ACCEPTED_TYPES.includes(asset.mimeType))
     return NOT_A_PHOTO;
-  if ((asset.fileSize ?? 0) > LIMITS.photoBytes) {
-    return {
-      problem: `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB`,
-    };
-  }
+  if ((asset.fileSize ?? 0) > LIMITS.photoBytes)
+    return { problem: PHOTO_TOO_LARGE };
   return shrink(asset).catch(() => NOT_A_PHOTO);
 }

@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import type { Call } from '@barbershop/core/contract/call';
-import { LIMITS } from '@barbershop/core/limits';
+import { LIMITS, PHOTO_TOO_LARGE } from '@barbershop/core/limits';
 import { Refusal } from '@barbershop/core/refusal';
 import express, { type Request, type Response } from 'express';
 
@@ -27,10 +27,7 @@ export function bodyReader(
 ): (request: Request, response: Response) => Promise<object> {
   const [limit, tooLarge] =
     'base64' in call.input.shape
-      ? [
-          PHOTO_BODY_BYTES,
-          `A photo can be at most ${LIMITS.photoBytes / 1024 ** 2} MB`,
-        ]
+      ? [PHOTO_BODY_BYTES, PHOTO_TOO_LARGE]
       : [BODY_BYTES, `The body can be at most ${BODY_BYTES / 1024} KB`];
   const parse = promisify(express.json({ limit, type: () => true }));
   return async (request, response) => {

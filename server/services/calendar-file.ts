@@ -5,7 +5,7 @@ export async function calendarFileOf(
   withWhom: string,
 ): Promise<string> {
   const { default: ical, ICalEventStatus } = await import('ical-generator');
-  const unsure =
+  const unlessCancelled =
     appointment.status === 'requested'
       ? ICalEventStatus.TENTATIVE
       : ICalEventStatus.CONFIRMED;
@@ -22,7 +22,7 @@ export async function calendarFileOf(
         status:
           appointment.status === 'cancelled'
             ? ICalEventStatus.CANCELLED
-            : unsure,
+            : unlessCancelled,
       },
     ],
   }).toString();

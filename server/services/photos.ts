@@ -1,4 +1,4 @@
-import { LIMITS } from '@barbershop/core/limits';
+import { LIMITS, PHOTO_TOO_LARGE } from '@barbershop/core/limits';
 import { invalid, Refusal } from '@barbershop/core/refusal';
 import type { PhotoSizes } from '../models/photos';
 
@@ -19,7 +19,7 @@ export async function preparePhoto(base64: string): Promise<PhotoSizes> {
     'base64',
   );
   if (upload.length > LIMITS.photoBytes) {
-    throw new Refusal(413, 'too_large', 'A photo can be at most 5 MB');
+    throw new Refusal(413, 'too_large', PHOTO_TOO_LARGE);
   }
   // Checked first, so that no other format's decoder ever sees an upload.
   if (

@@ -1,3 +1,4 @@
+import { PHOTO_LIMIT } from '@barbershop/core/limits';
 import type { ReactElement } from 'react';
 import { PhotoChooser } from '@/components/photo-chooser';
 import { useOwnShopIfOpen } from '@/hooks/own-shop';
@@ -16,7 +17,7 @@ export function PhotoStep({ draft, keep }: StepProps): ReactElement {
       step="photo"
       keep={keep}
       question="Show customers your shop"
-      hint="Your front door or your chair, as a JPEG or PNG of up to 5 MB."
+      hint={`Your front door or your chair, as a JPEG or PNG of up to ${PHOTO_LIMIT}.`}
       nextLabel={localUri || photoUrl ? 'Next' : 'Skip for now'}
       onNext={() => keep({ step: 'address' })}
     >

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { seeding } from '../server/test/seeding';
 import {
+  button,
   everyDay,
   expect,
   expectAccessible,
@@ -10,8 +11,6 @@ import {
 } from './harness';
 
 const ALWAYS_OPEN = everyDay('00:00', '24:00');
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 

@@ -1,8 +1,13 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, inDays, openApp, test } from './harness';
+import {
+  button,
+  expect,
+  expectAccessible,
+  inDays,
+  openApp,
+  test,
+} from './harness';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 

@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { expect, expectAccessible, inDays, openApp, test } from './harness';
+import {
+  button,
+  expect,
+  expectAccessible,
+  inDays,
+  openApp,
+  test,
+} from './harness';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
 

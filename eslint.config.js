@@ -1,10 +1,11 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import lingui from 'eslint-plugin-lingui';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/*.spec.*', '**/test/**', 'e2e/**'];
 
-/** Keeps calls travelling one way: screen, hook, API client, http, route, model. */
+/** Keeps calls travelling one way: screen, hook, API client, http, route, operation, model. */
 const mayNotImport = (files, group) => ({
   files,
   ignores: TESTS,
@@ -17,11 +18,13 @@ const mayNotImport = (files, group) => ({
     ],
   },
 });
+const OUTSIDE_ROUTES = ['**/client/**', '**/http/**', '**/cli/**', 'express'];
 const SERVER = ['**/server/**', '@barbershop/core/zone'];
 
 export default defineConfig(
   globalIgnores([
     '**/dist',
+    'core/language/compiled',
     '**/.expo',
     '**/.wireit',
     'data',
@@ -33,6 +36,38 @@ export default defineConfig(
     extends: [expo],
     settings: {
       'import/resolver': { typescript: { project: 'client/tsconfig.json' } },
+    },
+  },
+  {
+    files: ['client/{app,components}/**/*.tsx'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Words for people hold a capital or a space. Keys, paths and units do not.
+          ignore: [
+            '^[^A-Z\\s][^\\s]*$',
+            '^[^A-Za-z]*$',
+            '^use no memo$',
+            '^Barbershop Booking$',
+          ],
+          ignoreNames: ['name', 'key', 'screen', 'initialRouteName'],
+          ignoreFunctions: [
+            'phrase',
+            'fault',
+            'themedStyles',
+            'navigate',
+            'openTab',
+            'lazyScreen',
+            '*.navigate',
+            '*.replace',
+            '*.push',
+            '*.popTo',
+            '*.includes',
+          ],
+        },
+      ],
     },
   },
   { ignores: ['client/**'], extends: [typescript.configs.strict] },
@@ -57,17 +92,26 @@ export default defineConfig(
   },
   mayNotImport(['core/**'], ['**/server/**', '**/client/**', '@/*', 'node:*']),
   mayNotImport(['server/**'], ['**/client/**']),
+  mayNotImport(['server/routes/**'], [...OUTSIDE_ROUTES, './*', '!./route']),
+  mayNotImport(['server/routes/{index,dispatch}.ts'], OUTSIDE_ROUTES),
   mayNotImport(
-    ['server/routes/**'],
-    ['**/client/**', '**/http/**', '**/cli/**', 'express'],
+    ['server/{operations,jobs}/**'],
+    [...OUTSIDE_ROUTES, '**/routes/**'],
   ),
   mayNotImport(
     ['server/models/**'],
-    ['**/client/**', '**/http/**', '**/routes/**', '**/jobs/**', '**/cli/**'],
+    [
+      '**/client/**',
+      '**/http/**',
+      '**/routes/**',
+      '**/jobs/**',
+      '**/operations/**',
+      '**/cli/**',
+    ],
   ),
   mayNotImport(
     ['client/app/**', 'client/components/**'],
-    [...SERVER, '@/services/api', 'axios'],
+    [...SERVER, '@/services/api/client', 'axios'],
   ),
   mayNotImport(['client/hooks/**'], [...SERVER, '@/app/*']),
   mayNotImport(

@@ -28,6 +28,7 @@ export default defineConfig({
       project('package', PACKAGE),
     ],
     testTimeout: 120_000,
+    chaiConfig: { truncateThreshold: 400 },
     hookTimeout: 120_000,
     // Far from UTC and off the hour, so that a rule that leans on the host's zone fails.
     env: { TZ: 'Pacific/Chatham' },

@@ -39,6 +39,30 @@ export function blocksOn(
   );
 }
 
+/** A day's hours as typed. What passes midnight is a block of the next day. */
+export interface TypedDay {
+  ranges: ClockRange[];
+  nextDay: ClockRange[];
+}
+
+/** A week in which each of `weekdays` has these hours. */
+export function withWeekdays(
+  blocks: readonly WeeklyBlock[],
+  weekdays: readonly number[],
+  { ranges, nextDay }: TypedDay,
+): WeeklyBlock[] {
+  return [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => {
+    const own = weekdays.includes(weekday)
+      ? ranges
+      : blocks.filter((block) => block.weekday === weekday);
+    const night = weekdays.includes((weekday + 6) % 7) ? nextDay : [];
+    return blocksOn(
+      [weekday],
+      night.length > 0 ? joinRanges([...night, ...own]) : own,
+    );
+  });
+}
+
 /** One exception, or a run of closed dates. */
 export interface SpecialDates extends DateException {
   until: CalendarDate;
@@ -55,4 +79,14 @@ export function specialDatesOf({ exceptions }: Hours): SpecialDates[] {
     else entries.push({ ...exception, until: exception.date });
   }
   return entries;
+}
+
+export function datesChangedBy({
+  resetDates = [],
+  exceptions = [],
+}: {
+  resetDates?: readonly CalendarDate[];
+  exceptions?: readonly Pick<DateException, 'date'>[];
+}): CalendarDate[] {
+  return [...resetDates, ...exceptions.map(({ date }) => date)];
 }

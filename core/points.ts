@@ -1,9 +1,11 @@
+import { type Phrase, phrase } from './language/phrase';
 import { LIMITS } from './limits';
 import { conflict, Refusal } from './refusal';
 
 /** A customer who holds points and has stayed away this long is worth a call. */
 export const LAPSED_DAYS = 60;
 export const CHART_MONTHS = 12;
+export const THRESHOLD_UNDO_DAYS = 30;
 
 export function rewardsReady(balance: number, threshold: number): number {
   return Math.floor(balance / threshold);
@@ -47,19 +49,43 @@ export function keptProgress(
   return Math.ceil((balance * to) / from);
 }
 
-/** For the server's messages, which are in English whatever the device's locale. */
-export function pointsInWords(points: number): string {
-  return `${points.toLocaleString('en-US')} ${points === 1 ? 'point' : 'points'}`;
+/** What a reward takes off a visit: the shop's value, or else the visit's dearest service. */
+export function rewardWorth(visit: {
+  priceCents: number;
+  rewardValueCents: number | null;
+  services: readonly { priceCents: number }[];
+}): number {
+  const dearest = Math.max(
+    ...visit.services.map(({ priceCents }) => priceCents),
+  );
+  return Math.min(visit.priceCents, visit.rewardValueCents ?? dearest);
+}
+
+export function pointsPhrase(points: number): Phrase {
+  return phrase('{points, plural, one {# point} other {# points}}', { points });
 }
 
 export function redemptionRefusal(
   balance: number,
   threshold: number,
+  expectedThreshold = threshold,
 ): Refusal | null {
+  const cost = pointsPhrase(threshold);
+  if (expectedThreshold !== threshold)
+    return conflict(
+      'threshold_changed',
+      phrase(
+        'A reward now takes {cost}. Nothing was taken; please check and try again',
+        { cost },
+      ),
+    );
   if (isRewardReady(balance, threshold)) return null;
   return conflict(
     'not_enough_points',
-    `A reward takes ${pointsInWords(threshold)}, and this customer has ${pointsInWords(balance)}`,
+    phrase('A reward takes {cost}, and this customer has {balance}', {
+      cost,
+      balance: pointsPhrase(balance),
+    }),
   );
 }
 
@@ -69,17 +95,25 @@ export function adjustmentRefusal(
   delta: number,
 ): Refusal | null {
   if (balance + delta >= 0) return null;
-  const message = `A balance cannot go below 0, and this customer has ${pointsInWords(balance)}`;
+  const message = phrase(
+    'A balance cannot go below 0, and this customer has {balance}',
+    { balance: pointsPhrase(balance) },
+  );
   return new Refusal(409, 'balance_below_zero', message, { delta: message });
 }
 
 export function balanceTooLarge(): Refusal {
   return conflict(
     'balance_too_large',
-    `This would take a balance past the limit of ${pointsInWords(LIMITS.balance)}`,
+    phrase('This would take a balance past the limit of {limit}', {
+      limit: pointsPhrase(LIMITS.balance),
+    }),
   );
 }
 
 export function alreadyUndone(): Refusal {
-  return conflict('already_undone', 'This redemption was already undone');
+  return conflict(
+    'already_undone',
+    phrase('This redemption was already undone'),
+  );
 }

@@ -1,14 +1,34 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import type { Schedule } from './book/chairs';
+import { freeChairs } from './book/claims';
+import { freeSlots } from './book/free-slots';
 import { dateAfter, DAY_MS, MINUTE_MS, weekdayOf } from './calendar-date';
 import { clockTimeAt } from './clock-time';
 import { weeklyBlocks } from './contract/availability';
-import { bookingRefusal, freeSlots, reachOf, type Schedule } from './slots';
+import { reachOf } from './slots';
+import { freeGaps, type Span } from './spans';
+import { knownZone } from './zone';
+
+const oneChair = (busy: Span[] = []) => [
+  {
+    id: 'chair',
+    serviceIds: null,
+    blocks: null,
+    timeOff: [],
+    busy: freeGaps([EVER], freeGaps([EVER], busy)),
+  },
+];
+const EVER = { start: 0, end: Infinity };
 
 function slotsOn(
   date: string,
   hours: string[],
-  options: Partial<Schedule> & { duration?: number; now?: string } = {},
+  options: Partial<Schedule> & {
+    duration?: number;
+    now?: string;
+    busy?: Span[];
+  } = {},
 ) {
   const blocks = hours.map((range) => ({
     weekday: weekdayOf(date),
@@ -20,7 +40,7 @@ function slotsOn(
     slotStepMin: 15,
     blocks,
     exceptions: [],
-    busy: [],
+    chairs: oneChair(options.busy),
     ...options,
   };
   const reach = reachOf(
@@ -40,6 +60,18 @@ describe('across zones and clock changes', () => {
   test('opening time follows the wall clock', () => {
     expect(slotsOn('2027-03-13', ['09:00-17:00'], newYork)[0]).toBe('13T14:00');
     expect(slotsOn('2027-03-14', ['09:00-17:00'], newYork)[0]).toBe('14T13:00');
+  });
+
+  test.each([
+    ['America/Vancouver', '12T16:00'],
+    ['America/Edmonton', '12T15:00'],
+    ['Africa/Casablanca', '12T09:00'],
+  ])("%s follows today's rules, not the host's", (timeZone, first) => {
+    expect(slotsOn('2027-01-12', ['09:00-17:00'], { timeZone })[0]).toBe(first);
+  });
+
+  test.each(['BST', 'EST', 'est5edt', '+01:00'])('%s is no zone', (typed) => {
+    expect(knownZone(typed)).toBeNull();
   });
 
   test('a skipped hour has no slot', () => {
@@ -230,7 +262,7 @@ test.each([
           slotStepMin,
           blocks,
           exceptions: [],
-          busy,
+          chairs: oneChair(busy),
         };
 
         const opensAt = (wall: number) =>
@@ -268,8 +300,8 @@ test.each([
         expect(slots.map(({ start }) => start)).toEqual(expected);
         for (const slot of slots.slice(0, 3))
           expect(
-            bookingRefusal(schedule, slot, 'customer', new Date(now)),
-          ).toBeNull();
+            freeChairs(schedule, slot, 'customer', new Date(now)),
+          ).toHaveLength(1);
       },
     ),
     { seed: 2027, numRuns: 150 },

@@ -1,29 +1,21 @@
 import {
-  dateAfter,
-  datesFrom,
-  daysBetween,
-  MINUTE_MS,
   type CalendarDate,
+  dateAfter,
+  datesThrough,
+  MINUTE_MS,
 } from './calendar-date';
 import { minuteOfDay } from './clock-time';
-import { hoursOn, type Hours } from './hours';
+import { BOOKING_WINDOW_DAYS, type Slot } from './contract/slots';
+import { type Hours, hoursOn } from './hours';
 import { LIMITS } from './limits';
-import { conflict, Refusal } from './refusal';
-import { overlaps, type Span } from './spans';
+import type { Span } from './spans';
 import type { Role } from './status';
-import { dateIn, instantAt } from './zone';
+import { dateIn, instantAt, offsetAt } from './zone';
 
-export const BOOKING_WINDOW_DAYS = 30;
 const MINIMUM_NOTICE_MS = 30 * MINUTE_MS;
 
 export interface ZonedHours extends Hours {
   timeZone: string;
-}
-
-export interface Schedule extends ZonedHours {
-  slotStepMin: number;
-  /** The live appointments. */
-  busy: readonly Span[];
 }
 
 /** How soon and how far ahead slots are offered. */
@@ -58,72 +50,21 @@ export function openSpans(hours: ZonedHours, date: CalendarDate): Span[] {
     .filter((span) => span.start < span.end);
 }
 
+export function datesTouched(timeZone: string, span: Span): CalendarDate[] {
+  return datesThrough(dateIn(timeZone, span.start), dateIn(timeZone, span.end));
+}
+
 /** The open stretches of every date that `span` touches. */
 export function openSpansAround(hours: ZonedHours, span: Span): Span[] {
-  const first = dateIn(hours.timeZone, span.start);
-  const count = daysBetween(first, dateIn(hours.timeZone, span.end)) + 1;
-  return datesFrom(first, count).flatMap((date) => openSpans(hours, date));
-}
-
-export function freeSlots(
-  schedule: Schedule,
-  date: CalendarDate,
-  durationMin: number,
-  reach: Reach,
-): Span[] {
-  if (date < reach.today || date > reach.lastDate) return [];
-  const duration = durationMin * MINUTE_MS;
-  const step = schedule.slotStepMin * MINUTE_MS;
-  const slots: Span[] = [];
-  // An edge that a clock change skips moves forward, and can pass the next stretch's start.
-  let earliest = reach.earliest;
-  for (const open of openSpans(schedule, date)) {
-    const busy = schedule.busy.filter((taken) => overlaps(taken, open));
-    for (let start = open.start; start + duration <= open.end; start += step) {
-      const slot = { start, end: start + duration };
-      if (start < earliest || busy.some((taken) => overlaps(taken, slot)))
-        continue;
-      slots.push(slot);
-      earliest = start + 1;
-    }
-  }
-  return slots;
-}
-
-export function slotTaken(): Refusal {
-  return conflict('slot_taken', 'This time was just taken');
-}
-
-/** Why `role` may not book `wanted`, or null. The barber is bound by neither hours nor grid. */
-export function bookingRefusal(
-  schedule: Schedule,
-  wanted: Span,
-  role: Role,
-  now: Date,
-): Refusal | null {
-  if (schedule.busy.some((taken) => overlaps(taken, wanted)))
-    return slotTaken();
-
-  const reach = reachOf(role, schedule.timeZone, now);
-  const date = dateIn(schedule.timeZone, wanted.start);
-  const unavailable = (message: string): Refusal =>
-    new Refusal(422, 'slot_unavailable', message, { startAt: message });
-  if (role === 'barber') {
-    const inReach = date >= reach.today && date <= reach.lastDate;
-    return inReach
-      ? null
-      : unavailable(
-          'Choose a time between the start of today and a year ahead',
-        );
-  }
-  const slots = freeSlots(
-    schedule,
-    date,
-    (wanted.end - wanted.start) / MINUTE_MS,
-    reach,
+  return datesTouched(hours.timeZone, span).flatMap((date) =>
+    openSpans(hours, date),
   );
-  const offered = slots.some((slot) => slot.start === wanted.start);
-  return offered
-    ? null
-    : unavailable('This time is not available. Please choose another');
+}
+
+export function slotOf({ start, end }: Span, timeZone: string): Slot {
+  return {
+    startAt: new Date(start).toISOString(),
+    endAt: new Date(end).toISOString(),
+    shopOffsetMin: offsetAt(timeZone, start),
+  };
 }

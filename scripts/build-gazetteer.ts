@@ -2,6 +2,7 @@
 import { mkdirSync } from 'node:fs';
 import { GAZETTEER_DIR } from '../server/services/gazetteer/files';
 import { writeOutlines } from './gazetteer/outlines';
+import { writePostcodes } from './gazetteer/postcodes';
 import { writeStreets } from './gazetteer/streets';
 import { writeTowns } from './gazetteer/towns';
 
@@ -9,3 +10,5 @@ mkdirSync(GAZETTEER_DIR, { recursive: true });
 writeTowns();
 writeStreets();
 writeOutlines();
+
+writePostcodes();

@@ -3,7 +3,11 @@ import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 
 await build({
-  entryPoints: { cli: 'server/cli/main.ts', demo: 'server/cli/demo.ts' },
+  entryPoints: {
+    cli: 'server/cli/main.ts',
+    demo: 'server/cli/demo.ts',
+    'file-worker': 'server/services/files/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   // Without chunks, whatever is imported lazily would load at every start.

@@ -1,12 +1,12 @@
-// Exports the app for browsers, with a Brotli and a gzip copy beside each file that shrinks.
+// Builds the app for browsers, with a Brotli and a gzip copy beside each file that shrinks.
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import sharp from 'sharp';
 import { packageRoot } from '../server/paths';
-import { startExpo } from './expo';
+import { bundleWeb } from './bundle-web';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 const NEEDED_OFFLINE = /(?<!service-worker)\.(js|css|ttf|png|ico)$/;
@@ -35,16 +35,19 @@ async function listInServiceWorker(names: string[]): Promise<void> {
   );
 }
 
-// The web build calls the server that serves it, whatever address is set for phones.
-const expo = startExpo(
-  ['export', '--platform', 'web', '--output-dir', output],
-  {
-    EXPO_PUBLIC_API_URL: '',
-    EXPO_NO_DOTENV: '1',
-  },
+await cp(join(packageRoot, 'client/public'), output, { recursive: true });
+const index = join(output, 'index.html');
+await writeFile(
+  index,
+  (await readFile(index, 'utf8')).replace(
+    '</head>',
+    `${await bundleWeb(output)}</head>`,
+  ),
 );
-const [status] = await once(expo, 'exit');
-if (status !== 0) process.exit(1);
+for (const edge of [192, 512])
+  await sharp(join(packageRoot, 'client/assets/icon.png'))
+    .resize(edge)
+    .toFile(join(output, `icon-${edge}.png`));
 
 const names = await readdir(output, { recursive: true });
 await listInServiceWorker(names);

@@ -45,7 +45,6 @@ async function draw(
 }
 
 await draw('icon.png', 1024, PAINTED, 0.72, BACKDROP);
-await draw('favicon.png', 96, PAINTED, 0.9, BACKDROP);
 await draw('adaptive-icon.png', 1024, PAINTED, 0.52);
 await draw('mark.png', 512, PAINTED, 1);
 await draw('notification-icon.png', 96, pole(), 0.92);

@@ -1,11 +1,11 @@
 // Serves the API to the local network, and starts Expo with the app pointed at it.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { runCommand } from '../server/cli/command';
 import { readSettings } from '../server/cli/settings';
 import { OperatorError } from '../server/operator-error';
-import { startExpo } from './expo';
 
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|vmnet|vbox|utun|vEthernet)/;
 
@@ -35,9 +35,20 @@ await runCommand(async () => {
   console.log(`The server is open to your network at ${publicUrl}`);
 
   // Expo's cache would keep the address of an earlier run.
-  const expo = startExpo(['start', '--clear', ...process.argv.slice(2)], {
-    EXPO_PUBLIC_API_URL: publicUrl,
-  });
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const expo = spawn(
+    process.execPath,
+    [cli, 'start', '--clear', ...process.argv.slice(2)],
+    {
+      cwd: 'client',
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: publicUrl,
+      },
+    },
+  );
   const exits = [server, expo].map((child) => once(child, 'exit'));
   await Promise.race([
     ...exits,

@@ -8,9 +8,9 @@ import type { Place } from '@barbershop/core/contract/places';
 import { distanceKm } from '@barbershop/core/distance';
 import { withDatabase } from '../server/cli/command';
 import { readSettings } from '../server/cli/settings';
-import { streetsWithTerms } from '../server/models/streets';
 import { packageRoot } from '../server/paths';
 import { geocode } from '../server/services/gazetteer/geocoder';
+import { importedInto } from '../server/services/gazetteer/imported';
 
 const EXTRACTS = ['porto', 'liechtenstein', 'porto-alegre'].map(
   (name) => `${name}.osm.pbf`,
@@ -21,9 +21,10 @@ const EXPECTED: [string, number, number, Place['precision']][] = [
   ['Rua das Flores 20, Porto', 41.144, -8.613, 'street'],
   ['Rua das Flores, São Mamede de Infesta', 41.188, -8.611, 'street'],
   ['Stadtle 43, Vaduz', 47.1382, 9.5227, 'house'],
+  ['Unit 2, Rathaus, Städtle 43, Vaduz', 47.1382, 9.5227, 'house'],
   ['Rua dos Andradas, Porto Alegre - RS', -30.03, -51.231, 'street'],
 ];
-const TOLERANCE_KM = { house: 0.01, street: 0.15, city: 0 };
+const TOLERANCE_KM = { house: 0.01, street: 0.15, city: 2 };
 
 const folder = process.argv[2] ?? process.env.OSM_EXTRACTS;
 if (!folder) {
@@ -55,9 +56,7 @@ try {
   }
   await withDatabase(readSettings(env), async ({ db }) => {
     for (const [query, lat, lng, precision] of EXPECTED) {
-      const [place] = await geocode(query, undefined, (terms, around) =>
-        streetsWithTerms(db, terms, around),
-      );
+      const [place] = await geocode(query, {}, importedInto(db));
       const said = `${query} → ${place?.label} (${place?.lat}, ${place?.lng})`;
       assert.equal(place?.precision, precision, said);
       assert.ok(
@@ -66,6 +65,12 @@ try {
       );
       console.log(said);
     }
+    const [bendern] = await geocode(
+      'Schaaner Strasse 19, 9487 Bendern',
+      {},
+      importedInto(db),
+    );
+    assert.equal(bendern?.country, 'LI');
   });
 } finally {
   rmSync(dataDir, { recursive: true });

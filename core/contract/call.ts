@@ -1,13 +1,22 @@
 import * as z from 'zod';
+import { fault, phrase } from '../language/phrase';
 import { LIMITS } from '../limits';
 import { queryNumber } from './fields';
 
 /**
- * Who may call. `account` is anyone signed in, even before choosing a role;
- * `member` is either role; `owner` is the barber of the path's `:shopId`.
+ * Who may call. `public` never looks at a token, and `anyone` uses one if it is sent.
+ * `account` is anyone signed in, even before choosing a role; `member` is either role.
+ * `staff` is someone on a shop's team and `owner` its owner; a `shopId` must be that shop's.
  */
 export type Access =
-  'public' | 'account' | 'member' | 'barber' | 'customer' | 'owner';
+  | 'public'
+  | 'anyone'
+  | 'account'
+  | 'member'
+  | 'barber'
+  | 'customer'
+  | 'staff'
+  | 'owner';
 
 export interface Call<
   Input extends z.ZodObject = z.ZodObject,
@@ -16,6 +25,8 @@ export interface Call<
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  /** A guest's private link may call it too, as a customer of its one shop. */
+  guests?: true;
   summary: string;
   /** Path parameters, plus the query of a GET or the body of anything else. */
   input: Input;
@@ -30,6 +41,10 @@ export const nothing = z.void();
 export const file = z.object({
   contentType: z.string(),
   bytes: z.custom<Uint8Array>(),
+  /** Makes it a download. */
+  fileName: z.string().optional(),
+  /** Its address never gives other bytes, so it may be cached. */
+  immutable: z.boolean().optional(),
 });
 
 export interface List<Item> {
@@ -44,9 +59,9 @@ export function listOf<Item extends z.ZodType>(
 }
 
 export const paging = {
-  cursor: z.string().max(2000, 'This cursor is not valid').optional(),
-  limit: queryNumber('Page size', 1, LIMITS.pageSize)
-    .pipe(z.int('Page size must be a whole number'))
+  cursor: z.string().max(2000, fault('This cursor is not valid')).optional(),
+  limit: queryNumber(phrase('Page size'), 1, LIMITS.pageSize)
+    .pipe(z.int(fault('Page size must be a whole number')))
     .optional(),
 };
 

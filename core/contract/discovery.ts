@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { fault, phrase } from '../language/phrase';
 import { LIMITS } from '../limits';
-import { listOf, paging, type Call } from './call';
+import { clockTime, closingTime } from './availability';
+import { type Call, listOf, paging } from './call';
 import { calendarDate, queryNumber, searchText, uuid } from './fields';
 import { queryPoint } from './places';
 import { service } from './services';
@@ -35,6 +37,9 @@ const listing = shop
       .string()
       .nullable()
       .describe('On the day asked for, or else in the next 30 days'),
+    nextFreeTimes: z
+      .array(z.string())
+      .describe("`nextFreeAt` and up to two more of that service's"),
     nextFreeService: service
       .pick({ id: true, name: true, durationMin: true, priceCents: true })
       .nullable(),
@@ -44,10 +49,10 @@ const listing = shop
   });
 export type Listing = z.infer<typeof listing>;
 
-const DAY_HINT = 'Give today, tomorrow or a real date as YYYY-MM-DD';
+const DAY_HINT = fault('Give today, tomorrow or a real date as YYYY-MM-DD');
 
 const search = queryPoint.extend({
-  radiusKm: queryNumber('Radius in km', 0.001, LIMITS.radiusKm).default(
+  radiusKm: queryNumber(phrase('Radius in km'), 0.001, LIMITS.radiusKm).default(
     DEFAULT_RADIUS_KM,
   ),
   q: searchText
@@ -66,19 +71,26 @@ const search = queryPoint.extend({
     .describe(
       "Only shops with a free slot `today`, `tomorrow` or on a date, in the shop's zone",
     ),
-  maxPriceCents: queryNumber('Highest price', 0, LIMITS.priceCents)
-    .pipe(z.int('Highest price must be a whole number'))
+  freeFrom: clockTime
+    .optional()
+    .describe("With `freeOn`, the earliest start on the shop's clock"),
+  freeTo: closingTime.optional().describe('With `freeOn`, the latest start'),
+  maxPriceCents: queryNumber(phrase('Highest price'), 0, LIMITS.priceCents)
+    .pipe(z.int(fault('Highest price must be a whole number')))
     .optional(),
 });
 export type ShopSearch = z.output<typeof search>;
 
 const shopIds = z
-  .string('Give shop ids, separated by commas')
+  .string(fault('Give shop ids, separated by commas'))
   .transform((text) => text.split(','))
   .pipe(
     z
       .array(uuid)
-      .max(MOST_CHOSEN_SHOPS, `Give at most ${MOST_CHOSEN_SHOPS} shops`),
+      .max(
+        MOST_CHOSEN_SHOPS,
+        fault('Give at most {most} shops', { most: MOST_CHOSEN_SHOPS }),
+      ),
   );
 
 const overview = z.object({
@@ -97,7 +109,8 @@ export const discoveryCalls = {
   discoverShops: {
     method: 'GET',
     path: '/discover',
-    access: 'member',
+    access: 'anyone',
+    guests: true,
     summary:
       'List the shops around a point, nearest first, each with its next free time',
     input: search.extend({
@@ -109,7 +122,8 @@ export const discoveryCalls = {
   surveyShops: {
     method: 'GET',
     path: '/discover/overview',
-    access: 'member',
+    access: 'anyone',
+    guests: true,
     summary:
       'Get the pins of a search, or the distance to the nearest shop beyond it',
     input: search,

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import { accountCalls } from './accounts';
 import { appointmentCalls } from './appointments';
 import { availabilityCalls } from './availability';
+import { bookCalls } from './book';
 import { customerCalls } from './customers';
 import { discoveryCalls } from './discovery';
 import { inviteCalls } from './invites';
@@ -13,6 +14,10 @@ import { serviceCalls } from './services';
 import { shopCalls } from './shops';
 import { slotCalls } from './slots';
 import { systemCalls } from './system';
+import { teamCalls } from './team';
+import { transferCalls } from './transfers';
+import { visitorCalls } from './visitors';
+import { waitlistCalls } from './waitlist';
 
 /** Every call of the API. The client, the server and the OpenAPI document all come from it. */
 export const contract = {
@@ -30,6 +35,11 @@ export const contract = {
   ...inviteCalls,
   ...discoveryCalls,
   ...pointsCalls,
+  ...teamCalls,
+  ...bookCalls,
+  ...waitlistCalls,
+  ...visitorCalls,
+  ...transferCalls,
 };
 
 export type Contract = typeof contract;

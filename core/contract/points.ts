@@ -1,13 +1,14 @@
 import * as z from 'zod';
+import { fault, phrase } from '../language/phrase';
 import { LIMITS } from '../limits';
-import { CHART_MONTHS, LAPSED_DAYS } from '../points';
-import { listOf, noInput, paging, type Call } from './call';
+import { CHART_MONTHS, LAPSED_DAYS, THRESHOLD_UNDO_DAYS } from '../points';
+import { type Call, listOf, noInput, paging } from './call';
 import { customer, oneCustomer } from './customers';
 import { queryNumber, requiredLine, uuid, wholeNumber } from './fields';
-import { inShop, shopSettings } from './shops';
+import { inShop, shop, shopSettings } from './shops';
 
 export const POINTS_REASONS = ['visit', 'redeem', 'adjust'] as const;
-export const POINTS_GROUPS = ['ready', 'close', 'lapsed'] as const;
+export const POINTS_GROUPS = ['ready', 'close', 'due', 'lapsed'] as const;
 export type PointsGroup = (typeof POINTS_GROUPS)[number];
 
 const ledgerEntry = z.object({
@@ -38,6 +39,10 @@ const pointsCard = z.object({
   balance: z.number(),
   pointsRewardThreshold: z.number(),
   rewardDescription: z.string(),
+  referralPoints: z.number().describe('0 while Bring a friend is off'),
+  dueBack: z
+    .boolean()
+    .describe('Past their usual gap between visits, with nothing booked'),
   visitsToGo: z
     .number()
     .nullable()
@@ -53,12 +58,16 @@ const pointsMonth = z.object({
 export type PointsMonth = z.infer<typeof pointsMonth>;
 
 export const adjustment = z.object({
-  delta: wholeNumber('Points', -LIMITS.points, LIMITS.points).refine(
+  delta: wholeNumber(phrase('Points'), -LIMITS.points, LIMITS.points).refine(
     (delta) => delta !== 0,
-    'An adjustment of 0 points would change nothing',
+    fault('An adjustment of 0 points would change nothing'),
   ),
-  note: requiredLine('A reason', LIMITS.reasonChars),
+  note: requiredLine(phrase('A reason'), LIMITS.reasonChars),
 });
+
+const thresholdChange = z
+  .object({ from: z.number(), to: z.number() })
+  .describe('The last change of the threshold, while it can be undone');
 
 const posting = oneCustomer.extend({ id: uuid.optional() });
 const posted = z.object({ balance: z.number(), transactionId: uuid });
@@ -69,6 +78,7 @@ export const pointsCalls = {
     method: 'GET',
     path: '/me/points',
     access: 'customer',
+    guests: true,
     summary: 'List your points at each shop, nearest to a reward first',
     input: noInput,
     output: listOf(pointsCard),
@@ -77,6 +87,7 @@ export const pointsCalls = {
     method: 'GET',
     path: '/shops/:shopId/customers/:customerId/points',
     access: 'member',
+    guests: true,
     summary: 'Read a balance and its transactions, newest first',
     input: oneCustomer.extend(paging),
     output: listOf(ledgerEntry).extend(pointsCard.shape),
@@ -84,9 +95,14 @@ export const pointsCalls = {
   redeemReward: {
     method: 'POST',
     path: '/shops/:shopId/customers/:customerId/points/redeem',
-    access: 'owner',
+    access: 'staff',
     summary: "Trade a threshold's worth of points for the reward",
-    input: posting,
+    input: posting.extend({
+      expectedThreshold: z
+        .number()
+        .optional()
+        .describe('Refused with `threshold_changed` if it differs'),
+    }),
     output: posted,
   },
   adjustPoints: {
@@ -115,6 +131,13 @@ export const pointsCalls = {
       outstanding: z.number().describe('Points that customers hold'),
       holders: z.number().describe('Customers who hold any'),
       rewardsReady: z.number().describe('Rewards that those points could buy'),
+      rewardsCostCents: z
+        .number()
+        .describe("What rewards took off this month's visits"),
+      friendsBrought: z
+        .number()
+        .describe('Who came by a link and completed a visit'),
+      lastChange: thresholdChange.nullable(),
       groups: z.record(z.enum(POINTS_GROUPS), z.number()),
       months: z.array(pointsMonth),
     }),
@@ -123,28 +146,48 @@ export const pointsCalls = {
     method: 'GET',
     path: '/shops/:shopId/points/customers',
     access: 'owner',
-    summary: `List who has a reward ready, is one visit away, or holds points and has not come for ${LAPSED_DAYS} days`,
+    summary: `List who has a reward ready, is one visit away, is due back, or holds points and has not come for ${LAPSED_DAYS} days`,
     input: inShop.extend({
       group: z.enum(
         POINTS_GROUPS,
-        `Group must be one of ${POINTS_GROUPS.join(', ')}`,
+        fault('Group must be one of {groups}', {
+          groups: POINTS_GROUPS.join(', '),
+        }),
       ),
       ...paging,
     }),
     output: listOf(customer),
   },
+  undoThreshold: {
+    method: 'POST',
+    path: '/shops/:shopId/points/threshold/undo',
+    access: 'owner',
+    summary: `Undo the last change of the threshold and its adjustments, within ${THRESHOLD_UNDO_DAYS} days`,
+    input: inShop.extend({ id: uuid.optional() }),
+    output: shop,
+  },
   previewThreshold: {
     method: 'GET',
     path: '/shops/:shopId/points/threshold-preview',
     access: 'owner',
-    summary: 'List who would lose a ready reward at a higher threshold',
+    summary:
+      'See what another threshold would do, and who would lose a ready reward',
     input: inShop.extend({
-      threshold: queryNumber('Points per reward', 1, LIMITS.points).pipe(
-        shopSettings.shape.pointsRewardThreshold,
-      ),
+      threshold: queryNumber(
+        phrase('Points per reward'),
+        1,
+        LIMITS.points,
+      ).pipe(shopSettings.shape.pointsRewardThreshold),
+      undoLast: z
+        .enum(['true', 'false'])
+        .optional()
+        .describe('If `true`, after undoing the last change'),
       ...paging,
     }),
     output: listOf(customer).extend({
+      rewardsBefore: z.number().describe('Rewards that are ready now'),
+      rewardsAfter: z.number(),
+      rewardsKeepingProgress: z.number(),
       losing: z.number().describe('How many the whole list holds'),
       holders: z.number().describe('Balances that `keepProgress` would scale'),
       pointsAdded: z.number().describe('What `keepProgress` would add in all'),

@@ -1,26 +1,39 @@
 import * as z from 'zod';
+import { phrase } from '../language/phrase';
 import { LIMITS } from '../limits';
-import { listOf, type Call } from './call';
-import { name, toggle, uuid, wholeNumber } from './fields';
+import { type Call, listOf, nothing } from './call';
+import { line, name, paragraph, toggle, uuid, wholeNumber } from './fields';
 import { inShop } from './shops';
+
+const CATEGORY_CHARS = 40;
+const DESCRIPTION_CHARS = 200;
 
 export const serviceDetails = z.object({
   name,
   durationMin: wholeNumber(
-    'Duration',
+    phrase('Duration'),
     LIMITS.durationMin.min,
     LIMITS.durationMin.max,
   ),
-  priceCents: wholeNumber('Price', 0, LIMITS.priceCents),
-  points: wholeNumber('Points', 0, LIMITS.points),
+  priceCents: wholeNumber(phrase('Price'), 0, LIMITS.priceCents),
+  points: wholeNumber(phrase('Points'), 0, LIMITS.points),
+  priceFrom: toggle.optional(),
+  category: line(phrase('Category'), CATEGORY_CHARS)
+    .nullable()
+    .transform((text) => text || null)
+    .optional(),
+  description: paragraph(phrase('Description'), DESCRIPTION_CHARS).optional(),
 });
 
 export const service = z.object({
   id: uuid,
   shopId: uuid,
   name: z.string(),
+  category: z.string().nullable(),
+  description: z.string().nullable(),
   durationMin: z.number(),
   priceCents: z.number(),
+  priceFrom: z.boolean().describe('The price is the least that it costs'),
   points: z.number(),
   active: z.boolean(),
 });
@@ -30,8 +43,10 @@ export const serviceCalls = {
   listServices: {
     method: 'GET',
     path: '/shops/:shopId/services',
-    access: 'member',
-    summary: 'List active services, and to their barber the inactive ones too',
+    access: 'anyone',
+    guests: true,
+    summary:
+      'List active services in order, and to the team the inactive ones too',
     input: inShop,
     output: listOf(service),
   },
@@ -50,7 +65,7 @@ export const serviceCalls = {
   editService: {
     method: 'PATCH',
     path: '/services/:serviceId',
-    access: 'barber',
+    access: 'owner',
     summary: 'Change a service; existing appointments keep their terms',
     input: serviceDetails
       .extend({ active: toggle })
@@ -58,12 +73,20 @@ export const serviceCalls = {
       .extend({ serviceId: uuid }),
     output: service,
   },
+  placeService: {
+    method: 'PUT',
+    path: '/services/:serviceId/place',
+    access: 'owner',
+    summary: 'Put a service before another, or last',
+    input: z.object({ serviceId: uuid, beforeServiceId: uuid.nullable() }),
+    output: nothing,
+  },
   withdrawService: {
     method: 'DELETE',
     path: '/services/:serviceId',
-    access: 'barber',
+    access: 'owner',
     summary: 'Delete a service, or deactivate it if it has appointments',
-    input: z.object({ serviceId: uuid }),
+    input: z.object({ serviceId: uuid, id: uuid.optional() }),
     output: service.extend({ deleted: z.boolean() }),
   },
 } satisfies Record<string, Call>;

@@ -1,8 +1,12 @@
 import type { Area } from '../../server/services/gazetteer/towns';
-import { nameKey } from '../../server/services/gazetteer/words';
-import { areaOf, decisiveNames, namesByCode } from './areas';
+import {
+  EAST_ASIAN,
+  nameKey,
+  nativeKey,
+} from '../../server/services/gazetteer/words';
+import { areaOf, decisiveNames, namesByCode, subdivisions } from './areas';
 import { inUnits, writeJson, writeNumbers, writeTexts } from './columns';
-import { readCities, type City } from './geonames';
+import { type City, readCities } from './geonames';
 
 /** GeoNames' codes for places that are historical, abandoned or destroyed. */
 const GONE = ['PPLH', 'PPLQ', 'PPLW'];
@@ -21,6 +25,8 @@ const SPELLINGS: [RegExp, string[]][] = [
 const NICKNAMES: Record<string, string> = {
   'Washington DC': 'DC',
   'Los Angeles CA': 'LA',
+  'Mexico City 09': 'CDMX',
+  'Buenos Aires 07': 'CABA',
   'New York City NY': 'New York',
 };
 
@@ -28,15 +34,48 @@ function ownKeys({ name, asciiName, admin1Code }: City): string[] {
   const respelt = SPELLINGS.filter(([word]) => word.test(name)).flatMap(
     ([word, spellings]) => spellings.map((each) => name.replace(word, each)),
   );
+  // People leave out the river.
+  const short = /^(.{5,}) (?:upon|am|an der|im|de Juárez)\b/.exec(name)?.[1];
+  if (short) respelt.push(short);
   const nickname = NICKNAMES[`${name} ${admin1Code}`] ?? [];
   return [name, asciiName, ...respelt].concat(nickname).map(nameKey);
 }
 
-function writeNameIndex(cities: City[]): void {
+const isNative = (name: string): boolean => EAST_ASIAN.test(name);
+
+function latinKeys(city: City): [own: string[], alternates: string[]] {
+  return [
+    ownKeys(city),
+    city.alternateNames.filter((name) => !isNative(name)).map(nameKey),
+  ];
+}
+
+/** With and without the "city" that ends a name. */
+function nativeKeys({
+  alternateNames,
+}: City): [own: string[], alternates: string[]] {
+  const names = alternateNames
+    .filter(isNative)
+    .map((name) => name.replaceAll(' ', ''));
+  return [
+    names
+      .flatMap((name) => [
+        name,
+        name.replace(/(?<=..)(市|町|특별시|광역시|시)$/, ''),
+      ])
+      .map(nativeKey),
+    [],
+  ];
+}
+
+function writeNameIndex(
+  index: string,
+  cities: City[],
+  keysOf: typeof latinKeys,
+): void {
   const townsByKey = new Map<string, number[]>();
   cities.forEach((city, id) => {
-    const own = ownKeys(city);
-    const alternates = city.alternateNames.map(nameKey);
+    const [own, alternates] = keysOf(city);
     for (const key of new Set([...own, ...alternates])) {
       const entries = townsByKey.get(key) ?? [];
       entries.push(own.includes(key) ? id : ~id);
@@ -46,10 +85,10 @@ function writeNameIndex(cities: City[]): void {
   const keys = [...townsByKey.keys()].sort();
   const entriesOf = (key: string): number[] => townsByKey.get(key) ?? [];
   writeTexts(
-    'name-keys',
+    `${index}-keys`,
     keys.flatMap((key) => entriesOf(key).map(() => key)),
   );
-  writeNumbers('name-towns', keys.flatMap(entriesOf));
+  writeNumbers(`${index}-towns`, keys.flatMap(entriesOf));
 }
 
 function writeAreas(cities: City[]): void {
@@ -96,5 +135,7 @@ export function writeTowns(): void {
     writeTexts(`town-${column}`, cities.map(read));
   }
   writeAreas(cities);
-  writeNameIndex(cities);
+  writeNameIndex('name', cities, latinKeys);
+  writeNameIndex('native', cities, nativeKeys);
+  writeJson('subdivisions', subdivisions());
 }

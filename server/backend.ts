@@ -1,6 +1,6 @@
 import type { Database } from './models/database';
-import { NoticeWatch } from './services/notice-watch';
-import { rateLimitsOn, type RateLimits } from './services/rate-limits';
+import { NoticeWatch } from './services/notices/watch';
+import { type RateLimits, rateLimitsOn } from './services/rate-limits';
 
 export interface BackendSettings {
   /** Where people reach the server, with no trailing slash. Every link starts with it. */
@@ -9,6 +9,9 @@ export interface BackendSettings {
   smtpUrl?: string | undefined;
   /** The sender's address; no-reply at the public host unless given. */
   mailFrom?: string | undefined;
+  appleAppId?: string | undefined;
+  androidPackage?: string | undefined;
+  androidFingerprints?: string[] | undefined;
 }
 
 /** All that routes and jobs run on. Nothing here knows of HTTP. */

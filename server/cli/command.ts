@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
 import { embeddedFolderIn } from '../models/connection/disk';
-import { openDatabase } from '../models/connection/open';
+import { type DatabaseSettings, openDatabase } from '../models/connection/open';
 import type { Database } from '../models/database';
 import { isOutage, unwrapped } from '../models/database-errors';
 import { OperatorError } from '../operator-error';
+import type { Progress } from '../services/street-import';
 import type { Settings } from './settings';
 
 export async function withDatabase(
-  settings: Settings,
+  settings: DatabaseSettings,
   work: (database: Database) => Promise<void>,
   open = openDatabase,
 ): Promise<void> {
@@ -47,4 +48,14 @@ export async function runCommand(
     process.exit(1);
   }
   process.exit(0);
+}
+
+/** A line per tenth of each stage, which reads as well in a log as in a terminal. */
+export function progressLines(): Progress {
+  let last = '';
+  return (stage, share) => {
+    const line = `${stage}: ${Math.floor(share * 10) * 10}%`;
+    if (line !== last) console.error(line);
+    last = line;
+  };
 }

@@ -1,17 +1,8 @@
 import type { Database } from '../models/database';
 import { OperatorError } from '../operator-error';
-import { importStreets, type Progress } from '../services/street-import';
+import { importStreets } from '../services/street-import';
 import { UnusableExtract } from '../services/street-import/extract';
-
-/** A line per tenth of each stage, which reads as well in a log as in a terminal. */
-function progressLines(): Progress {
-  let last = '';
-  return (stage, share) => {
-    const line = `${stage}: ${Math.floor(share * 10) * 10}%`;
-    if (line !== last) console.error(line);
-    last = line;
-  };
-}
+import { progressLines } from './command';
 
 export async function importStreetsFrom(
   file: string,

@@ -1,9 +1,12 @@
 #!/usr/bin/env node
-import { ROLES, type Role } from '@barbershop/core/status';
+import cluster from 'node:cluster';
+import { type Role, ROLES } from '@barbershop/core/status';
 import { Argument, program } from 'commander';
 import { version } from '../../package.json';
+import { PATIENCE_MS } from '../models/database';
 import { runCommand, withDatabase } from './command';
 import { readSettings } from './settings';
+import { superviseWorkers } from './workers';
 
 const SETTINGS_HELP = `
 Settings are environment variables:
@@ -14,7 +17,10 @@ Settings are environment variables:
   PUBLIC_URL    where people reach the server; every link starts with it
   SMTP_URL      mail server; without one, mail goes to the outbox
   MAIL_FROM     sender's address (no-reply at PUBLIC_URL's host)
-  TRUST_PROXY   number or addresses of the reverse proxies in front (0)`;
+  TRUST_PROXY   number or addresses of the reverse proxies in front (0)
+  WORKERS       processes that serve, on PostgreSQL (1)
+  APPLE_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256
+                the phone apps that this server's links open`;
 
 program
   .name('barbershop')
@@ -29,8 +35,12 @@ program
   .description('serve the API and the web app')
   .action(async () => {
     const settings = readSettings(process.env);
+    if (settings.workers > 1 && cluster.isPrimary)
+      return superviseWorkers(settings.workers);
     const { serve } = await import('./serve');
-    await withDatabase(settings, (database) => serve(settings, database));
+    await withDatabase({ ...settings, patience: PATIENCE_MS }, (database) =>
+      serve(settings, database),
+    );
   });
 
 program
@@ -42,6 +52,17 @@ program
     const { importStreetsFrom } = await import('./import-streets');
     await withDatabase(settings, (database) =>
       importStreetsFrom(file, database),
+    );
+  });
+
+program
+  .command('import-postcodes')
+  .description("add a country's postcodes from GeoNames")
+  .argument('<file>', 'such as GB.txt')
+  .action(async (file: string) => {
+    const { importPostcodesFrom } = await import('./import-postcodes');
+    await withDatabase(readSettings(process.env), (database) =>
+      importPostcodesFrom(file, database),
     );
   });
 

@@ -1,6 +1,7 @@
+import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { type AddressInfo, isIPv6 } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { assembleBackend } from '../backend';
@@ -11,6 +12,7 @@ import type { Database } from '../models/database';
 import { OperatorError } from '../operator-error';
 import { log } from '../services/log';
 import type { Settings } from './settings';
+import { stopSignal } from './workers';
 
 const GRACE_MS = 10_000;
 /** Longer than a reverse proxy keeps an idle connection, so that it never reuses a closed one. */
@@ -34,13 +36,6 @@ function addressOf(server: Server): string {
   const { address, port } = server.address() as AddressInfo;
   const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
   return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-}
-
-/** The listeners stay, because under npm one Ctrl-C arrives twice. */
-function stopSignal(): Promise<unknown> {
-  return new Promise((resolve) => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
 }
 
 /** Takes no new connection, and closes each open one once its call is answered. */
@@ -71,11 +66,12 @@ export async function serve(
     'request',
     httpApp(backend).set('trust proxy', settings.trustProxy),
   );
-  const stopJobs = scheduleJobs(
-    backend,
-    settings.databaseUrl ? jobs : { ...jobs, ...embeddedJobs },
-  );
-  console.log(`Barbershop Booking is running at ${address}`);
+  const isFirst = (cluster.worker?.id ?? 1) === 1;
+  const stopJobs = scheduleJobs(backend, {
+    ...(isFirst && jobs),
+    ...(!settings.databaseUrl && embeddedJobs),
+  });
+  if (isFirst) console.log(`Barbershop Booking is running at ${address}`);
   if (!settings.publicUrl && ['0.0.0.0', '::'].includes(settings.host)) {
     log.warn('Set PUBLIC_URL, or links will open only on this machine');
   }

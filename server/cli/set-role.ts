@@ -1,11 +1,17 @@
-import { email as emailField } from '@barbershop/core/contract/accounts';
+import { knownEmail } from '@barbershop/core/contract/accounts';
 import type { Role } from '@barbershop/core/status';
-import { listAppointments } from '../models/appointment-views';
+import {
+  closeShop,
+  findOwnedShopId,
+  findShopIdsOf,
+} from '../models/accounts/erasure';
+import { changeProfile, findAccount } from '../models/accounts/profiles';
+import { countShopCustomers, reopenShop } from '../models/accounts/role-change';
+import { listAppointments } from '../models/book/appointment-views';
 import type { Db } from '../models/database';
-import { closeShop, findOwnedShopId } from '../models/erasure';
-import { changeProfile, findAccount } from '../models/profiles';
-import { countShopCustomers, reopenShop } from '../models/role-change';
-import { lockShop } from '../models/shops';
+import { lockShop } from '../models/shops/lock';
+import { listStaff } from '../models/team/staff';
+import { unseat } from '../operations/team/seats';
 import { OperatorError } from '../operator-error';
 import { requireDatabase, withDatabase } from './command';
 import type { Settings } from './settings';
@@ -56,7 +62,7 @@ export async function changeRole(
   { email, role, mayCloseShop }: RoleChange,
   now: Date,
 ): Promise<string> {
-  const account = await findAccount(tx, emailField.safeParse(email).data ?? '');
+  const account = await findAccount(tx, knownEmail.safeParse(email).data ?? '');
   if (!account || account.deletionRequestedAt)
     throw new OperatorError(`No account has the email ${email}.`);
   if (account.role === role) return `${account.email} is already a ${role}.`;
@@ -72,7 +78,13 @@ export async function changeRole(
     await (role === 'barber'
       ? reopenShop(tx, shopId)
       : leaveShop(tx, shopId, mayCloseShop, now));
-  await changeProfile(tx, account.id, { role });
+  for (const id of await findShopIdsOf(tx, account.id)) {
+    const chair = (await listStaff(tx, id)).find(
+      ({ profileId }) => profileId === account.id,
+    );
+    if (chair && role === 'customer') await unseat({ tx, now }, chair);
+  }
+  await changeProfile(tx, account.id, { role, feedHash: null });
   const ofShop =
     role === 'barber' ? 'open again, hidden from Discover' : 'closed';
   return `${account.email} is now a ${role}.${shopId ? ` Their shop is ${ofShop}.` : ''}`;

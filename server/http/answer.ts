@@ -1,4 +1,6 @@
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import compression from 'compression';
+import type { Response } from 'express';
 
 /** Written out and not left to helmet, which would set a dozen headers on every call. */
 const API_HEADERS = {
@@ -30,10 +32,17 @@ export function answerBytes(
 
 const JSON_TYPE = { 'Content-Type': 'application/json; charset=utf-8' };
 
+/** A large team's week is a megabyte, which its phones fetch after every change. */
+const WORTH_COMPRESSING_CHARS = 16_000;
+const compress = compression();
+
 export function answerJson(
-  response: ServerResponse,
+  response: Response,
   status: number,
   body: unknown,
 ): void {
-  answerBytes(response, status, JSON.stringify(body), JSON_TYPE);
+  const text = JSON.stringify(body);
+  const send = (): void => answerBytes(response, status, text, JSON_TYPE);
+  if (text.length < WORTH_COMPRESSING_CHARS) send();
+  else void compress(response.req, response, send);
 }

@@ -6,6 +6,7 @@ import type { Backend } from '../backend';
 import { dispatch } from '../routes/dispatch';
 import { answerBytes, answerJson, answerNothing, FOR_GOOD } from './answer';
 import { bodyReader } from './body';
+import { languageOf } from './language';
 
 function answering(backend: Backend, name: CallName): RequestHandler {
   const call: Call = contract[name];
@@ -14,6 +15,7 @@ function answering(backend: Backend, name: CallName): RequestHandler {
     const result = await dispatch(backend, name, {
       token: /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
       address: request.ip ?? '',
+      language: languageOf(request),
       readInput: () =>
         call.method === 'GET'
           ? { ...request.query, ...request.params }
@@ -31,10 +33,13 @@ function answering(backend: Backend, name: CallName): RequestHandler {
     if (result === undefined) {
       answerNothing(response);
     } else if (call.output === file) {
-      const { contentType, bytes } = result as z.infer<typeof file>;
+      const { contentType, bytes, fileName, immutable } = result as z.infer<
+        typeof file
+      >;
+      if (fileName) response.attachment(fileName);
       answerBytes(response, 200, bytes, {
         'Content-Type': contentType,
-        'Cache-Control': `private, ${FOR_GOOD}`,
+        ...(immutable && { 'Cache-Control': `private, ${FOR_GOOD}` }),
       });
     } else {
       answerJson(response, 200, result);

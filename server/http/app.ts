@@ -11,7 +11,7 @@ export function httpApp(backend: Backend): Express {
   bindContract(app, backend);
   return app
     .use('/api', (_request, _response, next) => next(notFound('Call')))
-    .use(webApp(backend.settings.publicUrl))
+    .use(webApp(backend))
     .use((_request, _response, next) => next(notFound('File')))
     .use(answerError);
 }

@@ -1,9 +1,12 @@
+import { phrase } from '@barbershop/core/language/phrase';
 import { notFound, Refusal } from '@barbershop/core/refusal';
 import type { NextFunction, Request, Response } from 'express';
 import { isOutage } from '../models/database-errors';
 import { logFailure } from '../services/log';
 import { RateRefusal } from '../services/rate-limits';
+import { inLanguage } from '../services/speakers';
 import { answerJson } from './answer';
+import { languageOf } from './language';
 
 const OUTAGE_RETRY_SECONDS = 5;
 
@@ -13,13 +16,25 @@ function refusalFor(error: unknown, request: Request): Refusal {
   const { status = 500 } = Object(error) as { status?: number };
   if (status === 403 || status === 404) return notFound('File');
   if (status < 500)
-    return new Refusal(400, 'unreadable', 'This request cannot be read');
+    return new Refusal(
+      400,
+      'unreadable',
+      phrase('This request cannot be read'),
+    );
 
   // The route's pattern and not the URL, which can hold a search or a position.
   logFailure(`${request.method} ${request.route?.path ?? 'of a file'}`, error);
   return isOutage(error)
-    ? new Refusal(503, 'unavailable', 'The server is not available right now')
-    : new Refusal(500, 'internal', 'Something went wrong on the server');
+    ? new Refusal(
+        503,
+        'unavailable',
+        phrase('The server is not available right now'),
+      )
+    : new Refusal(
+        500,
+        'internal',
+        phrase('Something went wrong on the server'),
+      );
 }
 
 export function answerError(
@@ -29,7 +44,10 @@ export function answerError(
   next: NextFunction,
 ): void {
   if (response.headersSent) return next(error);
-  const { status, code, message, fields } = refusalFor(error, request);
+  const { status, code, message, fields } = inLanguage(
+    languageOf(request),
+    () => refusalFor(error, request).reword(),
+  );
   if (error instanceof RateRefusal)
     response.setHeader('Retry-After', error.retryAfterSeconds);
   if (status === 503) response.setHeader('Retry-After', OUTAGE_RETRY_SECONDS);

@@ -1,13 +1,17 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Router, type RequestHandler } from 'express';
+import { type RequestHandler, Router } from 'express';
 import staticFiles from 'express-static-gzip';
 import helmet from 'helmet';
+import type { Backend } from '../backend';
 import { packageRoot } from '../paths';
 import { FOR_GOOD } from './answer';
+import { appLinks } from './app-links';
+import { shopPage } from './shop-page';
 
 const WEB_BUILD = join(packageRoot, 'dist/web');
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
-const BUILT_FILE = /^\/(_expo|assets)\/|\.\w+$/;
+const HASHED_NAME = /-[0-9A-Z]{8}\.[a-z.]+$/;
+const BUILT_FILE = /^\/assets\/|\.\w+$/;
 
 function securityHeaders(publicUrl: string): RequestHandler {
   const overTls = publicUrl.startsWith('https:');
@@ -36,7 +40,7 @@ function securityHeaders(publicUrl: string): RequestHandler {
 }
 
 /** The web build of the app. Any path that is not a file is one of its screens. */
-export function webApp(publicUrl: string): Router {
+export function webApp(backend: Backend): Router {
   const files = staticFiles(WEB_BUILD, {
     enableBrotli: true,
     orderPreference: ['br'],
@@ -53,5 +57,13 @@ export function webApp(publicUrl: string): Router {
     if (!BUILT_FILE.test(request.path)) request.url = '/index.html';
     next();
   };
-  return Router().use(securityHeaders(publicUrl), screensAsIndex, files);
+  const readIndex = (): Promise<string> =>
+    readFile(join(WEB_BUILD, 'index.html'), 'utf8');
+  return Router()
+    .use(
+      securityHeaders(backend.settings.publicUrl),
+      appLinks(backend.settings),
+    )
+    .get('/s/:slug', shopPage(backend, readIndex))
+    .use(screensAsIndex, files);
 }

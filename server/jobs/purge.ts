@@ -1,32 +1,29 @@
 import { DAY_MS } from '@barbershop/core/calendar-date';
 import type { Backend } from '../backend';
-import type { Db } from '../models/database';
 import {
   blankProfiles,
   blankShop,
   claimDeletedAccount,
   findOwnedShopId,
-} from '../models/erasure';
-import { dropExpiredCodes } from '../models/mailed-codes';
-import { replacePhoto } from '../models/photos';
+} from '../models/accounts/erasure';
+import { dropExpiredCodes } from '../models/accounts/mailed-codes';
+import type { Db } from '../models/database';
 import { profiles } from '../models/schema';
-import { dropMailOlderThan, dropMailTo } from '../services/mail';
+import { replacePhoto } from '../models/shops/photos';
+import { dropMailOlderThan } from '../services/mail/transport';
 
 /** By then every link in a mail has expired. */
 const OUTBOX_KEPT_MS = 7 * DAY_MS;
 
 /** False when no deleted account is left. */
-async function purgeOne(
-  tx: Db,
-  { settings, clock }: Backend,
-): Promise<boolean> {
+async function purgeOne(tx: Db, { clock }: Backend): Promise<boolean> {
   const account = await claimDeletedAccount(tx);
   if (!account) return false;
   const shopId = await findOwnedShopId(tx, account.id);
   if (shopId) await blankShop(tx, shopId);
   await replacePhoto(tx, profiles, account.id, null);
   await blankProfiles(tx, [account.id], clock());
-  if (account.email) await dropMailTo(settings, account.email);
+
   return true;
 }
 

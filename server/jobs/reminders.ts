@@ -1,17 +1,18 @@
-import { dateAfter } from '@barbershop/core/calendar-date';
-import { MINUTES_PER_DAY } from '@barbershop/core/clock-time';
-import { nextSummaryTime } from '@barbershop/core/reminders';
-import { isLive } from '@barbershop/core/status';
-import { dateIn, instantAt } from '@barbershop/core/zone';
 import { setImmediate } from 'node:timers/promises';
+import { dateAfter } from '@barbershop/core/calendar-date';
+import { nextSummaryTime } from '@barbershop/core/reminders';
+import { rangeOf } from '@barbershop/core/spans';
+import { isLive } from '@barbershop/core/status';
+import { dateIn, spanOfDates } from '@barbershop/core/zone';
 import type { Backend } from '../backend';
-import { listUpcoming, readAppointment } from '../models/appointment-views';
-import { claimDueReminders } from '../models/appointments';
+import { listAll, readAppointment } from '../models/book/appointment-views';
+import { claimDueReminders } from '../models/book/appointments';
 import type { Db } from '../models/database';
-import { changeShop, type ShopRow } from '../models/shops';
-import { lockShopsDueSummary } from '../models/summaries';
-import { shopTimeOf, tellCustomer } from '../services/appointment-notices';
-import { storedNotifier } from '../services/notifier';
+import { lockShopsDueSummary } from '../models/notices/summaries';
+import { changeShop, type ShopRow } from '../models/shops/shops';
+import { listStaff } from '../models/team/staff';
+import { newsOfVisit } from '../operations/book/telling';
+import { storedNotifier } from '../services/notices/notifier';
 
 const BATCH = 20;
 
@@ -45,7 +46,9 @@ async function remind(
     isLive(appointment.status) &&
     Date.parse(appointment.startAt) > now.getTime()
   ) {
-    await tellCustomer(tx, 'reminder', appointment, now);
+    await storedNotifier({ tx, now }).send(
+      newsOfVisit('reminder', appointment),
+    );
   }
 }
 
@@ -58,21 +61,34 @@ async function summarise(tx: Db, shop: ShopRow, now: Date): Promise<void> {
   // A summary missed while the server was down would be about the wrong day.
   if (today !== dateIn(timeZone, shop.nextSummaryAt.getTime())) return;
 
-  const edge = (minute: number): string =>
-    new Date(instantAt(timeZone, dateAfter(today, 1), minute)).toISOString();
-  const tomorrow = { from: edge(0), to: edge(MINUTES_PER_DAY) };
-  const items = await listUpcoming(tx, { shopId }, now, tomorrow);
-  if (!items[0]) return;
-  const title = `${items.length} ${items.length === 1 ? 'appointment' : 'appointments'} tomorrow`;
-  await storedNotifier(tx, now).send(
-    shop.ownerId,
-    title,
-    `The first is on ${shopTimeOf(items[0])}`,
-    {
-      kind: 'summary',
-      shopId,
-    },
+  const date = dateAfter(today, 1);
+  const visits = await listAll(
+    tx,
+    { shopId },
+    now,
+    rangeOf(spanOfDates(timeZone, date)),
   );
+  if (visits.length === 0) return;
+  // The owner's is of the whole shop, and each barber's of their own chair.
+  for (const { id, profileId } of await listStaff(tx, shopId)) {
+    const theirs = visits.filter(
+      ({ staffId }) => id === shopId || id === staffId,
+    );
+    if (!profileId || !theirs[0]) continue;
+    const facts = {
+      about: 'day',
+      date,
+      count: theirs.length,
+      startAt: theirs[0].startAt,
+      timeZone,
+    } as const;
+    await storedNotifier({ tx, now }).send({
+      kind: 'summary',
+      userId: profileId,
+      shopId,
+      facts,
+    });
+  }
 }
 
 export async function sendDueReminders(backend: Backend): Promise<void> {

@@ -1,6 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { Backend } from '../backend';
+import { assertRoom } from '../models/database-errors';
 import { logFailure } from '../services/log';
 import type { Job } from './index';
 
@@ -22,6 +23,7 @@ export function scheduleJobs(
   async function repeat(name: string, job: Job): Promise<void> {
     for (let pause = firstRunMs; await rested(pause);) {
       try {
+        assertRoom(backend.database);
         await job.run(backend, signal);
         pause = job.everyMs;
       } catch (error) {

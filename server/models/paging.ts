@@ -1,7 +1,8 @@
 import type { List } from '@barbershop/core/contract/call';
 import { line, uuid } from '@barbershop/core/contract/fields';
+import { phrase } from '@barbershop/core/language/phrase';
 import { invalid } from '@barbershop/core/refusal';
-import { sql, type SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 export interface PageRequest {
@@ -11,7 +12,9 @@ export interface PageRequest {
 
 /** The sort key of a list in name order. */
 export const nameKey = z.tuple([
-  z.string().refine((text) => line('', 2000).safeParse(text).success),
+  z
+    .string()
+    .refine((text) => line(phrase('Search'), 2000).safeParse(text).success),
   uuid,
 ]);
 
@@ -24,7 +27,7 @@ export function readCursor<Key>(
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalid({ cursor: 'This cursor is not valid' });
+    throw invalid({ cursor: phrase('This cursor is not valid') });
   }
 }
 
@@ -55,6 +58,9 @@ export function pageOf<Row, Item>(
         : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
 }
+
+/** A page that holds everything. */
+export const UNPAGED = { limit: Number.MAX_SAFE_INTEGER - 1 };
 
 export function wholeList<Item>(items: Item[]): List<Item> {
   return { items, next: null };

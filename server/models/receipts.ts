@@ -1,9 +1,9 @@
 import { DAY_MS } from '@barbershop/core/calendar-date';
-import { eq, lt, sql } from 'drizzle-orm';
-import { onlyRow, prepared, type Db } from './database';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { digest } from './accounts/sessions';
+import { type Db, onlyRow, prepared } from './database';
 import { idReused } from './database-errors';
 import { receipts } from './schema';
-import { digest } from './sessions';
 
 const KEPT_MS = 90 * DAY_MS;
 
@@ -11,10 +11,35 @@ interface Identified {
   id?: string | undefined;
 }
 
-interface Attempt {
+export interface Attempt {
   callName: string;
-  caller: { id: string };
+  caller: { id: string } | null;
   now: Date;
+}
+
+function fingerprintOf(
+  { callName, caller }: Attempt,
+  input: Identified,
+): string {
+  return digest(JSON.stringify([callName, caller?.id, input]));
+}
+
+/** Whether the same caller's same call has already gone through. */
+export async function hasReceipt(
+  db: Db,
+  attempt: Attempt,
+  input: Identified,
+): Promise<boolean> {
+  if (!input.id) return false;
+  return (
+    (await db.$count(
+      receipts,
+      and(
+        eq(receipts.id, input.id),
+        eq(receipts.fingerprint, fingerprintOf(attempt, input)),
+      ),
+    )) === 1
+  );
 }
 
 const newReceipt = prepared('new_receipt', (db) =>
@@ -34,13 +59,17 @@ const newReceipt = prepared('new_receipt', (db) =>
  */
 export async function findRepeat(
   tx: Db,
-  { callName, caller, now }: Attempt,
+  attempt: Attempt,
   input: Identified,
 ): Promise<typeof receipts.$inferSelect | null> {
   const { id } = input;
   if (!id) return null;
-  const fingerprint = digest(JSON.stringify([callName, caller.id, input]));
-  const { rowCount } = await newReceipt(tx).execute({ id, fingerprint, now });
+  const fingerprint = fingerprintOf(attempt, input);
+  const { rowCount } = await newReceipt(tx).execute({
+    id,
+    fingerprint,
+    now: attempt.now,
+  });
   if (rowCount === 1) return null;
   const receipt = onlyRow(
     await tx.select().from(receipts).where(eq(receipts.id, id)),
@@ -50,7 +79,7 @@ export async function findRepeat(
 }
 
 /** Runs `work`, or for a repeated call gives its first result. */
-export async function once<Result extends Record<string, string | number>>(
+export async function once<Result>(
   tx: Db,
   attempt: Attempt,
   input: Identified,
@@ -59,9 +88,26 @@ export async function once<Result extends Record<string, string | number>>(
   const repeat = await findRepeat(tx, attempt, input);
   if (repeat) return repeat.result as Result;
   const result = await work();
-  if (input.id)
+  if (input.id && result !== undefined)
     await tx.update(receipts).set({ result }).where(eq(receipts.id, input.id));
   return result;
+}
+
+const GIVEN_UP = 'given up';
+
+/** Whether a call went through. If not, its id is spent, so that a copy still on its way is refused. */
+export async function settleReceipt(
+  db: Db,
+  id: string,
+  now: Date,
+): Promise<boolean> {
+  await newReceipt(db).execute({ id, fingerprint: GIVEN_UP, now });
+  return (
+    (await db.$count(
+      receipts,
+      and(eq(receipts.id, id), ne(receipts.fingerprint, GIVEN_UP)),
+    )) === 1
+  );
 }
 
 export async function dropOldReceipts(db: Db, now: Date): Promise<void> {

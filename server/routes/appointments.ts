@@ -1,43 +1,69 @@
-import type { Appointment } from '@barbershop/core/contract/appointments';
-import { invalid } from '@barbershop/core/refusal';
-import { changeRefusal, isLive, statusRefusal } from '@barbershop/core/status';
+import { chosenServiceIds } from '@barbershop/core/book/terms';
+import { ANYONE } from '@barbershop/core/contract/slots';
+import { phrase } from '@barbershop/core/language/phrase';
+import { redemptionRefusal } from '@barbershop/core/points';
+import {
+  notFound,
+  rangeRunsBackwards,
+  wrongRole,
+} from '@barbershop/core/refusal';
+import {
+  alreadySettled,
+  barberOnly,
+  changeRefusal,
+  isLive,
+} from '@barbershop/core/status';
 import {
   countAppointments,
   listAppointments,
   readAppointment,
-} from '../models/appointment-views';
-import { lockShopOfAppointment } from '../models/appointments';
+} from '../models/book/appointment-views';
+import { changeAppointment } from '../models/book/appointments';
 import { wholeList } from '../models/paging';
+import { findRepeat } from '../models/receipts';
+import { lockShopOfService } from '../models/shops/services';
+import { bookVisit } from '../operations/book/booking';
+import { applyMove, changeStatus } from '../operations/book/changes';
+import { listChosenCustomer } from '../operations/book/seating';
+import { amend, readFromBook, takeTurn } from '../operations/turn';
 import { calendarFileOf } from '../services/calendar-file';
-import {
-  applyMove,
-  applyStatus,
-  assertUnmoved,
-  readFromBook,
-  type Turn,
-} from './appointment-changes';
-import type { Context, Routes } from './route';
-
-function amend(
-  { transaction, caller, now }: Context,
-  id: string,
-  work: (turn: Turn, current: Appointment) => Promise<Appointment>,
-): Promise<Appointment> {
-  return transaction(async (tx) => {
-    const turn = {
-      tx,
-      shop: await lockShopOfAppointment(tx, caller, id),
-      role: caller.role,
-      now,
-    };
-    return work(turn, await readFromBook(turn, id));
-  });
-}
+import type { Routes } from './route';
 
 export const appointmentRoutes = {
+  async requestAppointment(booking, context) {
+    const { caller } = context;
+    const isBarber = caller.role === 'barber';
+    if (
+      !isBarber &&
+      (booking.guest || (booking.customerId ?? caller.id) !== caller.id)
+    )
+      throw wrongRole(phrase('Only the barber can book for someone else'));
+    if (!isBarber && (booking.durationMin ?? booking.priceCents) !== undefined)
+      throw barberOnly();
+    const [serviceId] = chosenServiceIds(booking);
+    return takeTurn(
+      context,
+      (tx) => lockShopOfService(tx, serviceId, caller.id),
+      async (turn) => {
+        const { tx, shop } = turn;
+        if (
+          shop.id !== (isBarber ? caller.shopId : (caller.guestOf ?? shop.id))
+        )
+          throw notFound('Service');
+        const repeat = await findRepeat(tx, context, booking);
+        if (repeat) return readAppointment(tx, caller, repeat.id);
+        return bookVisit(
+          turn,
+          isBarber ? await listChosenCustomer(turn, booking) : caller.id,
+          booking,
+        );
+      },
+    );
+  },
+
   async listAppointments(query, { db, caller, now }) {
     if (query.from && query.to && query.to < query.from)
-      throw invalid({ to: 'The range must end after it starts' });
+      throw rangeRunsBackwards('to');
     if (caller.role !== 'barber')
       return listAppointments(db, { customerId: caller.id }, query, now);
     if (!caller.shopId) return wholeList([]);
@@ -55,31 +81,42 @@ export const appointmentRoutes = {
   readAppointment: ({ appointmentId }, { db, caller }) =>
     readAppointment(db, caller, appointmentId),
 
-  setAppointmentStatus: ({ appointmentId, status, expectedStartAt }, context) =>
+  setAppointmentStatus: (change, context) =>
+    amend(context, change.appointmentId, async (turn, current) => {
+      await changeStatus(turn, current, change);
+      return readFromBook(turn, current.id);
+    }),
+
+  moveAppointment: (move, context) =>
+    amend(context, move.appointmentId, async (turn, current) => {
+      // A retry of a move that went through changes nothing, even past the new cutoff.
+      const isThere =
+        isLive(current.status) &&
+        move.startAt === current.startAt &&
+        [undefined, ANYONE, current.staffId].includes(move.staffId);
+      if ((await findRepeat(turn.tx, context, move)) || isThere) return current;
+      const refusal = changeRefusal(current, turn.role, turn.now);
+      if (refusal) throw refusal;
+      return applyMove(turn, current, move);
+    }),
+
+  askForReward: ({ appointmentId, wantsReward }, context) =>
     amend(context, appointmentId, async (turn, current) => {
-      if (isLive(current.status)) assertUnmoved(current, expectedStartAt);
-      if (status === current.status) return current;
-      const refusal = statusRefusal(current, status, turn.role, turn.now);
-      if (refusal || status === 'requested') throw refusal;
-      await applyStatus(turn, current, status);
+      if (!isLive(current.status)) throw alreadySettled(current.status);
+      const refusal =
+        wantsReward &&
+        redemptionRefusal(current.balance, current.pointsRewardThreshold);
+      if (refusal) throw refusal;
+      await changeAppointment(turn.tx, appointmentId, { wantsReward });
       return readFromBook(turn, appointmentId);
     }),
 
-  moveAppointment: ({ appointmentId, startAt }, context) =>
-    amend(context, appointmentId, async (turn, current) => {
-      // A retry of a move that went through changes nothing, even past the new cutoff.
-      if (isLive(current.status) && startAt === current.startAt) return current;
-      const refusal = changeRefusal(current, turn.role, turn.now);
-      if (refusal) throw refusal;
-      return applyMove(turn, current, startAt);
-    }),
-
   async exportAppointment({ appointmentId }, { db, caller }) {
-    const appointment = await readAppointment(db, caller, appointmentId);
-    const withWhom =
-      caller.role === 'barber'
-        ? appointment.customerName
-        : appointment.shopName;
-    return { ics: await calendarFileOf(appointment, withWhom) };
+    return {
+      ics: await calendarFileOf(
+        [await readAppointment(db, caller, appointmentId)],
+        caller.role,
+      ),
+    };
   },
 } satisfies Partial<Routes>;

@@ -1,60 +1,82 @@
-import type { SignedIn } from '@barbershop/core/contract/accounts';
+import { phrase } from '@barbershop/core/language/phrase';
 import { Refusal } from '@barbershop/core/refusal';
-import type { Db } from '../models/database';
-import { findAccount, insertProfile, readProfile } from '../models/profiles';
-import { endSession, startSession } from '../models/sessions';
-import { mailFirstConfirmation } from '../services/link-mail';
-import { hashPassword, passwordMatches } from '../services/passwords';
+import { readAccount } from '../models/accounts/credentials';
+import { findAccount, insertProfile } from '../models/accounts/profiles';
+import { endSession } from '../models/accounts/sessions';
+import { queueMail } from '../models/notices/mails';
+import { once } from '../models/receipts';
+import {
+  emailTaken,
+  signInAs,
+  tryPassword,
+} from '../operations/accounts/signing-in';
+import { hurryMail } from '../services/mail/queue';
+import { hashPassword } from '../services/passwords';
 import type { Routes } from './route';
 
-export async function signInAs(
-  db: Db,
-  profileId: string,
-  now: Date,
-): Promise<SignedIn> {
-  return {
-    token: await startSession(db, profileId, now),
-    profile: await readProfile(db, profileId),
-  };
-}
-
 export const signInRoutes = {
-  async signUp(
-    { email, password, fullName },
-    { backend, transaction, address, now },
-  ) {
+  async signUp({ password, ...details }, context) {
+    const { backend, db, transaction, address, language, now } = context;
+    const { email, fullName } = details;
     await backend.limits.signUpsByAddress.spend(address);
     const passwordHash = await hashPassword(password);
-    const signedIn = await transaction(async (tx) => {
-      const id = await insertProfile(tx, {
-        email,
-        passwordHash,
-        fullName,
-        createdAt: now,
-      });
-      if (id) return signInAs(tx, id, now);
-      const message = 'This email already has an account';
-      throw new Refusal(409, 'email_taken', message, { email: message });
-    });
-    await mailFirstConfirmation(backend, email);
-    return signedIn;
+    // Past its network's allowance of mail, a sign-up stands without the mail that confirms it.
+    const mayMail = await backend.limits.linksByAddress.allows(address);
+    let isRetry = true;
+    const { accountId, mailId } = await transaction((tx) =>
+      once(tx, context, details, async () => {
+        isRetry = false;
+        const accountId = await insertProfile(tx, {
+          email,
+          passwordHash,
+          fullName,
+          language,
+          createdAt: now,
+        });
+        if (!accountId) throw emailTaken();
+        return {
+          accountId,
+          mailId:
+            mayMail &&
+            (await queueMail(
+              tx,
+              {
+                kind: 'confirm',
+                address: email,
+                profileId: accountId,
+                language,
+              },
+              now,
+            )),
+        };
+      }),
+    );
+    if (
+      isRetry &&
+      !(await tryPassword(
+        backend.limits,
+        { email, address, password },
+        (await readAccount(db, accountId)).passwordHash,
+      ))
+    )
+      throw emailTaken();
+    if (mailId) await hurryMail(backend, mailId);
+    return signInAs(db, accountId, now);
   },
 
-  async signIn({ email, password }, { backend: { limits }, db, address, now }) {
-    await limits.wrongPasswordsByAddress.check(address);
-    await limits.wrongPasswordsByEmail.check(email);
+  async signIn({ email, password }, { backend, db, address, now }) {
     const account = await findAccount(db, email);
-    const matches = await passwordMatches(
-      password,
+    const matches = await tryPassword(
+      backend.limits,
+      { email, address, password },
       account?.passwordHash ?? null,
     );
-    if (!account || !matches || account.deletionRequestedAt) {
-      await limits.wrongPasswordsByAddress.spend(address);
-      await limits.wrongPasswordsByEmail.spend(email);
-      throw new Refusal(401, 'wrong_credentials', 'Wrong email or password');
-    }
-    // Again, because a burst of guesses all passed the first check together.
-    await limits.wrongPasswordsByEmail.check(email);
+    if (!account || !matches)
+      throw new Refusal(
+        401,
+        'wrong_credentials',
+        phrase('Wrong email or password'),
+      );
     return signInAs(db, account.id, now);
   },
 

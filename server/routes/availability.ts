@@ -1,169 +1,104 @@
-import { DAY_MS } from '@barbershop/core/calendar-date';
-import type { Appointment } from '@barbershop/core/contract/appointments';
-import type {
-  HoursChange,
-  StrandedDecision,
-} from '@barbershop/core/contract/availability';
-import { conflict } from '@barbershop/core/refusal';
-import { LIMITS } from '@barbershop/core/limits';
-import type { Schedule } from '@barbershop/core/slots';
+import { proposeSeats } from '@barbershop/core/book/stranded';
+import { serviceIdsOf } from '@barbershop/core/book/terms';
+import type { HoursChange } from '@barbershop/core/contract/availability';
+import { ownerOnly } from '@barbershop/core/refusal';
+import { slotOf } from '@barbershop/core/slots';
 import { spanOf } from '@barbershop/core/spans';
-import {
-  isStranded,
-  proposeSlots,
-  withChange,
-} from '@barbershop/core/stranded';
 import { dateIn } from '@barbershop/core/zone';
-import { listUpcoming } from '../models/appointment-views';
-import type { Db } from '../models/database';
+import type { Caller } from '../models/accounts/sessions';
+import { comingWindow, readHours } from '../models/book/schedules';
 import { wholeList } from '../models/paging';
+import { once } from '../models/receipts';
 import {
-  readSchedule,
-  writeHours,
-  type ShopSchedule,
-} from '../models/schedules';
-import { lockShop } from '../models/shops';
-import {
-  applyMove,
-  applyStatus,
-  assertUnmoved,
-  type Turn,
-} from './appointment-changes';
+  applyHoursChange,
+  findStranded,
+  saveHours,
+} from '../operations/book/hours';
+import { rehearsal, takeTurn } from '../operations/turn';
 import type { Context, Routes } from './route';
-import { slotOf } from './slots';
 
 const NO_CHANGE = { exceptions: [], resetDates: [] };
 
-function readComingSchedule(
-  db: Db,
-  { caller, now }: Context,
-  shopId: string,
-): Promise<ShopSchedule> {
-  const window = {
-    start: now.getTime(),
-    end: now.getTime() + 2 * LIMITS.barberWindowDays * DAY_MS,
-  };
-  return readSchedule(db, { shopId, callerId: caller.id }, window);
+function save(context: Context, change: HoursChange): Promise<void> {
+  return takeTurn(context, change.shopId, (turn) => saveHours(turn, change));
 }
 
-async function findStranded(
-  db: Db,
-  context: Context,
-  change: HoursChange,
-): Promise<{ after: Schedule; stranded: Appointment[] }> {
-  const before = await readComingSchedule(db, context, change.shopId);
-  const after = withChange(before, change);
-  const starts = before.busy
-    .filter((span) => isStranded(span, before, after))
-    .map(({ start }) => start);
-  if (starts.length === 0) return { after, stranded: [] };
-  const around = await listUpcoming(
-    db,
-    { shopId: change.shopId },
-    context.now,
-    {
-      from: new Date(Math.min(...starts)).toISOString(),
-      to: new Date(Math.max(...starts) + 1).toISOString(),
-    },
-  );
-  return {
-    after,
-    stranded: around.filter(({ startAt }) =>
-      starts.includes(Date.parse(startAt)),
-    ),
-  };
-}
-
-async function carryOut(
-  turn: Turn,
-  stranded: Appointment[],
-  decisions: StrandedDecision[],
-): Promise<void> {
-  const moves: [Appointment, string][] = [];
-  for (const appointment of stranded) {
-    const decision = decisions.find(
-      ({ appointmentId }) => appointmentId === appointment.id,
-    );
-    if (!decision) {
-      throw conflict(
-        'stranded_changed',
-        'This change now affects other appointments too. Please review them',
-      );
-    }
-    assertUnmoved(appointment, decision.expectedStartAt);
-    if (decision.action === 'cancel')
-      await applyStatus(turn, appointment, 'cancelled');
-    if (decision.action === 'move') moves.push([appointment, decision.startAt]);
-  }
-  // Last, so that a move can take the time of a cancelled appointment.
-  for (const [appointment, startAt] of moves)
-    await applyMove(turn, appointment, startAt);
-}
-
-function saveKeepingAppointments(
-  { transaction }: Context,
-  change: HoursChange,
-): Promise<void> {
-  return transaction(async (tx) => {
-    await lockShop(tx, change.shopId);
-    await writeHours(tx, change);
-  });
+/** Staff may take their own time off, and change nothing else. */
+function assertMayMake(caller: Caller, change: HoursChange): void {
+  const {
+    blocks,
+    exceptions,
+    resetDates,
+    staffHours,
+    leavingStaffId,
+    timeOff,
+  } = change;
+  const isMore =
+    blocks ||
+    staffHours ||
+    leavingStaffId ||
+    exceptions.length + resetDates.length > 0;
+  if (!caller.isOwner && (isMore || timeOff?.staffId !== caller.staffId))
+    throw ownerOnly();
 }
 
 export const availabilityRoutes = {
-  async readHours({ shopId }, context) {
-    const { blocks, exceptions, timeZone } = await readComingSchedule(
-      context.db,
-      context,
-      shopId,
+  async readHours({ shopId }, { db, caller, now }) {
+    const { blocks, exceptions, timeZone } = await readHours(
+      db,
+      { shopId, callerId: caller?.id ?? null },
+      comingWindow(now),
     );
-    const today = dateIn(timeZone, context.now.getTime());
+    const today = dateIn(timeZone, now.getTime());
     return {
       blocks,
       exceptions: exceptions.filter(({ date }) => date >= today),
     };
   },
 
-  setHours: ({ shopId, blocks }, context) =>
-    saveKeepingAppointments(context, { ...NO_CHANGE, shopId, blocks }),
+  setHours: (change, context) => save(context, { ...NO_CHANGE, ...change }),
 
   setException: ({ shopId, ...exception }, context) =>
-    saveKeepingAppointments(context, {
-      ...NO_CHANGE,
-      shopId,
-      exceptions: [exception],
-    }),
+    save(context, { ...NO_CHANGE, shopId, exceptions: [exception] }),
 
   clearException: ({ shopId, date }, context) =>
-    saveKeepingAppointments(context, {
-      ...NO_CHANGE,
-      shopId,
-      resetDates: [date],
-    }),
+    save(context, { ...NO_CHANGE, shopId, resetDates: [date] }),
 
   async previewHoursChange(change, context) {
-    const { after, stranded } = await findStranded(context.db, context, change);
-    const proposals = proposeSlots(after, stranded.map(spanOf), context.now);
+    assertMayMake(context.caller, change);
+    const { after, stranded } = await findStranded(
+      await rehearsal(context, change.shopId),
+      change,
+    );
+    const seats = proposeSeats(
+      after,
+      stranded.map((visit) => ({
+        ...spanOf(visit),
+        staffId: visit.staffId,
+        serviceIds: serviceIdsOf(visit),
+        cancelCutoffHours: visit.cancelCutoffHours,
+      })),
+      context.now,
+    );
     return wholeList(
       stranded.map((appointment, index) => {
-        const proposal = proposals[index];
+        const seat = seats[index];
         return {
           appointment,
-          proposed: proposal ? slotOf(proposal, after.timeZone) : null,
+          proposed: seat
+            ? { ...slotOf(seat, after.timeZone), staffId: seat.staffId }
+            : null,
         };
       }),
     );
   },
 
-  applyHoursChange: ({ decisions, ...change }, context) =>
-    context.transaction(async (tx) => {
-      const shop = await lockShop(tx, change.shopId);
-      const { stranded } = await findStranded(tx, context, change);
-      await writeHours(tx, change);
-      await carryOut(
-        { tx, shop, role: 'barber', now: context.now },
-        stranded,
-        decisions,
-      );
-    }),
+  async applyHoursChange(input, context) {
+    assertMayMake(context.caller, input);
+    await takeTurn(context, input.shopId, (turn) =>
+      once(turn.tx, context, input, () =>
+        applyHoursChange(turn, input, input.decisions),
+      ),
+    );
+  },
 } satisfies Partial<Routes>;

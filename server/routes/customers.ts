@@ -1,89 +1,112 @@
-import type { Customer } from '@barbershop/core/contract/customers';
-import { conflict } from '@barbershop/core/refusal';
-import { listUpcoming } from '../models/appointment-views';
+import { phrase } from '@barbershop/core/language/phrase';
+import { conflict, notFound } from '@barbershop/core/refusal';
+import { endSessionsOf } from '../models/accounts/credentials';
+import { issuePrivateLink } from '../models/accounts/sessions';
+import { listAll } from '../models/book/appointment-views';
 import {
-  changeLink,
-  insertGuest,
+  findCustomer,
+  findSamePhone,
+  findSuccessor,
   readCustomer,
   searchCustomers,
-  type Link,
-} from '../models/customers';
-import { blankProfiles } from '../models/erasure';
-import { changeProfile } from '../models/profiles';
+} from '../models/customers/customers';
+import { insertGuest } from '../models/customers/guests';
+import { changeLink } from '../models/customers/links';
 import { once } from '../models/receipts';
-import { lockShop } from '../models/shops';
-import { cancelUpcoming, type Turn } from './appointment-changes';
-import type { Context, Routes } from './route';
-
-/** Runs the barber's `work` on one of their customers, holding the shop's lock. */
-export function withCustomer<Result>(
-  { transaction, now }: Context,
-  link: Link,
-  work: (turn: Turn, customer: Customer) => Promise<Result>,
-): Promise<Result> {
-  return transaction(async (tx) => {
-    const shop = await lockShop(tx, link.shopId);
-    return work(
-      { tx, shop, role: 'barber', now },
-      await readCustomer(tx, link),
-    );
-  });
-}
-
-export function assertGuest(customer: Customer): void {
-  if (!customer.guest)
-    throw conflict(
-      'not_a_guest',
-      'This customer has their own account, and manages it themselves',
-    );
-}
+import { readStaff } from '../models/team/staff';
+import {
+  assertGuest,
+  editCustomer,
+  eraseGuest,
+  mergeGuest,
+} from '../operations/customers/guests';
+import { takeTurn, withCustomer } from '../operations/turn';
+import type { Routes } from './route';
 
 export const customerRoutes = {
   listCustomers: ({ shopId, q, ...page }, { db }) =>
     searchCustomers(db, shopId, q, page),
 
   addGuest: (input, context) =>
-    context.transaction(async (tx) => {
-      const { shopId, fullName, phone } = input;
-      await lockShop(tx, shopId);
+    takeTurn(context, input.shopId, async ({ tx, now }) => {
+      const { shopId, fullName, phone, email } = input;
       const { customerId } = await once(tx, context, input, async () => ({
         customerId: await insertGuest(
           tx,
           shopId,
-          { fullName, phone },
-          context.now,
+          { fullName, phone, email },
+          now,
         ),
       }));
       return readCustomer(tx, { shopId, customerId });
     }),
 
-  readCustomer: (link, { db }) => readCustomer(db, link),
+  async readCustomer(link, { db }) {
+    const customer =
+      (await findCustomer(db, link)) ?? (await findSuccessor(db, link));
+    if (!customer) throw notFound('Customer');
+    return {
+      ...customer,
+      samePhone: await findSamePhone(db, link.shopId, customer),
+    };
+  },
 
-  editCustomer: ({ notes, fullName, phone, ...link }, context) =>
-    withCustomer(context, link, async ({ tx }, customer) => {
-      if (fullName !== undefined || phone !== undefined) {
-        assertGuest(customer);
-        await changeProfile(tx, customer.id, { fullName, phone });
-      }
-      if (notes !== undefined) await changeLink(tx, link, { notes });
-      return readCustomer(tx, link);
+  editCustomer: (edit, context) =>
+    withCustomer(context, edit, async (turn, customer) => {
+      await editCustomer(turn, customer, edit);
+      return readCustomer(turn.tx, edit);
     }),
 
   removeCustomer: (link, context) =>
     withCustomer(context, link, async ({ tx, now }) => {
-      if ((await listUpcoming(tx, link, now)).length > 0) {
+      if ((await listAll(tx, link, now)).length > 0)
         throw conflict(
           'has_future_appointments',
-          'This customer has an upcoming appointment. Cancel it first',
+          phrase('This customer has an upcoming appointment. Cancel it first'),
         );
-      }
       await changeLink(tx, link, { listed: false });
     }),
 
-  eraseGuest: (link, context) =>
-    withCustomer(context, link, async (turn, customer) => {
+  async eraseGuest(input, context) {
+    await takeTurn(context, input.shopId, (turn) =>
+      once(turn.tx, context, input, async () => {
+        assertGuest(await readCustomer(turn.tx, input));
+        await eraseGuest(turn, input.customerId);
+      }),
+    );
+  },
+
+  mergeGuest: ({ guestId, ...link }, context) =>
+    withCustomer(context, link, async (turn, heir) => {
+      const guest = { ...link, customerId: guestId };
+      const isDone = (await findSuccessor(turn.tx, guest))?.id === heir.id;
+      if (!isDone)
+        await mergeGuest(turn, await readCustomer(turn.tx, guest), heir);
+      return readCustomer(turn.tx, link);
+    }),
+
+  makePrivateLink: (link, context) =>
+    withCustomer(context, link, async ({ tx, now }, customer) => {
+      const { backend, caller } = context;
       assertGuest(customer);
-      await cancelUpcoming(turn, customer.id);
-      await blankProfiles(turn.tx, [customer.id], turn.now);
+      // A barber who left while this call waited would leave a link that nothing ends.
+      if (
+        (await readStaff(tx, link.shopId, caller.staffId)).profileId !==
+        caller.id
+      )
+        throw notFound('Shop');
+      return issuePrivateLink(
+        tx,
+        backend.settings.publicUrl,
+        link,
+        caller.staffId,
+        now,
+      );
+    }),
+
+  endPrivateLinks: (link, context) =>
+    withCustomer(context, link, ({ tx }, customer) => {
+      assertGuest(customer);
+      return endSessionsOf(tx, customer.id);
     }),
 } satisfies Partial<Routes>;

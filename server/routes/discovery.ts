@@ -1,8 +1,8 @@
 import type { ShopPin, ShopSearch } from '@barbershop/core/contract/discovery';
 import { distanceKm } from '@barbershop/core/distance';
 import { LIMITS } from '@barbershop/core/limits';
-import { readPins } from '../models/discovery';
-import { nearbyKey } from '../models/nearby';
+import { readPins } from '../models/discovery/discovery';
+import { nearbyKey } from '../models/discovery/nearby';
 import { pageOf, readCursor } from '../models/paging';
 import { findShops, keyOf, listingOf, pinOf } from '../services/listings';
 import type { Context, Routes } from './route';
@@ -12,7 +12,7 @@ const PAGE_SIZE = 20;
 const MOST_PINS = { anyDay: 1000, oneDay: 150 };
 
 async function nearestPins(
-  { db, now }: Context,
+  { db, now }: Context<unknown>,
   search: ShopSearch,
   limit: number,
 ): Promise<ShopPin[]> {

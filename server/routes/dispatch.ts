@@ -1,14 +1,18 @@
-import { contract, type CallName } from '@barbershop/core/contract';
-import { pathParameters, type Call } from '@barbershop/core/contract/call';
+import { type CallName, contract } from '@barbershop/core/contract';
+import { type Call, pathParameters } from '@barbershop/core/contract/call';
+import type { Language } from '@barbershop/core/language/languages';
+import { SOURCE_LANGUAGE } from '@barbershop/core/language/phrase';
 import {
+  type FieldMessages,
   invalid,
   notFound,
-  Refusal,
-  type FieldMessages,
 } from '@barbershop/core/refusal';
 import type { Backend } from '../backend';
-import { constraintRefusal } from '../models/database-errors';
-import { findCaller, type Caller } from '../models/sessions';
+import { type Caller, findCaller } from '../models/accounts/sessions';
+import { assertRoom, constraintRefusal } from '../models/database-errors';
+import { inLanguage } from '../services/speakers';
+import { wordStandIns } from '../services/stand-ins';
+import { assertRoleFits, assertShopFits } from './admission';
 import { routes } from './index';
 import type { Context } from './route';
 
@@ -17,6 +21,7 @@ const MAX_FIELD_MESSAGES = 50;
 export interface Envelope {
   token: string | undefined;
   address: string;
+  language: Language;
   /** Called only once the caller is let in, so that a stranger's upload is never read. */
   readInput(): unknown;
   hangUp?: () => AbortSignal;
@@ -24,26 +29,18 @@ export interface Envelope {
 
 async function admit(
   backend: Backend,
-  { access }: Call,
+  call: Call,
   { token, address }: Envelope,
   now: Date,
 ): Promise<Caller | null> {
   const caller =
-    access !== 'public' && token
+    call.access !== 'public' && token
       ? await findCaller(backend.database.db, token, now)
       : null;
   await (caller
     ? backend.limits.callsByUser.spend(caller.id)
     : backend.limits.callsByAddress.spend(address));
-  if (access === 'public') return null;
-  if (!caller) throw new Refusal(401, 'unauthenticated', 'Please sign in');
-  if (access === 'account') return caller;
-  if (!caller.role)
-    throw new Refusal(403, 'wrong_role', 'Choose barber or customer first');
-  const needed = access === 'owner' ? 'barber' : access;
-  if (needed !== 'member' && needed !== caller.role) {
-    throw new Refusal(403, 'wrong_role', `Only a ${needed} can do that`);
-  }
+  assertRoleFits(call, caller, Boolean(token));
   return caller;
 }
 
@@ -72,28 +69,33 @@ export async function dispatch(
   const call: Call = contract[callName];
   const now = backend.clock();
   const caller = await admit(backend, call, envelope, now);
-  const input = clean(call, await envelope.readInput());
-  if (call.access === 'owner' && input.shopId !== caller?.shopId)
-    throw notFound('Shop');
+  const { address, language, hangUp } = envelope;
+  if (call.method !== 'GET') assertRoom(backend.database);
+  const raw = await envelope.readInput();
+  const input = inLanguage(language, () => clean(call, raw));
+  assertShopFits(call, caller, input.shopId);
 
   const { db, transaction } = backend.database;
-  const { address, hangUp } = envelope;
   // The types cannot follow that `admit` and `clean` gave this route what it declares.
   const route = routes[callName] as (
     input: unknown,
     context: Context<Caller | null>,
   ) => Promise<unknown>;
   try {
-    return await route(input, {
+    const answer = await route(input, {
       backend,
       db,
       transaction,
       callName,
       caller,
       address,
+      language,
       now,
       hangUp,
     });
+    if (language !== SOURCE_LANGUAGE)
+      inLanguage(language, () => wordStandIns(answer));
+    return answer;
   } catch (error) {
     throw constraintRefusal(error) ?? error;
   }

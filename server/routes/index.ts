@@ -1,14 +1,14 @@
 import { appointmentRoutes } from './appointments';
 import { signInRoutes } from './auth';
 import { availabilityRoutes } from './availability';
-import { bookingRoutes } from './booking';
+import { bookRoutes } from './book';
+import { credentialRoutes } from './credentials';
 import { customerRoutes } from './customers';
 import { discoveryRoutes } from './discovery';
-import { deletionRoutes } from './deletion';
+import { feedRoutes } from './feeds';
 import { inviteRoutes } from './invites';
 import { mailedLinkRoutes } from './mailed-links';
 import { noticeRoutes } from './notices';
-import { passwordRoutes } from './password';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { pointsRoutes } from './points';
@@ -19,13 +19,17 @@ import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
 import { systemRoutes } from './system';
+import { teamRoutes } from './team';
+import { transferRoutes } from './transfers';
+import { visitorRoutes } from './visitors';
+import { waitlistRoutes } from './waitlist';
 
 export const routes: Routes = {
   ...systemRoutes,
   ...signInRoutes,
   ...mailedLinkRoutes,
-  ...passwordRoutes,
-  ...deletionRoutes,
+  ...credentialRoutes,
+  ...feedRoutes,
   ...profileRoutes,
   ...photoRoutes,
   ...noticeRoutes,
@@ -34,7 +38,11 @@ export const routes: Routes = {
   ...serviceRoutes,
   ...availabilityRoutes,
   ...slotRoutes,
-  ...bookingRoutes,
+  ...bookRoutes,
+  ...teamRoutes,
+  ...waitlistRoutes,
+  ...visitorRoutes,
+  ...transferRoutes,
   ...appointmentRoutes,
   ...customerRoutes,
   ...inviteRoutes,

@@ -1,126 +1,112 @@
-import { Refusal } from '@barbershop/core/refusal';
-import { linkCustomer, readCustomer } from '../models/customers';
-import type { Db } from '../models/database';
-import { isLivingGuest, mergeGuest } from '../models/guests';
+import type { OutputOf } from '@barbershop/core/contract';
+import { phrase } from '@barbershop/core/language/phrase';
+import { conflict, ownerOnly, wrongRole } from '@barbershop/core/refusal';
+import { lockAccount } from '../models/accounts/profiles';
+import { readCustomer } from '../models/customers/customers';
 import {
-  findInvite,
+  endInvitesFor,
   insertInvite,
-  recordInviteUse,
+  inviteOf,
   type InviteRow,
-} from '../models/invites';
-import { lockShop, readInvitingShop, readShop } from '../models/shops';
-import { storedNotifier } from '../services/notifier';
-import { assertGuest } from './customers';
-import type { Context, Routes } from './route';
+  recordInviteUse,
+  renewReferralCode,
+} from '../models/customers/invites';
+import { linkCustomer, mayBookAt } from '../models/customers/links';
+import {
+  assertOpenTo,
+  readInvitingShop,
+  readShop,
+} from '../models/shops/shops';
+import { contactShop } from '../operations/book/admission';
+import { assertGuest } from '../operations/customers/guests';
+import {
+  acceptInvite,
+  lookUpInvite,
+  stateOfInvite,
+  unknownInvite,
+} from '../operations/customers/invites';
+import { seatAccount } from '../operations/team/seats';
+import { takeTurn } from '../operations/turn';
+import type { Routes } from './route';
 
-function refusedCode(
-  status: 404 | 410,
-  code: string,
-  message: string,
-): Refusal {
-  return new Refusal(status, code, message, { code: message });
-}
-
-const unknownInvite = (): Refusal =>
-  refusedCode(
-    404,
-    'invite_unknown',
-    'No invite has this code. Check it and try again',
-  );
-
-/** Each wrong code counts as a guess. */
-async function inviteOf(
-  { db, backend, caller, address }: Context,
-  code: string,
-): Promise<InviteRow> {
-  await backend.limits.wrongInvitesByUser.check(caller.id);
-  await backend.limits.wrongInvitesByAddress.check(address);
-  const invite = await findInvite(db, code);
-  if (invite) return invite;
-  await backend.limits.wrongInvitesByUser.spend(caller.id);
-  await backend.limits.wrongInvitesByAddress.spend(address);
-  throw unknownInvite();
-}
-
-/** Refuses a spent or expired invite. A personal one that the caller used has nothing left to do. */
-async function stateOf(
-  tx: Db,
-  { caller, now }: Context,
-  invite: InviteRow,
-): Promise<'open' | 'accepted'> {
-  const { guestId } = invite;
-  if (guestId && !(await isLivingGuest(tx, guestId))) {
-    // Read again under the lock: this may be the second copy of the call that used it.
-    if ((await findInvite(tx, invite.code))?.redeemedBy === caller.id)
-      return 'accepted';
-    throw refusedCode(
-      410,
-      'invite_used',
-      'This personal code was already used, ask your barber for a new one',
-    );
-  }
-  if (invite.expiresAt <= now)
-    throw refusedCode(
-      410,
-      'invite_expired',
-      'Invite expired, ask your barber for a new one',
-    );
-  return 'open';
-}
-
-async function accept(
-  tx: Db,
-  context: Context,
-  invite: InviteRow,
-): Promise<void> {
-  const { caller, now } = context;
-  const { shopId, guestId } = invite;
-  const shop = await lockShop(tx, shopId);
-  if (shop.closedAt) throw unknownInvite();
-  if ((await stateOf(tx, context, invite)) === 'accepted') return;
-
-  const link = { shopId, customerId: caller.id };
-  const isNew = await linkCustomer(tx, link, 'invite', now);
-  if (!isNew && !guestId) return;
-  if (guestId) await mergeGuest(tx, { shopId, customerId: guestId }, caller.id);
-  await recordInviteUse(tx, invite, caller.id);
-  const body = guestId
-    ? 'Their history and points are now in their account'
-    : 'They are now on your customer list';
-  await storedNotifier(tx, now).send(
-    shop.ownerId,
-    '{customer} accepted your invite',
-    body,
-    {
-      kind: 'customer_joined',
-      ...link,
-    },
-  );
+function kindOf({
+  guestId,
+  staffId,
+  referrerId,
+}: InviteRow): OutputOf<'previewInvite'>['inviteKind'] {
+  if (staffId) return 'team';
+  if (guestId) return 'personal';
+  return referrerId ? 'friend' : 'shop';
 }
 
 export const inviteRoutes = {
-  async issueInvite({ shopId, guestId }, { db, backend, now }) {
-    if (guestId)
-      assertGuest(await readCustomer(db, { shopId, customerId: guestId }));
-    const { code, expiresAt } = await insertInvite(db, shopId, guestId, now);
-    return {
-      code,
-      expiresAt: expiresAt.toISOString(),
-      url: `${backend.settings.publicUrl}/invite/${code}`,
-    };
-  },
+  issueInvite: ({ shopId, guestId }, context) =>
+    takeTurn(context, shopId, async ({ tx, now }) => {
+      if (guestId) {
+        if (!context.caller.isOwner) throw ownerOnly();
+        assertGuest(await readCustomer(tx, { shopId, customerId: guestId }));
+        await endInvitesFor(tx, shopId, guestId, now);
+      }
+      return inviteOf(
+        context.backend.settings.publicUrl,
+        await insertInvite(tx, { shopId, guestId }, now),
+      );
+    }),
+
+  issueReferral: ({ shopId }, context) =>
+    takeTurn(context, shopId, async ({ tx, shop, now }) => {
+      const { backend, caller } = context;
+      await assertOpenTo(tx, caller.id, shopId);
+      if (shop.referralPoints === 0)
+        throw conflict(
+          'referrals_off',
+          phrase('This shop gives no points for bringing a friend'),
+        );
+      await linkCustomer(tx, { shopId, customerId: caller.id }, 'follow', now);
+      if (!(await mayBookAt(tx, shop, caller.id))) throw contactShop();
+      return inviteOf(
+        backend.settings.publicUrl,
+        await renewReferralCode(tx, shopId, caller.id, now),
+      );
+    }),
 
   async previewInvite({ code }, context) {
-    const invite = await inviteOf(context, code);
-    const shop = await readInvitingShop(context.db, context, invite.shopId);
+    const { db, caller, now } = context;
+    const invite = await lookUpInvite(context, code);
+    const shop = await readInvitingShop(db, context, invite.shopId);
     if (!shop) throw unknownInvite();
-    await stateOf(context.db, context, invite);
-    return shop;
+    await stateOfInvite(db, code, caller?.id, now);
+    return { ...shop, inviteKind: kindOf(invite) };
   },
 
   async redeemInvite({ code }, context) {
-    const invite = await inviteOf(context, code);
-    await context.transaction((tx) => accept(tx, context, invite));
-    return readShop(context.db, context, invite.shopId);
+    const { caller } = context;
+    const invite = await lookUpInvite(context, code);
+    const { shopId, staffId } = invite;
+    if (caller.role !== (staffId ? 'barber' : 'customer'))
+      throw wrongRole(
+        staffId
+          ? phrase(
+              "This code is for joining a team, and needs a barber's account",
+            )
+          : phrase('This code is for a customer, not for joining the team'),
+      );
+    await takeTurn(context, shopId, async (turn) => {
+      if (
+        (await stateOfInvite(turn.tx, code, caller.id, turn.now)) === 'accepted'
+      )
+        return;
+      if (!staffId) return acceptInvite(turn, invite, caller.id);
+      await lockAccount(turn.tx, caller.id);
+      await seatAccount(turn.tx, { shopId, staffId }, caller);
+      await recordInviteUse(turn.tx, invite, caller.id);
+    });
+    return readShop(
+      context.db,
+      staffId
+        ? { ...context, caller: { ...caller, shopId, staffId } }
+        : context,
+      shopId,
+    );
   },
 } satisfies Partial<Routes>;

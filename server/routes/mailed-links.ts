@@ -1,75 +1,83 @@
-import { Refusal } from '@barbershop/core/refusal';
-import {
-  allowPasswordReset,
-  endSessionsOf,
-  readAccount,
-} from '../models/credentials';
-import { spendCode } from '../models/mailed-codes';
-import { changeProfile, findAccount, insertProfile } from '../models/profiles';
-import { mailLink } from '../services/link-mail';
-import { signInAs } from './auth';
+import { email } from '@barbershop/core/contract/accounts';
+import type { Language } from '@barbershop/core/language/languages';
+import { invalid } from '@barbershop/core/refusal';
+import { readAccount } from '../models/accounts/credentials';
+import { readCode } from '../models/accounts/mailed-codes';
+import { changeProfile, findAccount } from '../models/accounts/profiles';
+import type { Db } from '../models/database';
+import { confirmAddress } from '../operations/accounts/addresses';
+import { redeemSignInLink } from '../operations/accounts/signing-in';
+import { hurryMail, mailNow } from '../services/mail/queue';
+import { inLanguage } from '../services/speakers';
 import type { Routes } from './route';
 
-function deadLink(): Refusal {
-  return new Refusal(
-    410,
-    'link_expired',
-    'This link has expired or was already used',
+/** An address with no dot in its domain may sign in, but makes no new account. */
+async function assertUsable(
+  db: Db,
+  address: string,
+  language: Language,
+): Promise<void> {
+  const problem = inLanguage(
+    language,
+    () => email.safeParse(address).error?.issues[0]?.message,
   );
+  if (problem && !(await findAccount(db, address)))
+    throw invalid({ email: problem });
 }
 
 export const mailedLinkRoutes = {
-  async sendSignInLink({ email }, { backend, db, address }) {
-    await backend.limits.linksByAddress.spend(address);
-    await backend.limits.linksByEmail.spend(email);
-    const account = await findAccount(db, email);
-    if (!account?.deletionRequestedAt)
-      await mailLink(backend, 'sign_in', email);
+  async sendSignInLink({ email }, { backend, db, address, language }) {
+    const { linksByAddress, linksByEmail } = backend.limits;
+    await assertUsable(db, email, language);
+    const spoken = (await findAccount(db, email))?.language ?? language;
+    await linksByAddress.spendOn(address, () =>
+      linksByEmail.spendOn(email, () =>
+        mailNow(backend, { kind: 'sign_in', address: email, language: spoken }),
+      ),
+    );
   },
 
-  async redeemSignInLink({ code }, { backend, transaction, now }) {
-    const signedIn = await transaction(async (tx) => {
-      const email = await spendCode(tx, 'sign_in', code, now);
-      if (!email) throw deadLink();
-      await insertProfile(tx, {
-        email,
-        emailConfirmed: true,
-        fullName: '',
-        createdAt: now,
-      });
-      const account = await findAccount(tx, email);
-      if (!account || account.deletionRequestedAt) throw deadLink();
+  async previewSignInLink({ code }, { db, now }) {
+    const { email } = await readCode(db, 'sign_in', code, now);
+    return { email, isNew: !(await findAccount(db, email)) };
+  },
 
-      // Someone else may have registered an address that was never confirmed.
-      const passwordCleared = !account.emailConfirmed;
-      if (passwordCleared) {
-        await changeProfile(tx, account.id, {
-          emailConfirmed: true,
-          passwordHash: null,
-          pushToken: null,
-        });
-        await endSessionsOf(tx, account.id);
-      }
-      const { token, profile } = await signInAs(tx, account.id, now);
-      await allowPasswordReset(tx, token, now);
-      return { token, profile, passwordCleared };
-    });
-    await backend.limits.wrongPasswordsByEmail.reset(signedIn.profile.email);
+  async redeemSignInLink(
+    link,
+    { backend: { limits }, transaction, address, language, now },
+  ) {
+    const signedIn = await transaction((tx) =>
+      redeemSignInLink(tx, link, language, now),
+    );
+    const { email } = signedIn.profile;
+    await limits.wrongPasswordsByEmail.reset(email);
+    await limits.wrongPasswordsByEmailAndAddress.reset(`${email} ${address}`);
     return signedIn;
   },
 
-  confirmEmail: ({ code }, { transaction, now }) =>
-    transaction(async (tx) => {
-      const email = await spendCode(tx, 'confirm', code, now);
-      const account = email && (await findAccount(tx, email));
-      if (!account) throw deadLink();
-      await changeProfile(tx, account.id, { emailConfirmed: true });
-    }),
+  async confirmEmail({ code }, { backend, transaction, now }) {
+    const mailId = await transaction((tx) => confirmAddress(tx, code, now));
+    if (mailId) await hurryMail(backend, mailId);
+  },
 
-  async resendConfirmation(_, { backend, db, caller }) {
-    const { email, emailConfirmed } = await readAccount(db, caller.id);
-    if (!email || emailConfirmed) return;
-    await backend.limits.linksByEmail.spend(email);
-    await mailLink(backend, 'confirm', email);
+  async resendConfirmation(_, { backend, db, caller, address, language }) {
+    const { linksByAddress, confirmationsByEmail } = backend.limits;
+    const account = await readAccount(db, caller.id);
+    const email = account.emailConfirmed ? account.pendingEmail : account.email;
+    if (!email) return;
+    const mail = {
+      kind: 'confirm',
+      address: email,
+      profileId: caller.id,
+      language: account.language ?? language,
+    } as const;
+    await linksByAddress.spendOn(address, () =>
+      confirmationsByEmail.spendOn(email, () => mailNow(backend, mail)),
+    );
+  },
+
+  async stopMail({ code }, { db, now }) {
+    const { profileId } = await readCode(db, 'unsubscribe', code, now);
+    if (profileId) await changeProfile(db, profileId, { notifyByEmail: false });
   },
 } satisfies Partial<Routes>;

@@ -1,37 +1,79 @@
 import { notFound } from '@barbershop/core/refusal';
-import { findPhoto, replacePhoto } from '../models/photos';
-import { readProfile } from '../models/profiles';
-import { profiles, shops } from '../models/schema';
-import type { Caller } from '../models/sessions';
-import { readShop } from '../models/shops';
+import { lockAccount, readProfile } from '../models/accounts/profiles';
+import type { Caller } from '../models/accounts/sessions';
+import { once } from '../models/receipts';
+import { profiles, shops, staff } from '../models/schema';
+import {
+  addToGallery,
+  dropFromGallery,
+  findPhoto,
+  type PhotoSizes,
+  replacePhoto,
+} from '../models/shops/photos';
+import { readShop } from '../models/shops/shops';
+import { memberOf, readStaff } from '../models/team/staff';
+import { takeTurn } from '../operations/turn';
 import { preparePhoto } from '../services/photos';
 import type { Context, Routes } from './route';
 
-async function storePhoto(
-  { backend, caller, transaction }: Context<Caller>,
-  table: typeof profiles | typeof shops,
-  id: string,
-  base64: string | null,
-): Promise<void> {
+async function preparedUpload(
+  { backend, caller }: Context<Caller>,
+  base64: string,
+): Promise<PhotoSizes> {
   await backend.limits.photosByUser.spend(caller.id);
-  const photo = base64 === null ? null : await preparePhoto(base64);
-  await transaction((tx) => replacePhoto(tx, table, id, photo));
+  return preparePhoto(base64);
 }
 
 export const photoRoutes = {
   async setProfilePhoto({ base64 }, context) {
-    await storePhoto(context, profiles, context.caller.id, base64);
-    return readProfile(context.db, context.caller.id);
+    const { db, transaction, caller } = context;
+    const photo =
+      base64 === null ? null : await preparedUpload(context, base64);
+    await transaction(async (tx) =>
+      replacePhoto(tx, profiles, (await lockAccount(tx, caller.id)).id, photo),
+    );
+    return readProfile(db, caller);
   },
 
   async setShopPhoto({ shopId, base64 }, context) {
-    await storePhoto(context, shops, shopId, base64);
+    const photo =
+      base64 === null ? null : await preparedUpload(context, base64);
+    await takeTurn(context, shopId, ({ tx }) =>
+      replacePhoto(tx, shops, shopId, photo),
+    );
+    return readShop(context.db, context, shopId);
+  },
+
+  async setStaffPhoto({ staffId, base64 }, context) {
+    const { db, caller } = context;
+    await readStaff(db, caller.shopId, staffId);
+    const photo =
+      base64 === null ? null : await preparedUpload(context, base64);
+    await takeTurn(context, caller.shopId, ({ tx }) =>
+      replacePhoto(tx, staff, staffId, photo),
+    );
+    return memberOf(await readStaff(db, caller.shopId, staffId));
+  },
+
+  async addGalleryPhoto(input, context) {
+    const { shopId, base64 } = input;
+    const photo = await preparedUpload(context, base64);
+    await takeTurn(context, shopId, ({ tx }) =>
+      once(tx, context, input, () => addToGallery(tx, shopId, photo)),
+    );
+    return readShop(context.db, context, shopId);
+  },
+
+  async dropGalleryPhoto({ shopId, photoId }, context) {
+    await takeTurn(context, shopId, ({ tx }) =>
+      dropFromGallery(tx, shopId, photoId),
+    );
     return readShop(context.db, context, shopId);
   },
 
   async readPhoto({ photoId, size }, { db }) {
     const bytes = await findPhoto(db, photoId, size);
     if (!bytes) throw notFound('Photo');
-    return { contentType: 'image/jpeg', bytes };
+    return { contentType: 'image/jpeg', immutable: true, bytes };
   },
 } satisfies Partial<Routes>;

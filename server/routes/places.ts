@@ -1,33 +1,34 @@
+import { phrase } from '@barbershop/core/language/phrase';
 import { invalid } from '@barbershop/core/refusal';
-import { roadsIn, streetsWithTerms } from '../models/streets';
+import { wholeList } from '../models/paging';
 import { baseMapOf } from '../services/gazetteer/base-map';
 import { geocode } from '../services/gazetteer/geocoder';
+import { importedInto } from '../services/gazetteer/imported';
 import { surroundingsOf } from '../services/gazetteer/surroundings';
 import type { Routes } from './route';
 
 export const placeRoutes = {
-  async findPlaces({ q, lat, lng }, { db }) {
+  async findPlaces({ q, lat, lng, country }, { db }) {
     const near =
       lat === undefined || lng === undefined ? undefined : { lat, lng };
     if (!near && (lat ?? lng) !== undefined) {
       throw invalid({
-        [lat === undefined ? 'lat' : 'lng']:
+        [lat === undefined ? 'lat' : 'lng']: phrase(
           'Give both latitude and longitude, or neither',
+        ),
       });
     }
-    const items = await geocode(q, near, (query, around) =>
-      streetsWithTerms(db, query, around),
-    );
-    return { items, next: null };
+    return wholeList(await geocode(q, { near, country }, importedInto(db)));
   },
 
-  readSurroundings: ({ lat, lng }) => surroundingsOf(lat, lng),
+  readSurroundings: ({ lat, lng, country }) =>
+    surroundingsOf(lat, lng, country),
 
   async readBaseMap(view, { db }) {
     if (view.north < view.south)
-      throw invalid({ north: 'North must not be less than south' });
+      throw invalid({ north: phrase('North must not be less than south') });
     if (view.east < view.west)
-      throw invalid({ east: 'East must not be less than west' });
-    return baseMapOf(view, (box, classes) => roadsIn(db, box, classes));
+      throw invalid({ east: phrase('East must not be less than west') });
+    return baseMapOf(view, importedInto(db));
   },
 } satisfies Partial<Routes>;

@@ -1,89 +1,42 @@
-import type { Shop } from '@barbershop/core/contract/shops';
-import { LIMITS } from '@barbershop/core/limits';
-import {
-  balanceTooLarge,
-  pointsInWords,
-  rewardsReady,
-} from '@barbershop/core/points';
-import { readCustomers } from '../models/customers';
-import type { Db } from '../models/database';
+import { rewardsReady } from '@barbershop/core/points';
+import { dateIn, instantAt } from '@barbershop/core/zone';
+import { sql } from 'drizzle-orm';
+import { sumRewardsGiven } from '../models/book/takings';
+import { readCustomers } from '../models/customers/customers';
 import {
   groupsOf,
   readMonths,
   readProgram,
   readTotals,
-} from '../models/points-overview';
-import {
-  losesReward,
-  postGains,
-  readHoldings,
-  tellHolders,
-  type Holding,
-  type ThresholdChange,
-} from '../models/points-threshold';
-import { adjustedNews, rewardReadyNews } from '../services/points-notices';
+} from '../models/points/overview';
+import { countFriendsBrought } from '../models/points/referrals';
+import { findUndoableChange } from '../models/points/threshold';
+import { once } from '../models/receipts';
+import { readShop } from '../models/shops/shops';
+import { changeThreshold, planThreshold } from '../operations/points/threshold';
+import { rehearsal, takeTurn } from '../operations/turn';
 import type { Routes } from './route';
-
-async function keepEveryonesProgress(
-  tx: Db,
-  shop: Shop,
-  change: ThresholdChange,
-  now: Date,
-): Promise<void> {
-  const holdings = await readHoldings(tx, change);
-  if (holdings.some(({ balance, gain }) => balance + gain > LIMITS.balance))
-    throw balanceTooLarge();
-  const note = `Progress kept: a reward now takes ${pointsInWords(change.to)}`;
-  await postGains(tx, shop.id, holdings, note, now);
-  const news = holdings.map(({ balance, gain }) => ({
-    balance: balance + gain,
-    ...adjustedNews(gain, note, balance + gain, shop),
-  }));
-  await tellHolders(tx, shop.id, news, now);
-}
-
-async function announceNewRewards(
-  tx: Db,
-  shop: Shop,
-  change: ThresholdChange,
-  now: Date,
-): Promise<void> {
-  const { from, to } = change;
-  const cause = `A reward now takes ${pointsInWords(to)}`;
-  const news = (await readHoldings(tx, change))
-    .filter(
-      ({ balance }) => rewardsReady(balance, to) > rewardsReady(balance, from),
-    )
-    .map(({ balance }) => ({ balance, ...rewardReadyNews(cause, shop) }));
-  await tellHolders(tx, shop.id, news, now);
-}
-
-/** What a changed threshold does to customers, in the transaction that changed it. */
-export async function applyThreshold(
-  tx: Db,
-  edit: { before: Shop; after: Shop; keepProgress: boolean | undefined },
-  now: Date,
-): Promise<void> {
-  const { before, after, keepProgress } = edit;
-  const from = before.pointsRewardThreshold;
-  const to = after.pointsRewardThreshold;
-  const change = { shopId: after.id, from, to };
-  if (to < from) await announceNewRewards(tx, after, change, now);
-  if (to > from && keepProgress)
-    await keepEveryonesProgress(tx, after, change, now);
-}
 
 export const pointsProgramRoutes = {
   async readPointsOverview({ shopId }, { db, now }) {
     const program = await readProgram(db, shopId);
-    const { ready, close, lapsed, ...totals } = await readTotals(
+    const { ready, close, due, lapsed, ...totals } = await readTotals(
       db,
       program,
       now,
     );
+    const monthStart = instantAt(
+      program.timeZone,
+      `${dateIn(program.timeZone, now.getTime()).slice(0, 8)}01`,
+      0,
+    );
+    const last = await findUndoableChange(db, shopId, now);
     return {
       ...totals,
-      groups: { ready, close, lapsed },
+      rewardsCostCents: await sumRewardsGiven(db, shopId, new Date(monthStart)),
+      friendsBrought: await countFriendsBrought(db, shopId),
+      lastChange: last ? { from: last.from, to: last.to } : null,
+      groups: { ready, close, due, lapsed },
       months: await readMonths(db, program, now),
     };
   },
@@ -93,17 +46,47 @@ export const pointsProgramRoutes = {
     return readCustomers(db, shopId, groups[group], page);
   },
 
-  async previewThreshold({ shopId, threshold, ...page }, { db }) {
-    const program = await readProgram(db, shopId);
-    const change = { shopId, from: program.threshold, to: threshold };
-    const holdings = await readHoldings(db, change);
-    const total = (of: (holding: Holding) => number): number =>
-      holdings.reduce((sum, holding) => sum + of(holding), 0);
+  async previewThreshold({ shopId, threshold, undoLast, ...page }, context) {
+    const turn = await rehearsal(context, shopId);
+    const plan = await planThreshold(turn, {
+      to: threshold,
+      undoLast: undoLast === 'true',
+    });
+    const holders = plan.holders
+      .filter(({ listed }) => listed)
+      .map(({ customerId, balance, loss, gain }) => ({
+        customerId,
+        gain,
+        before: rewardsReady(balance, turn.shop.pointsRewardThreshold),
+        after: rewardsReady(balance - loss, threshold),
+        kept: rewardsReady(balance - loss + gain, threshold),
+      }));
+    const total = (field: 'gain' | 'before' | 'after' | 'kept'): number =>
+      holders.reduce((sum, holder) => sum + holder[field], 0);
+    const losers = holders
+      .filter(({ before, after }) => after < before)
+      .map(({ customerId }) => customerId);
     return {
-      ...(await readCustomers(db, shopId, losesReward(change), page)),
-      losing: total(({ losing }) => losing),
-      holders: total(({ customers }) => customers),
-      pointsAdded: total(({ customers, gain }) => customers * gain),
+      ...(await readCustomers(
+        context.db,
+        shopId,
+        sql`customer_id = any(${sql.param(losers)}::uuid[])`,
+        page,
+      )),
+      losing: losers.length,
+      holders: holders.length,
+      pointsAdded: total('gain'),
+      rewardsBefore: total('before'),
+      rewardsAfter: total('after'),
+      rewardsKeepingProgress: total('kept'),
     };
   },
+
+  undoThreshold: (input, context) =>
+    takeTurn(context, input.shopId, async (turn) => {
+      await once(turn.tx, context, input, () =>
+        changeThreshold(turn, { undoLast: true }),
+      );
+      return readShop(turn.tx, context, input.shopId);
+    }),
 } satisfies Partial<Routes>;

@@ -1,78 +1,86 @@
 import type { Posted } from '@barbershop/core/contract/points';
-import { adjustmentRefusal, redemptionRefusal } from '@barbershop/core/points';
+import { adjustmentRefusal } from '@barbershop/core/points';
 import { notFound } from '@barbershop/core/refusal';
-import type { Link } from '../models/customers';
+import type { Link } from '../models/customers/customers';
 import { wholeList } from '../models/paging';
-import { readEntries, readRedemption, type NewEntry } from '../models/points';
 import {
   findCardAsBarber,
   findCardAsCustomer,
   readCardsOf,
-} from '../models/points-cards';
+} from '../models/points/cards';
+import { readEntries, readRedemption } from '../models/points/ledger';
 import { once } from '../models/receipts';
-import type { Turn } from './appointment-changes';
-import { withCustomer } from './customers';
-import { enterInLedger } from './points-award';
+import {
+  enterInLedger,
+  giveBack,
+  type Purse,
+  redeem,
+} from '../operations/points/ledger';
+import { type Turn, withCustomer } from '../operations/turn';
+import { wordedEntry } from '../services/notices/points-words';
+import { inLanguage } from '../services/speakers';
 import type { Context, Routes } from './route';
 
-/** Posts the entry that `decide` makes of the current balance, once however often it is sent. */
+/** Runs `post` on the customer's current balance, once however often the call is sent. */
 function postOnce(
   context: Context,
   input: Link & { id?: string | undefined },
-  decide: (turn: Turn, balance: number) => NewEntry | Promise<NewEntry>,
+  post: (turn: Turn, purse: Purse) => Promise<string>,
 ): Promise<Posted> {
   return withCustomer(context, input, (turn, { id, balance }) =>
-    once(turn.tx, context, input, async () =>
-      enterInLedger(
-        turn,
-        { customerId: id, balance },
-        await decide(turn, balance),
-      ),
-    ),
+    once(turn.tx, context, input, async () => {
+      const purse = { customerId: id, balance };
+      const transactionId = await post(turn, purse);
+      return { balance: purse.balance, transactionId };
+    }),
   );
 }
 
 export const pointsRoutes = {
-  listPointsCards: async (_, { db, caller }) =>
-    wholeList(await readCardsOf(db, { customerId: caller.id })),
+  listPointsCards: async (_, { db, caller, now }) =>
+    wholeList(await readCardsOf(db, { customerId: caller.id, now })),
 
-  async readLedger({ shopId, customerId, ...page }, { db, caller }) {
+  async readLedger(
+    { shopId, customerId, ...page },
+    { db, caller, language, now },
+  ) {
     const link = { shopId, customerId };
     const isBarber = caller.shopId === shopId;
     const isCustomer = caller.role === 'customer' && caller.id === customerId;
     if (!isBarber && !isCustomer) throw notFound('Points card');
     const findCard = isBarber ? findCardAsBarber : findCardAsCustomer;
-    const [card] = await findCard(db, link);
+    const [card] = await findCard(db, { ...link, now });
     if (!card) throw notFound('Points card');
-    return { ...card, ...(await readEntries(db, link, page)) };
+    const { items, next } = await readEntries(db, link, page);
+    return {
+      ...card,
+      items: inLanguage(language, () => items.map(wordedEntry)),
+      next,
+    };
   },
 
   redeemReward: (input, context) =>
-    postOnce(context, input, ({ shop }, balance) => {
-      const refusal = redemptionRefusal(balance, shop.pointsRewardThreshold);
-      if (refusal) throw refusal;
-      return {
-        reason: 'redeem',
-        delta: -shop.pointsRewardThreshold,
-        note: shop.rewardDescription,
-      };
-    }),
+    postOnce(context, input, (turn, purse) =>
+      redeem(turn, purse, input.expectedThreshold),
+    ),
 
   adjustPoints: (input, context) =>
-    postOnce(context, input, (_, balance) => {
-      const refusal = adjustmentRefusal(balance, input.delta);
+    postOnce(context, input, (turn, purse) => {
+      const refusal = adjustmentRefusal(purse.balance, input.delta);
       if (refusal) throw refusal;
-      return { reason: 'adjust', delta: input.delta, note: input.note };
+      return enterInLedger(turn, purse, {
+        reason: 'adjust',
+        delta: input.delta,
+        note: input.note,
+      });
     }),
 
   undoRedemption: (input, context) =>
-    postOnce(context, input, async ({ tx }) => {
-      const { delta } = await readRedemption(tx, input, input.transactionId);
-      return {
-        reason: 'adjust',
-        delta: -delta,
-        note: 'Redemption undone',
-        undoesId: input.transactionId,
-      };
-    }),
+    postOnce(context, input, async (turn, purse) =>
+      giveBack(
+        turn,
+        purse,
+        await readRedemption(turn.tx, input, input.transactionId),
+      ),
+    ),
 } satisfies Partial<Routes>;

@@ -1,14 +1,25 @@
+import { phrase } from '@barbershop/core/language/phrase';
 import { conflict, invalid } from '@barbershop/core/refusal';
-import { changeProfile, claimRole, readProfile } from '../models/profiles';
+import { readAccount } from '../models/accounts/credentials';
+import {
+  changeProfile,
+  claimRole,
+  readProfile,
+} from '../models/accounts/profiles';
+import { deleteAccount } from '../operations/accounts/deletion';
+import { gatherOwnData } from '../operations/accounts/own-data';
+import { eraseGuest } from '../operations/customers/guests';
+import { takeTurn } from '../operations/turn';
+import { dropMailTo } from '../services/mail/transport';
 import type { Routes } from './route';
 
 export const profileRoutes = {
-  readProfile: (_, { db, caller }) => readProfile(db, caller.id),
+  readProfile: (_, { db, caller }) => readProfile(db, caller),
 
   editProfile: (changes, { transaction, caller }) =>
     transaction(async (tx) => {
       await changeProfile(tx, caller.id, changes);
-      return readProfile(tx, caller.id);
+      return readProfile(tx, caller);
     }),
 
   chooseRole: ({ role, fullName }, { transaction, caller }) =>
@@ -16,12 +27,30 @@ export const profileRoutes = {
       if ((await claimRole(tx, caller.id, role)) !== role) {
         throw conflict(
           'role_already_chosen',
-          'Your role is already chosen. Only support can change it',
+          phrase('Your role is already chosen. Only support can change it'),
         );
       }
       await changeProfile(tx, caller.id, { fullName });
-      const profile = await readProfile(tx, caller.id);
-      if (!profile.fullName) throw invalid({ fullName: 'Name is required' });
+      const profile = await readProfile(tx, caller);
+      if (!profile.fullName)
+        throw invalid({
+          fullName: phrase('{field} is required', { field: phrase('Name') }),
+        });
       return profile;
     }),
+
+  exportOwnData: (_, context) =>
+    gatherOwnData(context.db, context, context.language),
+
+  async deleteAccount(_, context) {
+    const { backend, db, transaction, caller, now } = context;
+    if (caller.guestOf)
+      return takeTurn(context, caller.guestOf, (turn) =>
+        eraseGuest(turn, caller.id),
+      );
+    const { email, pendingEmail } = await readAccount(db, caller.id);
+    await transaction((tx) => deleteAccount(tx, caller.id, now));
+    for (const address of [email, pendingEmail])
+      if (address) await dropMailTo(backend.settings, address);
+  },
 } satisfies Partial<Routes>;

@@ -5,13 +5,19 @@ import type {
   OutputOf,
 } from '@barbershop/core/contract';
 import type { Access } from '@barbershop/core/contract/call';
+import type { Language } from '@barbershop/core/language/languages';
 import type { Role } from '@barbershop/core/status';
 import type { Backend } from '../backend';
 import type { Database, Db } from '../models/database';
-import type { Caller } from '../models/sessions';
+import type { Caller } from '../models/accounts/sessions';
 
 export interface Member extends Caller {
   role: Role;
+}
+
+export interface TeamMember extends Member {
+  shopId: string;
+  staffId: string;
 }
 
 export interface Context<Who = Member> {
@@ -22,6 +28,8 @@ export interface Context<Who = Member> {
   caller: Who;
   /** The caller's network address, for rate limits only. */
   address: string;
+  /** The request's, from Accept-Language. */
+  language: Language;
   now: Date;
   /** Makes a signal that fires when the caller hangs up. */
   hangUp?: (() => AbortSignal) | undefined;
@@ -29,9 +37,13 @@ export interface Context<Who = Member> {
 
 type CallerFor<Who extends Access> = Who extends 'public'
   ? null
-  : Who extends 'account'
-    ? Caller
-    : Member;
+  : Who extends 'anyone'
+    ? Caller | null
+    : Who extends 'account'
+      ? Caller
+      : Who extends 'staff' | 'owner'
+        ? TeamMember
+        : Member;
 
 export type Route<Name extends CallName> = (
   input: CleanInputOf<Name>,

@@ -1,3 +1,5 @@
+import type { Service } from '@barbershop/core/contract/services';
+import { phrase } from '@barbershop/core/language/phrase';
 import { LIMITS } from '@barbershop/core/limits';
 import { conflict, notFound } from '@barbershop/core/refusal';
 import type { Db } from '../models/database';
@@ -8,58 +10,74 @@ import {
   deleteUnusedService,
   insertService,
   listServices,
-  lockShopOfService,
+  orderServices,
   readService,
-} from '../models/services';
-import { assertOpenTo, lockShop } from '../models/shops';
-import type { Member, Routes } from './route';
+} from '../models/shops/services';
+import { assertOpenTo } from '../models/shops/shops';
+import { takeTurn } from '../operations/turn';
+import type { Context, Routes, TeamMember } from './route';
 
-async function lockOwnService(
-  tx: Db,
-  caller: Member,
+function withService<Result>(
+  context: Context<TeamMember>,
   serviceId: string,
-): Promise<void> {
-  const shop = await lockShopOfService(tx, serviceId, caller.id);
-  if (shop.id !== caller.shopId) throw notFound('Service');
+  work: (tx: Db, service: Service) => Promise<Result>,
+): Promise<Result> {
+  const { shopId } = context.caller;
+  return takeTurn(context, shopId, async ({ tx }) =>
+    work(tx, await readService(tx, shopId, serviceId)),
+  );
 }
 
 export const serviceRoutes = {
   async listServices({ shopId }, { db, caller }) {
-    await assertOpenTo(db, caller.id, shopId);
+    await assertOpenTo(db, caller?.id ?? null, shopId);
     const services = await listServices(db, shopId);
     return wholeList(
-      services.filter(({ active }) => active || caller.shopId === shopId),
+      services.filter(({ active }) => active || caller?.shopId === shopId),
     );
   },
 
   offerService: (input, context) =>
-    context.transaction(async (tx) => {
-      await lockShop(tx, input.shopId);
+    takeTurn(context, input.shopId, async ({ tx }) => {
       const { id } = await once(tx, context, input, async () => {
         if (
           (await listServices(tx, input.shopId)).length >=
           LIMITS.servicesPerShop
-        ) {
+        )
           throw conflict(
             'too_many_services',
-            `A shop can have at most ${LIMITS.servicesPerShop} services`,
+            phrase('A shop can have at most {most} services', {
+              most: LIMITS.servicesPerShop,
+            }),
           );
-        }
         return insertService(tx, { ...input, id: undefined });
       });
-      return readService(tx, id);
+      return readService(tx, input.shopId, id);
     }),
 
-  editService: ({ serviceId, ...changes }, { transaction, caller }) =>
-    transaction(async (tx) => {
-      await lockOwnService(tx, caller, serviceId);
-      return changeService(tx, serviceId, changes);
+  editService: ({ serviceId, ...changes }, context) =>
+    withService(context, serviceId, (tx) =>
+      changeService(tx, serviceId, changes),
+    ),
+
+  placeService: ({ serviceId, beforeServiceId }, context) =>
+    withService(context, serviceId, async (tx, { shopId }) => {
+      const others = (await listServices(tx, shopId))
+        .map(({ id }) => id)
+        .filter((id) => id !== serviceId);
+      const place = beforeServiceId
+        ? others.indexOf(beforeServiceId)
+        : others.length;
+      if (place < 0) throw notFound('Service');
+      await orderServices(tx, shopId, others.toSpliced(place, 0, serviceId));
     }),
 
-  withdrawService: ({ serviceId }, { transaction, caller }) =>
-    transaction(async (tx) => {
-      await lockOwnService(tx, caller, serviceId);
-      const service = await changeService(tx, serviceId, { active: false });
-      return { ...service, deleted: await deleteUnusedService(tx, serviceId) };
-    }),
+  withdrawService: (input, context) =>
+    takeTurn(context, context.caller.shopId, ({ tx, shop }) =>
+      once(tx, context, input, async () => {
+        const { id } = await readService(tx, shop.id, input.serviceId);
+        const service = await changeService(tx, id, { active: false });
+        return { ...service, deleted: await deleteUnusedService(tx, service) };
+      }),
+    ),
 } satisfies Partial<Routes>;

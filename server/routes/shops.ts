@@ -1,51 +1,60 @@
-import { invalid, Refusal } from '@barbershop/core/refusal';
-import { nextSummaryTime } from '@barbershop/core/reminders';
+import { phrase, worded } from '@barbershop/core/language/phrase';
 import { knownZone } from '@barbershop/core/zone';
-import { changeLink, linkCustomer } from '../models/customers';
+import { lockAccount } from '../models/accounts/profiles';
+import { changeLink, linkCustomer } from '../models/customers/links';
 import { wholeList } from '../models/paging';
+import { once } from '../models/receipts';
 import {
   assertOpenTo,
-  changeShop,
   insertShop,
-  lockShop,
   readFollowedShops,
   readShop,
+  readShopBySlug,
   searchShops,
-} from '../models/shops';
+} from '../models/shops/shops';
+import {
+  assertRegion,
+  editShop,
+  zoneSettings,
+} from '../operations/shops/settings';
+import { takeTurn } from '../operations/turn';
 import { surroundingsOf } from '../services/gazetteer/surroundings';
-import { applyThreshold } from './points-program';
+import { inLanguage } from '../services/speakers';
 import type { Routes } from './route';
-
-const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
-
-function zoneSettings(
-  typed: string,
-  now: Date,
-): { timeZone: string; nextSummaryAt: Date } {
-  const timeZone = knownZone(typed.replaceAll(' ', '_'));
-  if (!timeZone)
-    throw invalid({ timeZone: 'Enter a time zone such as America/New_York' });
-  return { timeZone, nextSummaryAt: nextSummaryTime(timeZone, now) };
-}
-
-function assertCurrency(code: string | undefined): void {
-  if (code && !CURRENCIES.has(code))
-    throw invalid({ currency: `${code} is not a known currency` });
-}
 
 export const shopRoutes = {
   async openShop(details, context) {
-    const { db, caller, now } = context;
-    assertCurrency(details.currency);
-    const region = await surroundingsOf(details.lat, details.lng);
-    const id = await insertShop(db, {
-      ...details,
-      ...zoneSettings(details.timeZone ?? region.timeZone, now),
-      currency: details.currency ?? region.currency,
-      ownerId: caller.id,
-      createdAt: now,
-    });
-    return readShop(db, context, id);
+    const { db, transaction, caller, language, now } = context;
+    assertRegion(details);
+    const region = await surroundingsOf(
+      details.lat,
+      details.lng,
+      details.country,
+    );
+    const { id } = await transaction((tx) =>
+      once(tx, context, details, async () => ({
+        id: await insertShop(tx, {
+          rewardDescription: inLanguage(language, () =>
+            worded(phrase('Loyalty reward')),
+          ),
+          ...details,
+          ...zoneSettings(
+            details.timeZone ?? knownZone(region.timeZone) ?? 'UTC',
+            now,
+          ),
+          id: undefined,
+          country: details.country ?? region.country ?? undefined,
+          currency: details.currency ?? region.currency,
+          ownerId: (await lockAccount(tx, caller.id)).id,
+          createdAt: now,
+        }),
+      })),
+    );
+    return readShop(
+      db,
+      { ...context, caller: { ...caller, shopId: id, staffId: id } },
+      id,
+    );
   },
 
   searchShops: ({ q, ...page }, context) =>
@@ -61,37 +70,27 @@ export const shopRoutes = {
 
   readShop: ({ shopId }, context) => readShop(context.db, context, shopId),
 
-  editShop: ({ shopId, timeZone, keepProgress, ...changes }, context) =>
-    context.transaction(async (tx) => {
-      assertCurrency(changes.currency);
-      await lockShop(tx, shopId);
-      const before = await readShop(tx, context, shopId);
-      if (
-        before.currencyLocked &&
-        (changes.currency ?? before.currency) !== before.currency
-      ) {
-        const message =
-          'The currency cannot change after the first appointment';
-        throw new Refusal(409, 'currency_locked', message, {
-          currency: message,
-        });
-      }
-      const { lat = before.lat, lng = before.lng } = changes;
-      const pinMoved = lat !== before.lat || lng !== before.lng;
-      await changeShop(tx, shopId, {
-        approximate: before.approximate && !pinMoved,
-        ...changes,
-        ...(timeZone && zoneSettings(timeZone, context.now)),
-      });
-      const after = await readShop(tx, context, shopId);
-      await applyThreshold(tx, { before, after, keepProgress }, context.now);
-      return after;
+  readPublicShop: ({ slug }, context) =>
+    readShopBySlug(context.db, context, slug),
+
+  editShop: (edit, context) =>
+    takeTurn(context, edit.shopId, async (turn) => {
+      await once(turn.tx, context, edit, async () =>
+        editShop(turn, await readShop(turn.tx, context, edit.shopId), edit),
+      );
+      return readShop(turn.tx, context, edit.shopId);
     }),
 
-  async followShop({ shopId }, { db, caller, now }) {
-    await assertOpenTo(db, caller.id, shopId);
-    await linkCustomer(db, { shopId, customerId: caller.id }, 'follow', now);
-  },
+  followShop: ({ shopId }, context) =>
+    takeTurn(context, shopId, async ({ tx, now }) => {
+      await assertOpenTo(tx, context.caller.id, shopId);
+      await linkCustomer(
+        tx,
+        { shopId, customerId: context.caller.id },
+        'follow',
+        now,
+      );
+    }),
 
   async unfollowShop({ shopId }, { db, caller }) {
     await assertOpenTo(db, caller.id, shopId);

@@ -1,27 +1,26 @@
-import { DAY_MS, MINUTE_MS } from '@barbershop/core/calendar-date';
+import { dateAfter, DAY_MS, MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Listing, ShopPin } from '@barbershop/core/contract/discovery';
+import { BOOKING_WINDOW_DAYS } from '@barbershop/core/contract/slots';
+import { phrase } from '@barbershop/core/language/phrase';
 import {
   dateMeant,
   isOpenNow,
-  nextFree,
   type NextFree,
+  nextFree,
 } from '@barbershop/core/next-free';
-import {
-  BOOKING_WINDOW_DAYS,
-  reachOf,
-  type Reach,
-} from '@barbershop/core/slots';
-import { instantAt, offsetAt } from '@barbershop/core/zone';
+import { invalid, rangeRunsBackwards } from '@barbershop/core/refusal';
+import { type Reach, reachOf } from '@barbershop/core/slots';
+import { dateIn, instantAt, offsetAt } from '@barbershop/core/zone';
 import type { Db } from '../models/database';
 import {
+  type Candidate,
   readCandidates,
   readSchedules,
   readZonesIn,
-  type Candidate,
-} from '../models/discovery';
-import type { Wanted, ZoneDay } from '../models/listing-filters';
-import type { NearbyKey } from '../models/nearby';
-import { photoUrlOf } from '../models/photos';
+} from '../models/discovery/discovery';
+import type { Wanted, ZoneDay } from '../models/discovery/listing-filters';
+import type { NearbyKey } from '../models/discovery/nearby';
+import { photoUrlOf } from '../models/shops/photos';
 
 export interface Found {
   shop: Candidate;
@@ -32,6 +31,8 @@ export interface Found {
 /** Most shops have a free time this soon, so their later appointments are never read. */
 const FIRST_LOOK_MS = 3 * DAY_MS;
 const WHOLE_WINDOW_MS = (BOOKING_WINDOW_DAYS + 1) * DAY_MS;
+
+const TIMES_ON_A_CARD = 3;
 
 export function keyOf({ shop }: Pick<Found, 'shop'>): NearbyKey {
   return [shop.distanceKm, shop.searchName, shop.id];
@@ -50,8 +51,12 @@ async function findAnyDay(
   const shops = await readCandidates(db, wanted, after, limit, { start, end });
   const found = shops.map((shop): Found => {
     const reach = reachOf('customer', shop.timeZone, now);
-    const next = nextFree(shop, shop.offers.slice(0, 1), reach);
-    return { shop, reach, next: next && next.slot.end <= end ? next : null };
+    const lastRead = dateAfter(dateIn(shop.timeZone, end), -1);
+    return {
+      shop,
+      reach,
+      next: nextFree(shop, shop.offers, reach, [reach.today, lastRead]),
+    };
   });
 
   const unsure = found.filter(({ next }) => !next);
@@ -119,7 +124,10 @@ async function findOnDay(
     for (const shop of shops) {
       const reach = reachOf('customer', shop.timeZone, now);
       const date = dateMeant(wanted.freeOn, reach);
-      const next = nextFree(shop, shop.offers, reach, [date, date]);
+      const next = nextFree(shop, shop.offers, reach, [date, date], {
+        fromTime: wanted.freeFrom,
+        toTime: wanted.freeTo,
+      });
       if (next && found.push({ shop, reach, next }) === limit) return found;
       from = keyOf({ shop });
     }
@@ -135,7 +143,13 @@ export function findShops(
   limit: number,
   now: Date,
 ): Promise<Found[]> {
-  const { freeOn } = wanted;
+  const { freeOn, freeFrom, freeTo } = wanted;
+  if (!freeOn && (freeFrom ?? freeTo))
+    throw invalid({
+      freeOn: phrase('Choose a day to go with the time of day'),
+    });
+  if (freeFrom && freeTo && freeTo < freeFrom)
+    throw rangeRunsBackwards('freeTo');
   return freeOn
     ? findOnDay(db, { ...wanted, freeOn }, after, limit, now)
     : findAnyDay(db, wanted, after, limit, now);
@@ -155,6 +169,10 @@ export function pinOf({ shop }: Found): ShopPin {
 
 export function listingOf(found: Found, now: Date): Listing {
   const { shop, reach, next } = found;
+  const times =
+    next?.slots
+      .slice(0, TIMES_ON_A_CARD)
+      .map(({ start }) => new Date(start).toISOString()) ?? [];
   return Object.assign(pinOf(found), {
     barberName: shop.barberName,
     photoUrl: photoUrlOf(shop.photoId ?? null),
@@ -164,8 +182,12 @@ export function listingOf(found: Found, now: Date): Listing {
     rewardDescription: shop.rewardDescription,
     distanceKm: shop.distanceKm,
     openNow: isOpenNow(shop, reach, now),
-    nextFreeAt: next && new Date(next.slot.start).toISOString(),
+    nextFreeAt: times[0] ?? null,
+    nextFreeTimes: times,
     nextFreeService: next && next.service,
-    shopOffsetMin: offsetAt(shop.timeZone, next?.slot.start ?? now.getTime()),
+    shopOffsetMin: offsetAt(
+      shop.timeZone,
+      next?.slots[0].start ?? now.getTime(),
+    ),
   });
 }

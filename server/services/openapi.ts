@@ -16,11 +16,13 @@ import manifest from '../../package.json' with { type: 'json' };
 
 const WHO_MAY_CALL: Record<Access, string> = {
   public: 'No token needed.',
+  anyone: 'No token needed; with one, also what is open only to its holder.',
   account: 'For anyone signed in.',
   member: 'For barbers and customers.',
   barber: 'For barbers.',
   customer: 'For customers.',
-  owner: "For the shop's own barber.",
+  staff: "For the shop's team.",
+  owner: "For the shop's owner.",
 };
 
 const errorBody = z
@@ -44,7 +46,7 @@ function answersOf({ output }: Call): ZodOpenApiOperationObject['responses'] {
   return {
     200: {
       description: 'Done',
-      ...(output === file ? { content: { 'image/jpeg': {} } } : asJson(output)),
+      ...(output === file ? { content: { '*/*': {} } } : asJson(output)),
     },
   };
 }
@@ -58,15 +60,25 @@ function operationOf(name: string, call: Call): ZodOpenApiOperationObject {
   return {
     operationId: name,
     summary: call.summary,
-    description: WHO_MAY_CALL[call.access],
-    security: call.access === 'public' ? [] : [{ bearer: [] }],
+    description:
+      WHO_MAY_CALL[call.access] +
+      (call.guests ? " A guest's private link may call it too." : ''),
+    security:
+      call.access === 'public'
+        ? []
+        : [{ bearer: [] }, ...(call.access === 'anyone' ? [{}] : [])],
     requestParams: {
       path: z.object(
         Object.fromEntries(fields.filter(([field]) => inPath.includes(field))),
       ),
       ...(!hasBody && { query: others }),
     },
-    ...(hasBody && { requestBody: asJson(others) }),
+    ...(hasBody && {
+      requestBody: {
+        ...asJson(others),
+        required: !others.safeParse({}).success,
+      },
+    }),
     responses: {
       ...answersOf(call),
       default: { description: 'Refused', ...asJson(errorBody) },

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { tooBusy } from '@barbershop/core/refusal';
 import { Piscina } from 'piscina';
 import { packageRoot } from '../paths';
 
@@ -13,13 +14,21 @@ const workers = new Piscina({
   execArgv: [],
 });
 
+/** About five seconds of work for each thread. */
+const MOST_WAITING = 50 * workers.maxThreads;
+
+async function run<Result>(name: string, task: unknown): Promise<Result> {
+  if (workers.queueSize >= MOST_WAITING) throw tooBusy();
+  return workers.run(task, { name });
+}
+
 export function hashPassword(password: string): Promise<string> {
-  return workers.run(password, { name: 'hash' });
+  return run('hash', password);
 }
 
 export function passwordMatches(
   password: string,
   hash: string | null,
 ): Promise<boolean> {
-  return workers.run({ password, hash }, { name: 'matches' });
+  return run('matches', { password, hash });
 }

@@ -1,7 +1,13 @@
+import { phrase } from '@barbershop/core/language/phrase';
 import { LIMITS, PHOTO_TOO_LARGE } from '@barbershop/core/limits';
-import { invalid, Refusal } from '@barbershop/core/refusal';
-import type { PhotoSizes } from '../models/photos';
+import { invalid, Refusal, tooBusy } from '@barbershop/core/refusal';
+import PQueue from 'p-queue';
+import type { PhotoSizes } from '../models/shops/photos';
 
+/** The largest photo takes some 300 MB to decode. */
+const decoder = new PQueue({ concurrency: 1 });
+
+const MOST_WAITING = 12;
 const THUMBNAIL_EDGE_PX = 240;
 const SIGNATURES = [
   Buffer.from('ffd8ff', 'hex'),
@@ -9,7 +15,9 @@ const SIGNATURES = [
 ];
 
 function unreadable(): Refusal {
-  return invalid({ base64: 'This photo is damaged and cannot be read' });
+  return invalid({
+    base64: phrase('This photo is damaged and cannot be read'),
+  });
 }
 
 /** Re-encodes an upload upright and small. No metadata survives, so neither does a GPS position. */
@@ -27,9 +35,11 @@ export async function preparePhoto(base64: string): Promise<PhotoSizes> {
       signature.equals(upload.subarray(0, signature.length)),
     )
   ) {
-    throw invalid({ base64: 'A photo must be a JPEG or a PNG' });
+    throw invalid({ base64: phrase('A photo must be a JPEG or a PNG') });
   }
 
+  // Those who hang up leave their photos in the queue.
+  if (decoder.size >= MOST_WAITING) throw tooBusy();
   const { default: sharp } = await import('sharp');
   // No upload comes twice, so a cache would only hold memory.
   sharp.cache(false);
@@ -43,17 +53,22 @@ export async function preparePhoto(base64: string): Promise<PhotoSizes> {
     .catch(() => Promise.reject(unreadable()));
   if (width * height > LIMITS.photoInputPixels) {
     throw invalid({
-      base64: `A photo can have at most ${LIMITS.photoInputPixels / 1e6} megapixels`,
+      base64: phrase('A photo can have at most {most} megapixels', {
+        most: LIMITS.photoInputPixels / 1e6,
+      }),
     });
   }
-  const full = await image
-    .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
+  const full = await decoder
+    .add(() =>
+      image
+        .resize(LIMITS.photoEdgePx, LIMITS.photoEdgePx, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 82 })
+        .toBuffer(),
+    )
     .catch(() => Promise.reject(unreadable()));
   const thumbnail = await sharp(full)
     .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX)

@@ -103,7 +103,7 @@ test('closing a day keeps its booking and offers no new slots', async () => {
 });
 
 describe('stranded appointments', () => {
-  test('each get the nearest free slot, no two the same', async () => {
+  test('each get the first later slot, no two the same', async () => {
     const { api, shopId } = await shopWithBookings(
       at(15, '09:00'),
       at(15, '09:30'),
@@ -112,9 +112,9 @@ describe('stranded appointments', () => {
     );
     const { items } = await api.previewHoursChange({ shopId, ...closeFriday });
     expect(items.map(({ proposed }) => proposed?.startAt)).toEqual([
-      at(14, '16:30'),
-      at(14, '16:00'),
       at(16, '09:30'),
+      at(16, '10:00'),
+      at(16, '10:30'),
     ]);
     expect((await api.readHours({ shopId })).exceptions).toEqual([]);
   });
@@ -129,7 +129,7 @@ describe('stranded appointments', () => {
       blocks: everyDay('09:00', '16:30'),
     });
     expect(earlier.items).toMatchObject([
-      { appointment: { id: ids[0] }, proposed: { startAt: at(15, '16:00') } },
+      { appointment: { id: ids[0] }, proposed: { startAt: at(16, '09:00') } },
     ]);
     expect(
       (await api.previewHoursChange({ shopId, ...closeFriday })).items,

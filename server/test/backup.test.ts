@@ -101,10 +101,10 @@ test('a table of many batches comes back whole', async () => {
   expect(await contentsOf(target)).toEqual(await contentsOf(database));
 });
 
-test('daily backups are made once a day and kept for a week', async () => {
+test('daily backups are made once a day and the newest 7 stay, whatever the clock does', async () => {
   const { signal } = new AbortController();
   const folder = pathOf('backups');
-  for (const day of [11, 12, 13, 19]) {
+  for (const day of [11, 12, 13, 14, 15, 16, 17, 19]) {
     world.setClock(at(day, '01:00'));
     await keepDailyBackups(world.backend, signal);
     writeFileSync(join(folder, 'by-hand.backup'), '');
@@ -115,10 +115,15 @@ test('daily backups are made once a day and kept for a week', async () => {
   expect(readFileSync(join(folder, 'daily-2027-01-19.backup'))).toEqual(
     morning,
   );
+  for (const instant of ['2028-01-19', at(20, '01:00')]) {
+    world.setClock(instant);
+    await keepDailyBackups(world.backend, signal);
+  }
   expect(readdirSync(folder).sort()).toEqual([
     'by-hand.backup',
-    'daily-2027-01-13.backup',
-    'daily-2027-01-19.backup',
+    ...[14, 15, 16, 17, 19, '20-dated-2028-01-19', 20].map(
+      (day) => `daily-2027-01-${day}.backup`,
+    ),
   ]);
 });
 

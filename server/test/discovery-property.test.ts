@@ -91,6 +91,7 @@ test('a day filter agrees with the slot list, across clock changes too', async (
   const quarters = (min: number, max: number) =>
     fc.integer({ min, max }).map((count) => count * 15);
   const outcomes = new Set<boolean>();
+  const { id: staffId } = await api.addStaff({ shopId, name: 'Ben' });
   for (const [date, midnight] of [
     ['2027-01-12', '2027-01-12T05:00Z'],
     ['2027-03-14', '2027-03-14T05:00Z'],
@@ -111,6 +112,12 @@ test('a day filter agrees with the slot list, across clock changes too', async (
             blocks: everyDay(clockTimeAt(opens), clockTimeAt(opens + length)),
           });
           await api.editService({ serviceId, durationMin });
+          // The sieve knows nothing of chairs, so it must hold whichever of them work.
+          await api.editStaff({ staffId: shopId, active: length % 30 === 0 });
+          await api.setStaffHours({
+            staffId,
+            blocks: everyDay(clockTimeAt(durationMin), '09:00'),
+          });
           const [slot] = (await api.listSlots({ shopId, serviceId, date }))
             .items;
           const [listing] = (await api.discoverShops({ ...here, freeOn: date }))

@@ -139,10 +139,35 @@ describe('next free time', () => {
     world.setClock(at(11, '16:01'));
     expect((await list())[0]).toMatchObject({
       openNow: true,
-      nextFreeAt: at(12, '09:00'),
+      nextFreeAt: at(11, '16:45'),
+      nextFreeService: { name: 'Beard trim' },
     });
     world.setClock(at(11, '17:00'));
     expect((await list())[0]?.openNow).toBe(false);
+  });
+
+  test('names a service that the text names, within the hours asked for, with the next three times', async () => {
+    const { shop, list } = town();
+    const barber = await shop('Fade Room', 1);
+    await offer(barber, 'Skin fade', 45, 3000);
+    expect(
+      await list({ q: 'fade', freeOn: 'today', freeFrom: '15:00' }),
+    ).toMatchObject([
+      {
+        fromPriceCents: 3000,
+        nextFreeService: { name: 'Skin fade' },
+        nextFreeTimes: [at(11, '15:00'), at(11, '15:15'), at(11, '15:30')],
+      },
+    ]);
+    expect(await list({ freeOn: 'today', freeFrom: '17:00' })).toEqual([]);
+  });
+
+  test('covers every chair', async () => {
+    const { shop, list } = town();
+    const barber = await shop('Two Chairs', 1);
+    await occupy(barber, at(11, '09:00'));
+    await barber.api.addStaff({ shopId: barber.shopId, name: 'Ben' });
+    expect((await list())[0]?.nextFreeAt).toBe(at(11, '09:00'));
   });
 
   test('heeds bookings and closed days weeks ahead, and is null when 30 days hold none', async () => {

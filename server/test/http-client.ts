@@ -8,7 +8,11 @@ import {
 } from '@barbershop/core/contract/client';
 
 /** The contract's calls over real HTTP. */
-export function httpClient(origin: string, token?: string): ApiClient {
+export function httpClient(
+  origin: string,
+  token?: string,
+  headers: Record<string, string> = {},
+): ApiClient {
   return clientOver(async (name, input) => {
     const { method, path, query, body } = requestFor(name, input);
     const response = await fetch(
@@ -17,6 +21,7 @@ export function httpClient(origin: string, token?: string): ApiClient {
         method,
         headers: {
           'content-type': 'application/json',
+          ...headers,
           ...(token && { authorization: `Bearer ${token}` }),
         },
         body: body && JSON.stringify(body),

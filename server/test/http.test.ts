@@ -77,7 +77,7 @@ test.each([
   ['GET', '/api/v2/me', 404],
   ['PUT', '/api/v1/health', 404],
   ['POST', '/sign-in', 404],
-  ['GET', '/_expo/static/js/web/gone.js', 404],
+  ['GET', '/assets/gone.js', 404],
   ['GET', '/package.json', 404],
   ['GET', '/api/v1/shops/%E0%A4%A', 400],
 ])(
@@ -133,5 +133,21 @@ test.each([
       },
     );
     expect(spend).toHaveBeenLastCalledWith(address);
+  },
+);
+
+test.each([
+  ['/api/v1/openapi.json', 'gzip', 'gzip', 'paths'],
+  ['/api/v1/openapi.json', 'identity', null, 'paths'],
+  ['/api/v1/me', 'gzip', null, 'fullName'],
+])(
+  'only a long answer is compressed: %s, accepting %s',
+  async (path, accepted, encoding, field) => {
+    const answer = await send('GET', path, undefined, {
+      'accept-encoding': accepted,
+    });
+    expect(answer.headers.get('content-encoding')).toBe(encoding);
+    expect(answer.headers.get('cache-control')).toBe('no-store');
+    expect(answer).toHaveProperty(field);
   },
 );

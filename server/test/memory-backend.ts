@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { CallName } from '@barbershop/core/contract';
+import type { Language } from '@barbershop/core/language/languages';
 import { assembleBackend, type BackendSettings } from '../backend';
 import type { Database } from '../models/database';
 import { dispatch } from '../routes/dispatch';
@@ -31,10 +32,16 @@ export async function startMemoryBackend(
       frozenAt = instant === null ? null : new Date(instant);
     },
     /** Rejects with a `Refusal`, as the HTTP client does. */
-    call(name: CallName, input: unknown, token?: string) {
+    call(
+      name: CallName,
+      input: unknown,
+      token?: string,
+      language: Language = 'en',
+    ) {
       return dispatch(backend, name, {
         token,
         address: 'memory',
+        language,
         readInput: () => JSON.parse(JSON.stringify(input)),
       });
     },

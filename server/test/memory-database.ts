@@ -4,6 +4,7 @@ import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { embeddedDatabase, startPglite } from '../models/connection/embedded';
 import { migrateDatabase } from '../models/connection/migrate';
+import type { Patience } from '../models/database';
 import { packageRoot } from '../paths';
 
 async function templatePath() {
@@ -22,15 +23,16 @@ async function templatePath() {
 }
 
 /** An empty, migrated database. Loading a saved one is several times quicker than initialising. */
-export async function memoryDatabase() {
+export async function memoryDatabase(patience?: Patience) {
   const template = await templatePath();
   if (existsSync(template)) {
     return embeddedDatabase(
       await startPglite({ loadDataDir: new Blob([await readFile(template)]) }),
+      patience,
     );
   }
   const pglite = await startPglite();
-  const database = embeddedDatabase(pglite);
+  const database = embeddedDatabase(pglite, patience);
   await migrateDatabase(database);
   await database.pool.query('checkpoint');
   const draft = `${template}.${randomUUID()}`;

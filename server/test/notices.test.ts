@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { purgeDeletedAccounts } from '../jobs/purge';
 import { sendDueReminders } from '../jobs/reminders';
 import { at, startWorld } from './world';
 
@@ -35,7 +36,10 @@ describe('a long poll', () => {
     const { barber, customer, appointmentId } = await booked(at(15, '10:00'));
     const [seen] = (await barber.api.collectNotices({})).items;
     const waiting = barber.api.collectNotices({ after: seen!.id, wait: 60 });
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await vi.waitFor(
+      () => expect(world.backend.noticeWatch.waiting).toBe(1),
+      30_000,
+    );
     await customer.api.setAppointmentStatus({
       appointmentId,
       status: 'cancelled',
@@ -89,6 +93,19 @@ describe('the inbox', () => {
     ]);
   });
 
+  test('always holds a cancellation, with its service and time even once the shop has gone', async () => {
+    const { barber, customer } = await booked(at(15, '10:00'));
+    await customer.api.editProfile({ notifyBookings: false });
+    await barber.api.deleteAccount({});
+    await purgeDeletedAccounts(world.backend);
+    expect((await customer.api.readInbox({})).items).toMatchObject([
+      {
+        title: 'Closed shop cancelled your appointment',
+        body: expect.stringMatching(/^Haircut, Fri, Jan 15/),
+      },
+    ]);
+  });
+
   test('shows a name as typed, braces and all', async () => {
     const { barber, customer } = await booked(at(15, '10:00'));
     await customer.api.editProfile({ fullName: '{shop} $& <b>' });
@@ -115,6 +132,15 @@ describe('the reminder', () => {
     expect(await noticesAt(at(16, '10:00'), customer, 'reminder')).toHaveLength(
       2,
     );
+  });
+
+  test('does not say that an unanswered request is coming up', async () => {
+    const { customer } = await booked(at(15, '10:00'));
+    expect(
+      await noticesAt(at(14, '10:00'), customer, 'reminder'),
+    ).toMatchObject([
+      { title: 'Corner Cuts has not confirmed your request yet' },
+    ]);
   });
 
   test('is not sent for a cancelled appointment', async () => {

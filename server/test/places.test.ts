@@ -101,7 +101,7 @@ describe('addresses', () => {
     '12 Nowhere Lane, Zzqq',
     'Via Roma 1',
     'Paris, Germany',
-    '12345',
+    '99999',
     '💈',
     '',
   ])('"%s" is not found', async (q) => expect(await find(q)).toEqual([]));

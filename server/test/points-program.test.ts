@@ -160,9 +160,9 @@ describe('the overview', () => {
       namesOf(await api.listPointsGroup({ shopId, group }));
 
     expect(await api.readPointsOverview({ shopId })).toMatchObject({
-      outstanding: 529,
-      holders: 4,
-      rewardsReady: 3,
+      outstanding: 429,
+      holders: 3,
+      rewardsReady: 2,
       groups: { ready: 1, close: 1, lapsed: 0 },
     });
     expect([await listed('ready'), await listed('close')]).toEqual([
@@ -185,7 +185,7 @@ describe('the overview', () => {
     ['UTC', '2027-01-01T00:00:00Z'],
     ['Pacific/Kiritimati', '2026-12-31T10:00:00Z'],
     ['Asia/Kathmandu', '2026-12-31T18:15:00Z'],
-    ['Etc/GMT+12', '2027-01-01T12:00:00Z'],
+    ['Pacific/Pago_Pago', '2027-01-01T11:00:00Z'],
   ])(
     'turns the month at midnight in %s, chosen after the fact',
     async (timeZone, midnight) => {

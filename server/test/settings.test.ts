@@ -8,6 +8,7 @@ test('with nothing set, or blanks, the server is embedded, on loopback and trust
     host: '127.0.0.1',
     dataDir: resolve('data'),
     trustProxy: 0,
+    workers: 1,
   };
   expect(readSettings({})).toEqual(defaults);
   expect(readSettings({ PORT: '', DATABASE_URL: ' ', HOST: '' })).toEqual(

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { samplePhoto } from './full-book';
+import { codeOf, teamShop } from './team-world';
 import { at, refusal, startWorld } from './world';
 
 const world = await startWorld();
@@ -163,4 +165,38 @@ describe('a service', () => {
       points: 'Points must be between 0 and 100,000',
     });
   });
+});
+
+test('prices keep their figure in a new currency', async () => {
+  const { api, shopId } = await world.shop({
+    service: { priceCents: 400_000 },
+  });
+  expect((await api.editShop({ shopId, currency: 'JPY' })).fromPriceCents).toBe(
+    4000,
+  );
+});
+
+test('a new address with the old pin is approximate, and booked customers are told', async () => {
+  const { api, shopId, client, book } = await teamShop(world);
+  const cam = await client();
+  await book(at(12, '10:00'), cam.link);
+  expect(
+    (await api.editShop({ shopId, address: '2 Low Road, Leeds' })).approximate,
+  ).toBe(true);
+  expect((await cam.news()).at(-1)).toMatchObject({
+    kind: 'shop_moved',
+    body: '2 Low Road, Leeds',
+  });
+});
+
+test('a gallery holds 12 photos, which go with the shop', async () => {
+  const { api, shopId } = await world.shop();
+  const upload = { shopId, base64: await samplePhoto() };
+  for (let count = 0; count < 12; count++) await api.addGalleryPhoto(upload);
+  expect(await codeOf(api.addGalleryPhoto(upload))).toBe('too_many_photos');
+  const [{ id }] = (await api.readShop({ shopId })).gallery;
+  await api.deleteAccount({});
+  expect(await codeOf(world.nobody.readPhoto({ photoId: id }))).toBe(
+    'not_found',
+  );
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { migrateDatabase } from '../models/connection/migrate';
 import { postgresDatabase } from '../models/connection/postgres';
+import type { Patience } from '../models/database';
 import { memoryDatabase } from './memory-database';
 
 /** A new, empty database on the PostgreSQL server at `serverUrl`. */
@@ -15,10 +16,11 @@ async function emptyPostgresUrl(serverUrl: string) {
 }
 
 /** PostgreSQL under `npm run test:postgres`, which sets the variable; otherwise PGlite. */
-export async function testDatabase() {
-  if (!process.env.TEST_POSTGRES_URL) return memoryDatabase();
+export async function testDatabase(patience?: Patience) {
+  if (!process.env.TEST_POSTGRES_URL) return memoryDatabase(patience);
   const database = postgresDatabase(
     await emptyPostgresUrl(process.env.TEST_POSTGRES_URL),
+    patience,
   );
   await migrateDatabase(database);
   return database;

@@ -6,8 +6,8 @@ import type { Role } from '@barbershop/core/status';
 import { afterAll, beforeEach } from 'vitest';
 import type { BackendSettings } from '../backend';
 import { httpApp } from '../http/app';
-import { insertProfile } from '../models/profiles';
-import { startSession } from '../models/sessions';
+import { insertProfile } from '../models/accounts/profiles';
+import { startSession } from '../models/accounts/sessions';
 import { httpClient } from './http-client';
 import { startMemoryBackend } from './memory-backend';
 import { seedingWith, START } from './seeding';
@@ -36,7 +36,7 @@ export async function startWorld(settings?: Partial<BackendSettings>) {
     database: await testDatabase(),
     settings,
   });
-  const server = httpApp(backend).listen(0, '127.0.0.1');
+  const server = httpApp(backend).set('trust proxy', 1).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const { db, pool } = backend.database;
@@ -67,7 +67,9 @@ export async function startWorld(settings?: Partial<BackendSettings>) {
     setClock,
     ...seedingWith(account),
     nobody: httpClient(origin),
-    as: (token: string) => httpClient(origin, token),
+    /** `x-forwarded-for` gives it another network address. */
+    as: (token?: string, headers?: Record<string, string>) =>
+      httpClient(origin, token, headers),
     sql: async (text: string, values?: unknown[]) =>
       (await pool.query(text, values)).rows,
   };

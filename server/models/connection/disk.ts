@@ -5,6 +5,14 @@ export function embeddedFolderIn(dataDir: string): string {
   return join(dataDir, 'database');
 }
 
+/** Room for the write-ahead log to grow by a few of its 16 MB files. */
+const RESERVE_BYTES = 64 * 2 ** 20;
+
+export function hasRoomIn(folder: string): boolean {
+  const { bavail, bsize } = fs.statfsSync(folder);
+  return bavail * bsize >= RESERVE_BYTES;
+}
+
 /** Returns once the file or folder is on the disk itself. */
 export function flushDescriptor(descriptor: number): void {
   // Windows cannot flush a folder, and journals its entries anyway.

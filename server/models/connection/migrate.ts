@@ -10,6 +10,9 @@ const SCHEMA_LOCK = 0x62617262;
 
 /** Makes other processes wait with their migrations until this transaction ends. */
 export async function lockSchema(tx: Db): Promise<void> {
+  await tx.execute(
+    sql`set local lock_timeout = 0; set local statement_timeout = 0`,
+  );
   await tx.execute(sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`);
 }
 

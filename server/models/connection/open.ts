@@ -1,5 +1,5 @@
 import { OperatorError } from '../../operator-error';
-import type { Database } from '../database';
+import type { Database, Patience } from '../database';
 import { makePrivateFolder } from './disk';
 import { migrateDatabase } from './migrate';
 import { postgresDatabase } from './postgres';
@@ -7,19 +7,21 @@ import { postgresDatabase } from './postgres';
 export interface DatabaseSettings {
   dataDir: string;
   databaseUrl?: string | undefined;
+  patience?: Patience;
 }
 
 /** PostgreSQL if there is a URL, and otherwise the embedded database; not yet migrated. */
 export async function connectDatabase({
   dataDir,
   databaseUrl,
+  patience,
 }: DatabaseSettings): Promise<Database> {
   if (!databaseUrl) {
     makePrivateFolder(dataDir);
     const { openEmbedded } = await import('./data-folder');
-    return openEmbedded(dataDir);
+    return openEmbedded(dataDir, patience);
   }
-  const database = postgresDatabase(databaseUrl);
+  const database = postgresDatabase(databaseUrl, patience);
   await database.pool
     .query('select')
     .catch(({ message, code }: NodeJS.ErrnoException) => {

@@ -1,6 +1,6 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { databaseOver, type Database } from '../database';
+import { databaseOver, type Database, type Patience } from '../database';
 
 export const APPLICATION_NAME = 'barbershop';
 
@@ -14,15 +14,23 @@ class BatchingSocket extends Socket {
   }
 }
 
-export function postgresDatabase(connectionString: string): Database {
+/** Without `patience` it waits for good, as an operator's long command must. */
+export function postgresDatabase(
+  connectionString: string,
+  patience?: Patience,
+): Database {
   const pool = new pg.Pool({
     connectionString,
     application_name: APPLICATION_NAME,
     pipeline: true,
     // Compiling a query takes longer than any of ours takes to run.
-    onConnect: (client) => client.query('set jit = off'),
+    onConnect: (client) =>
+      client.query(`set jit = off;
+        set lock_timeout = ${patience?.lock ?? 0};
+        set statement_timeout = ${patience?.statement ?? 0};
+        set idle_in_transaction_session_timeout = ${patience?.idleTransaction ?? 0}`),
     stream: () => new BatchingSocket(),
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: patience?.connection ?? 10_000,
     // A connection holds its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 0,
     keepAlive: true,

@@ -21,3 +21,26 @@ export async function vacuumChangedTables({ pool }: Database): Promise<void> {
     await setImmediate();
   }
 }
+
+/** Writes every table that can hold a person's data anew, with the statistics and the log that quote them. */
+export async function rewriteFiles({ pool }: Database): Promise<void> {
+  const { rows } = await pool.query<{
+    name: string;
+  }>(`select relid::regclass::text as name from pg_stat_user_tables
+    where relname not in ('streets', 'street_parts', 'postcodes')`);
+  for (const { name } of rows) {
+    // The statistics of a table that is now empty would otherwise stay as they were.
+    await pool.query(
+      'delete from pg_statistic where starelid = $1::regclass or starelid in (select indexrelid from pg_index where indrelid = $1::regclass)',
+      [name],
+    );
+    await pool.query(`vacuum (full, analyze) ${name}`);
+    await setImmediate();
+  }
+  for (const step of [
+    'vacuum full pg_statistic',
+    'select pg_switch_wal()',
+    'checkpoint',
+  ])
+    await pool.query(step);
+}

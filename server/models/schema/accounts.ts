@@ -1,3 +1,4 @@
+import type { Language } from '@barbershop/core/language/languages';
 import { ROLES } from '@barbershop/core/status';
 import { sql } from 'drizzle-orm';
 import {
@@ -9,6 +10,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bytes, instant } from './columns';
@@ -35,11 +37,15 @@ export const profiles = pgTable(
     pushToken: text(),
     email: text().unique(),
     emailConfirmed: boolean().notNull().default(false),
+    pendingEmail: text(),
     passwordHash: text(),
+    feedHash: text(),
     notifyBookings: boolean().notNull().default(true),
     notifyReminders: boolean().notNull().default(true),
     notifyPoints: boolean().notNull().default(true),
     notifyByEmail: boolean().notNull().default(true),
+    /** For notices and mail; null until an app or its user has said. */
+    language: text().$type<Language>(),
     createdAt: instant().notNull(),
     deletionRequestedAt: instant(),
     purgedAt: instant(),
@@ -48,6 +54,9 @@ export const profiles = pgTable(
     index()
       .on(table.photoId)
       .where(sql`photo_id is not null`),
+    uniqueIndex('profiles_feed')
+      .on(table.feedHash)
+      .where(sql`feed_hash is not null`),
     index('profiles_deleted')
       .on(table.id)
       .where(sql`deletion_requested_at is not null`),
@@ -67,8 +76,17 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull(),
     /** Set by a mailed link: until then, a new password needs no old one. */
     mayResetUntil: instant(),
+    /** Set on a guest's private link: the one shop that it opens. */
+    guestOf: uuid(),
+    /** The chair whose barber made that link, which ends when they leave. */
+    madeBy: uuid(),
   },
-  (table) => [index().on(table.profileId)],
+  (table) => [
+    index().on(table.profileId),
+    index()
+      .on(table.madeBy)
+      .where(sql`made_by is not null`),
+  ],
 );
 
 /** What a call with a caller-made id came to, so that a retry does nothing more. */

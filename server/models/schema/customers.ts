@@ -32,6 +32,20 @@ export const shopCustomers = pgTable(
       .references(() => profiles.id),
     source: linkSource().notNull(),
     notes: text(),
+    /** What the shop had before the customer joined. It stands until they give a new one. */
+    phone: text(),
+    /** A guest's. */
+    email: text(),
+    blocked: boolean().notNull().default(false),
+    /** Invited or added by the shop, and so let in when it is closed to newcomers. */
+    admitted: boolean().notNull().default(false),
+    /** Set on a guest who typed their own details: `new` until a barber confirms a visit. */
+    visitor: text({ enum: ['new', 'confirmed'] }),
+    /** The guests who became this customer. */
+    formerIds: uuid().array(),
+    /** The customer's own bookings, moves and cancellations in the day that began then. */
+    changes: integer().notNull().default(0),
+    changesSince: instant(),
     /** The profile's search name and phone, copied by triggers, so that a list reads one table. */
     searchKey: text().notNull().default(''),
     /** Under the customer's "My barbers". */
@@ -45,6 +59,9 @@ export const shopCustomers = pgTable(
     lastVisitAt: instant(),
     /** What the customer's recent visits most often earned. */
     usualPoints: integer(),
+    /** When a regular's usual gap between visits has passed. */
+    dueAt: instant(),
+    nudgedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -85,6 +102,10 @@ export const invites = pgTable(
       .references(() => shops.id),
     /** Set on a personal code. It outlives the guest, who is deleted on joining. */
     guestId: uuid(),
+    /** Set on a code that gives a chair. */
+    staffId: uuid(),
+    /** Set on a customer's link for friends. */
+    referrerId: uuid(),
     redeemedBy: uuid().references(() => profiles.id),
     uses: integer().notNull().default(0),
     createdAt: instant().notNull(),

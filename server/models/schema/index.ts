@@ -7,3 +7,6 @@ export * from './notices';
 export * from './points';
 export * from './shops';
 export * from './streets';
+export * from './team';
+
+export * from './waitlist';

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -10,6 +11,7 @@ import {
   smallint,
   text,
   time,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { photos, profiles } from './accounts';
@@ -25,22 +27,34 @@ export const shops = pgTable(
       .references(() => profiles.id),
     name: text().notNull(),
     searchName: text().notNull(),
-    /** A copy of the owner's, so that a name search reads one table. */
+    /** Those of its barbers, copied by a trigger so that a name search reads one table. */
     barberSearchName: text().notNull(),
+    /** Made from the name by a trigger when the shop opens, and never changed. */
+    slug: text().notNull().default(''),
+    /** More than one barber works here. Kept by a trigger. */
+    hasTeam: boolean().notNull().default(false),
+    about: text(),
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     phone: text(),
     address: text().notNull(),
+    doorNote: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     approximate: boolean().notNull().default(false),
+    country: text().notNull().default('US'),
     timeZone: text().notNull(),
     currency: text().notNull(),
     discoverable: boolean().notNull().default(true),
+    newCustomers: boolean().notNull().default(true),
     cancelCutoffHours: integer().notNull().default(2),
     slotStepMin: integer().notNull().default(15),
     autoConfirm: boolean().notNull().default(false),
     pointsRewardThreshold: integer().notNull().default(100),
     rewardDescription: text().notNull().default('Loyalty reward'),
+    rewardValueCents: integer(),
+    referralPoints: integer().notNull().default(0),
+    /** Rises whenever the shop's lock is taken, which tells its other devices to look again. */
+    revision: bigint({ mode: 'number' }).notNull().default(0),
     setUp: boolean().notNull().default(false),
     nextSummaryAt: instant().notNull(),
     createdAt: instant().notNull(),
@@ -48,6 +62,9 @@ export const shops = pgTable(
   },
   (table) => [
     index().on(table.nextSummaryAt),
+    uniqueIndex('shops_slug')
+      .on(table.slug)
+      .where(sql`slug <> ''`),
     index('shops_by_name').on(sql`search_name collate "C"`, table.id),
     index()
       .on(table.photoId)
@@ -57,6 +74,20 @@ export const shops = pgTable(
       sql`slot_step_min > 0 and cancel_cutoff_hours >= 0 and points_reward_threshold >= 1`,
     ),
   ],
+);
+
+export const gallery = pgTable(
+  'gallery',
+  {
+    photoId: uuid()
+      .primaryKey()
+      .references(() => photos.id, { onDelete: 'cascade' }),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id),
+    position: integer().notNull().generatedByDefaultAsIdentity(),
+  },
+  (table) => [index().on(table.shopId)],
 );
 
 export const services = pgTable(
@@ -69,8 +100,11 @@ export const services = pgTable(
     position: integer().notNull().generatedByDefaultAsIdentity(),
     name: text().notNull(),
     searchName: text().notNull(),
+    category: text(),
+    description: text(),
     durationMin: integer().notNull(),
     priceCents: integer().notNull(),
+    priceFrom: boolean().notNull().default(false),
     points: integer().notNull(),
     active: boolean().notNull().default(true),
   },

@@ -1,3 +1,4 @@
+import type { RoadClass } from '@barbershop/core/contract/places';
 import { sql } from 'drizzle-orm';
 import {
   doublePrecision,
@@ -5,9 +6,9 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
-import type { RoadClass } from '@barbershop/core/contract/places';
 
 /** Roads and houses as OpenStreetMap has them. Its ids make an import repeatable. */
 export const streetParts = pgTable(
@@ -30,6 +31,9 @@ export const streetParts = pgTable(
   },
   (table) => [
     index().on(table.streetKey),
+    index('street_parts_houses')
+      .using('gist', sql`point(west, south)`)
+      .where(sql`house_number is not null`),
     index('street_parts_extent')
       .using('gist', sql`box(point(west, south), point(east, north))`)
       .where(sql`road_class is not null`),
@@ -50,4 +54,17 @@ export const streets = pgTable(
     terms: text().array().notNull(),
   },
   (table) => [index().using('gin', table.terms).with({ fastupdate: 'off' })],
+);
+
+export const postcodes = pgTable(
+  'postcodes',
+  {
+    /** In capitals, with no space or dash. */
+    code: text().notNull(),
+    country: text().notNull(),
+    town: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.code, table.country] })],
 );

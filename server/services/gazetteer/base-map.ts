@@ -4,26 +4,27 @@ import type {
   Viewport,
 } from '@barbershop/core/contract/places';
 import {
+  type Box,
   boxAround,
   KM_PER_DEGREE,
+  type Point,
   splitAtAntimeridian,
   wrapLongitude,
-  type Box,
-  type Point,
 } from '@barbershop/core/distance';
 import { openBundledStreets } from './bundled-streets';
-import { openBorders, openLand, pathsIn } from './outlines';
+import { openBorders, openLakes, openLand, pathsIn } from './outlines';
 import { openTowns } from './towns';
 
-/** Finds the imported roads of some classes in a box. */
-export type RoadSource = (
-  box: Box,
-  classes: RoadClass[],
-) => Promise<BaseMap['roads']>;
+/** Finds what was imported in a box. */
+export interface MapSource {
+  roadsIn(box: Box, classes: RoadClass[]): Promise<BaseMap['roads']>;
+  housesIn(box: Box): Promise<BaseMap['houses']>;
+}
 
 const MOST_TOWNS = 150;
 const SURROUNDINGS_KM = 15;
 const HOUSES_FROM_ZOOM = 14;
+const NUMBERS_FROM_ZOOM = 17;
 const ROADS_FROM_ZOOM: [RoadClass, number][] = [
   ['major', 10],
   ['minor', 12],
@@ -58,7 +59,7 @@ async function housesIn(box: Box): Promise<BaseMap['houses']> {
 
 export async function baseMapOf(
   view: Viewport,
-  roadsIn: RoadSource,
+  imported: MapSource,
 ): Promise<BaseMap> {
   const span = Math.max(view.east - view.west, view.north - view.south);
   const degreesPerPixel = Math.max(
@@ -78,9 +79,16 @@ export async function baseMapOf(
     ([each]) => each,
   );
   const halves = classes.length > 0 ? splitAtAntimeridian(box) : [];
-  const roads = await Promise.all(halves.map((half) => roadsIn(half, classes)));
+  const roads = await Promise.all(
+    halves.map((half) => imported.roadsIn(half, classes)),
+  );
+  const numbers =
+    zoom >= NUMBERS_FROM_ZOOM
+      ? await Promise.all(halves.map(imported.housesIn))
+      : [];
   return {
     land: pathsIn(await openLand(), view, 2 * degreesPerPixel),
+    lakes: pathsIn(await openLakes(), view, 2 * degreesPerPixel),
     borders: pathsIn(await openBorders(), view, 2 * degreesPerPixel),
     towns: (await openTowns())
       .inBox(surroundingsIfClose(view) ?? box, MOST_TOWNS)
@@ -91,6 +99,9 @@ export async function baseMapOf(
         population,
       })),
     roads: roads.flat(),
-    houses: zoom >= HOUSES_FROM_ZOOM ? await housesIn(box) : [],
+    houses:
+      zoom >= HOUSES_FROM_ZOOM
+        ? [...(await housesIn(box)), ...numbers.flat()]
+        : [],
   };
 }

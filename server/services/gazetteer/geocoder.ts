@@ -1,168 +1,110 @@
 import type { Place } from '@barbershop/core/contract/places';
-import { distanceKm, type Point } from '@barbershop/core/distance';
-import { bundledStreetsFor } from './bundled-streets';
-import { openAtlas } from './qualifiers';
-import { nearnessGain, type Reading } from './reading';
-import { matchStreet, type Street, type StreetMatch } from './street-match';
-import { streetQuery, type StreetQuery } from './street-terms';
-import { readingsOf } from './town-search';
-import { areaLabel } from './towns';
-import { wordsOf, type Word } from './words';
-
-/** Finds imported streets, preferring those around a point. */
-export type StreetSource = (
-  query: StreetQuery,
-  around: Point | undefined,
-) => Promise<Street[]>;
+import type { Point } from '@barbershop/core/distance';
+import { POSTCODE_REACH_KM } from './evidence';
+import { labelled, namedPlaces, type PlaceSource } from './named-places';
+import { pastedPoint } from './pasted-point';
+import {
+  bundledPostcodes,
+  keysOf,
+  type Postcode,
+  postcodesIn,
+} from './postcodes';
+import { surroundingsOf } from './surroundings';
+import { areaLabel, countryOf, likeliestTown, openTowns } from './towns';
+import { isStreetType, wordsOf } from './words';
 
 const MOST_WORDS = 24;
-const MOST_PLACES = 8;
-const MOST_OF_FIRST_KIND = 6;
-/** How far below the best a candidate may score and still be offered. */
-const SPREAD = { wholeQuery: 5, partOfQuery: 2, street: 6 };
-const KNOWN_HOUSE_GAIN = 3;
 
-function labelled(place: Omit<Place, 'label'>): Place {
-  return { label: `${place.name}, ${place.area}`, ...place };
-}
-
-function townPlaces(readings: Reading[]): Place[] {
-  const [best] = readings;
-  if (!best) return [];
-  const spread = best.whole ? SPREAD.wholeQuery : SPREAD.partOfQuery;
-  const offered = readings.filter(
-    ({ whole, misspelt, narrowed, score }) =>
-      whole === best.whole &&
-      (narrowed || !best.narrowed) &&
-      score >= best.score - (misspelt ? SPREAD.partOfQuery : spread),
-  );
-  const towns = [
-    ...new Map(offered.map(({ town }) => [town.id, town])).values(),
-  ];
-  return towns.slice(0, MOST_PLACES).map((town) => {
-    const hasNamesake = towns.some(
-      ({ id, name, area }) =>
-        id !== town.id && name === town.name && area === town.area,
-    );
-    const county = hasNamesake && town.county ? `${town.county}, ` : '';
-    return labelled({
-      name: town.name,
-      area: county + areaLabel(town),
-      lat: town.lat,
-      lng: town.lng,
-      precision: 'city',
-      partial: !best.whole,
-    });
-  });
-}
-
-function houseOf({ street, numbers }: StreetMatch): string | undefined {
-  return numbers
-    .map((word) => word.text)
-    .find((number) => Object.hasOwn(street.houses, number));
-}
-
-function streetPlace(match: StreetMatch): Place {
-  const { street, numbers, numberLeads } = match;
-  const house = houseOf(match);
-  const [lat, lng] = (house && street.houses[house]) || [
-    street.lat,
-    street.lng,
-  ];
-  const parts = house ? [house.toUpperCase(), street.name] : [street.name];
-  return labelled({
-    name: (numberLeads ? parts : parts.reverse()).join(' '),
-    area: [street.town, street.area].filter(Boolean).join(', '),
+async function pastedPlace({ lat, lng }: Point): Promise<Place> {
+  const { town, country } = await surroundingsOf(lat, lng);
+  const name = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return {
+    name,
+    area: town ?? '',
+    label: town ? `${name}, ${town}` : name,
+    country,
     lat,
     lng,
-    precision: house ? 'house' : 'street',
-    partial: !house && numbers.length > 0,
-  });
+    precision: 'house',
+    partial: false,
+    pasted: true,
+  };
 }
 
-async function streetMatches(
-  words: Word[],
-  readings: Reading[],
-  near: Point | undefined,
-  imported: StreetSource,
-): Promise<StreetMatch[]> {
-  if (readings[0]?.whole && readings[0].narrowed && !readings[0].misspelt)
-    return [];
-  const setting = readings[0]?.whole ? undefined : readings[0];
-  const query = setting
-    ? streetQuery(
-        words.filter(
-          (word, at) =>
-            at < setting.start || at >= setting.end || word.kind === 'number',
-        ),
-        words.slice(setting.start, setting.nameEnd),
-      )
-    : streetQuery(words, []);
-  const streets = [
-    ...(await bundledStreetsFor(query)),
-    ...(await imported(query, setting?.town ?? near)),
-  ];
-  const matches = streets
-    .flatMap((street) => matchStreet(street, words, readings) ?? [])
-    .map((match) => ({
-      ...match,
-      score:
-        match.score +
-        nearnessGain(near, match.street) +
-        (houseOf(match) ? KNOWN_HOUSE_GAIN : 0),
-    }))
-    .sort((a, b) => b.score - a.score);
-  const least = (matches[0]?.score ?? 0) - SPREAD.street;
-  return matches.filter((match) => match.score >= least);
+async function postcodePlace(
+  { code, country, town: name, lat, lng }: Postcode,
+  partial: boolean,
+): Promise<Place[]> {
+  const nearby = (await openTowns())
+    .within({ lat, lng }, 2 * POSTCODE_REACH_KM)
+    .filter((town) => countryOf(town) === country);
+  const town = likeliestTown(nearby, { lat, lng });
+  return town
+    ? [
+        labelled({
+          name: `${name || town.name} ${code}`,
+          area: areaLabel(town),
+          country,
+          lat,
+          lng,
+          precision: 'city',
+          partial,
+        }),
+      ]
+    : [];
 }
 
-function streetsLead(
-  match: StreetMatch,
-  reading: Reading | undefined,
-): boolean {
-  if (!reading) return true;
-  if (match.differs) return false;
-  if (!reading.whole) return true;
-  return (
-    houseOf(match) !== undefined ||
-    (match.complete && (reading.misspelt || reading.unfinished))
-  );
-}
-
-/** A street may be both bundled and imported, or be cut in two by a square. */
-function withoutRepeats(places: Place[]): Place[] {
-  return places.filter(
-    (place, at) =>
-      !places
-        .slice(0, at)
-        .some(
-          (earlier) =>
-            earlier.label === place.label && distanceKm(earlier, place) < 1,
-        ),
-  );
-}
-
-/** The places that a typed address may mean, likeliest first. */
+/** The places that a typed address, postcode, pair of coordinates or map link may mean, likeliest first. */
 export async function geocode(
   text: string,
-  near: Point | undefined,
-  imported: StreetSource,
+  { near, country }: { near?: Point | undefined; country?: string | undefined },
+  imported: PlaceSource,
 ): Promise<Place[]> {
-  const words = wordsOf(text).slice(-MOST_WORDS);
-  if (words.every((word) => word.kind === 'number')) return [];
-  const readings = readingsOf(await openAtlas(), words, near);
-  const matches = await streetMatches(words, readings, near, imported);
-  const towns = townPlaces(readings);
-  const streets = withoutRepeats(matches.map(streetPlace));
-  const [first, second] =
-    matches[0] && streetsLead(matches[0], readings[0])
-      ? [
-          streets,
-          houseOf(matches[0])
-            ? []
-            : towns.slice(0, towns[0]?.partial ? 1 : undefined),
-        ]
-      : [towns, streets];
-  const lead = Math.max(MOST_OF_FIRST_KIND, MOST_PLACES - second.length);
-  return [...first.slice(0, lead), ...second].slice(0, MOST_PLACES);
+  const point = pastedPoint(text);
+  if (point) return [await pastedPlace(point)];
+
+  const postcodes = postcodesIn(text);
+  const keys = [...new Set(postcodes.flatMap(keysOf))];
+  const located = [
+    ...(await imported.postcodes(keys)),
+    ...(await bundledPostcodes(keys)),
+  ]
+    .filter((known) =>
+      postcodes.some(
+        (typed) =>
+          keysOf(typed).includes(known.code) && typed.fits(known.country),
+      ),
+    )
+    .sort((a, b) => b.code.length - a.code.length)
+    .filter(
+      (known, index, all) =>
+        all.findIndex((other) => other.country === known.country) === index,
+    );
+  const certain = postcodes.find(({ isCertain }) => isCertain);
+  const words = wordsOf(certain ? text.replace(certain.text, ',') : text).slice(
+    -MOST_WORDS,
+  );
+  const isBare = words.every(({ kind }) => kind === 'number');
+  // The number that opens "10115 Main St" is a house's.
+  const isHouse = ({ code }: Postcode): boolean =>
+    words[0]?.text === code && words.some(isStreetType);
+  const evidence = {
+    text,
+    words,
+    postcodes,
+    located: located.filter((known) => !isHouse(known)),
+    deviceCountry: country,
+  };
+
+  const places = await namedPlaces(evidence, near, imported);
+  if (places.length > 0) return places;
+  // Many countries share a shape, so plain digits may be a postcode of the device's that is not known here.
+  const mayBeLocal =
+    country !== undefined && postcodes.some((typed) => typed.fits(country));
+  const believed = evidence.located.filter(
+    (known) => certain || known.country === country || (isBare && !mayBeLocal),
+  );
+  return (
+    await Promise.all(believed.map((known) => postcodePlace(known, !isBare)))
+  ).flat();
 }

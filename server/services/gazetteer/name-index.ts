@@ -103,10 +103,16 @@ export class NameIndex {
   }
 }
 
-export const openNameIndex = onFirstUse(
-  async () =>
-    new NameIndex(
-      await TextColumn.read('name-keys'),
-      await readNumbers('name-towns'),
-    ),
-);
+function opener(index: string): () => Promise<NameIndex> {
+  return onFirstUse(
+    async () =>
+      new NameIndex(
+        await TextColumn.read(`${index}-keys`),
+        await readNumbers(`${index}-towns`),
+      ),
+  );
+}
+
+export const openNameIndex = opener('name');
+/** Of names in Chinese, Japanese and Korean, by `nativeKey`. */
+export const openNativeIndex = opener('native');

@@ -17,6 +17,7 @@ async function readOutlines(name: string): Promise<Outlines> {
 }
 
 export const openLand = onFirstUse(() => readOutlines('land'));
+export const openLakes = onFirstUse(() => readOutlines('lakes'));
 export const openBorders = onFirstUse(() => readOutlines('borders'));
 
 /**

@@ -12,6 +12,8 @@ export interface Atlas {
   names: NameIndex;
   /** Countries and states, which rule out any town that lies elsewhere. */
   decisiveAreas: Set<string>;
+  /** Local names of regions, which tell only the country. */
+  subdivisions: Set<string>;
 }
 
 export const openAtlas = onFirstUse(async (): Promise<Atlas> => {
@@ -19,6 +21,7 @@ export const openAtlas = onFirstUse(async (): Promise<Atlas> => {
   return {
     towns,
     names: await openNameIndex(),
+    subdivisions: new Set(await readJson<string[]>('subdivisions')),
     decisiveAreas: new Set(await readJson<string[]>('decisive-areas')),
   };
 });
@@ -35,7 +38,7 @@ function namesCityAround(atlas: Atlas, key: string, town: Town): boolean {
     );
 }
 
-type Fit = 'sure' | 'guessed' | null;
+type Fit = 'sure' | 'country' | 'guessed' | null;
 
 function fitOf(
   atlas: Atlas,
@@ -50,6 +53,17 @@ function fitOf(
   if (atlas.decisiveAreas.has(key)) return null;
   const county = nameKey(town.county);
   if (key === county || `${key}county` === county) return 'sure';
+  const isCity = (): boolean =>
+    atlas.names
+      .exactly(key)
+      .some(
+        ({ townId }) =>
+          atlas.towns.populationOf(townId) > town.population &&
+          atlas.towns.get(townId).area.codes[0] === codes[0] &&
+          atlas.towns.get(townId).area.region !== town.area.region,
+      );
+  if (atlas.subdivisions.has(`${codes[0]} ${key}`) && !isCity())
+    return 'country';
   const resembles = (name: string): boolean =>
     (stillTyping && name.startsWith(key)) ||
     (key.length > 4 && isTypoOf(key, name));
@@ -60,6 +74,8 @@ export interface Qualifiers {
   end: number;
   /** How many of them name the town's surroundings, which a postcode does not. */
   named: number;
+  /** One is a region of the town's country, by a name that is not known to be its own region's. */
+  inCountry: boolean;
   /** One was unfinished or misspelt. */
   guessed: boolean;
 }
@@ -83,9 +99,10 @@ export function qualifiersFrom(
     const further = qualifiersFrom(atlas, words, end, town);
     return {
       end: further.end,
-      named: further.named + 1,
+      named: further.named + Number(fit !== 'country'),
+      inCountry: further.inCountry || fit === 'country',
       guessed: further.guessed || fit === 'guessed',
     };
   }
-  return { end: start, named: 0, guessed: false };
+  return { end: start, named: 0, inCountry: false, guessed: false };
 }

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '@barbershop/core/distance';
 import type { NameHit } from './name-index';
 import { qualifiersFrom, type Atlas } from './qualifiers';
-import type { Span } from './spans';
+import type { Run } from './spans';
 import type { Town } from './towns';
 import { joined, type Word } from './words';
 
@@ -16,6 +16,7 @@ export interface Reading {
   whole: boolean;
   misspelt: boolean;
   unfinished: boolean;
+  alternate: boolean;
   /** A region or a country follows the name, spelt in full or as its code. */
   narrowed: boolean;
   /** Narrowed, and clearly set off from the words before it. */
@@ -40,7 +41,7 @@ export const COST = {
   wholeArea: 1.5,
   alsoRegion: 0.5,
 };
-const GAIN = { extraWord: 0.7, qualifier: 2, nextDoor: 3 };
+const GAIN = { extraWord: 0.7, qualifier: 2, localRegion: 1, nextDoor: 3 };
 const HALF_GAIN_KM = 150;
 
 /** Many ordinary words are also villages, so amid other words a town must be larger. */
@@ -67,19 +68,35 @@ function unfinishedCost(key: string): number {
 
 export function readHit(
   { atlas, words }: Query,
-  span: Span,
+  span: Run,
   hit: NameHit,
   prominence: number,
 ): Reading | null {
   const town = atlas.towns.get(hit.townId);
-  const { end, named, guessed } = qualifiersFrom(atlas, words, span.end, town);
+  const { end, named, guessed, inCountry } = qualifiersFrom(
+    atlas,
+    words,
+    span.end,
+    town,
+  );
   const isWord = (word: Word): boolean => word.kind !== 'number';
   const after = words.slice(end).filter(isWord);
   const whole = !after.length && !words.slice(0, span.start).some(isWord);
+  // Beside a number, so short an alternate name is an airport's code or a region's.
+  if (hit.alternate && span.key.length < 4 && words.length > 1 && named === 0)
+    return null;
+  // "Queensferry St" is a street, not a slip for Queensferry.
+  if (
+    hit.typos > 0 &&
+    span.end > span.start + 1 &&
+    words[span.end - 1]?.kind === 'trailing'
+  )
+    return null;
   const narrowed = named > 0 && !guessed;
   let score =
     prominence +
     (narrowed && !after.length ? GAIN.qualifier : 0) +
+    (inCountry && !narrowed && !after.length ? GAIN.localRegion : 0) +
     GAIN.extraWord * (span.end - span.start - 1) -
     (hit.unfinished ? unfinishedCost(span.key) : 0) -
     (guessed ? COST.guessedQualifier : 0);
@@ -113,11 +130,12 @@ export function readHit(
     whole,
     misspelt: hit.typos > 0,
     unfinished: hit.unfinished,
+    alternate: hit.alternate,
     narrowed,
     firm:
       narrowed &&
       !span.raggedStart &&
-      (whole || !span.streetLike) &&
+      (whole || !(span.streetLike || hit.alternate)) &&
       (whole || hit.typos === 0 || span.key.length >= SURE_TYPO_LETTERS),
     score: score - COST.typo * Math.sqrt(hit.typos),
   };

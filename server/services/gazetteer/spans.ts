@@ -4,7 +4,7 @@ const LONGEST_NAME = 7;
 const MOST_WORDS_AFTER = 7;
 
 /** A run of a query's words that might be a town's name. */
-export interface Span {
+export interface Run {
   start: number;
   end: number;
   key: string;
@@ -15,7 +15,7 @@ export interface Span {
   streetLike: boolean;
 }
 
-function spanOf(words: Word[], start: number, end: number): Span {
+function spanOf(words: Word[], start: number, end: number): Run {
   const own = words.slice(start, end);
   const inPhrase = (word: Word): boolean => word.phrase === own[0]?.phrase;
   const before = words.slice(0, start).filter(inPhrase);
@@ -29,6 +29,11 @@ function spanOf(words: Word[], start: number, end: number): Span {
     before.some(isStreetType) &&
     before.every((word) => word.kind !== 'name') &&
     !closesStreet;
+  // "Milán 44, Juárez": a street with no word for its type.
+  const opensWithHouse =
+    start === 0 &&
+    /^\d{1,4}[a-z]?$/.test(words[end]?.text ?? '') &&
+    words.slice(end).some(({ kind }) => kind === 'name');
   return {
     start,
     end,
@@ -37,6 +42,7 @@ function spanOf(words: Word[], start: number, end: number): Span {
     raggedEnd: next !== undefined,
     streetLike:
       onlyOpensStreet ||
+      opensWithHouse ||
       (previous?.kind === 'link' && before.some(isStreetType)) ||
       next?.kind === 'trailing' ||
       next?.kind === 'either' ||
@@ -45,8 +51,8 @@ function spanOf(words: Word[], start: number, end: number): Span {
 }
 
 /** Every run of words within one phrase, the last in the query first. */
-export function spansOf(words: Word[]): Span[] {
-  const spans: Span[] = [];
+export function spansOf(words: Word[]): Run[] {
+  const spans: Run[] = [];
   for (let end = words.length; end > 0; end -= 1) {
     const last = words[end - 1];
     if (last?.kind === 'number') continue;

@@ -3,13 +3,14 @@ import type { NameHit } from './name-index';
 import type { Atlas } from './qualifiers';
 import {
   COST,
+  type Query,
   readHit,
+  type Reading,
   standing,
   SURE_TYPO_LETTERS,
-  type Query,
-  type Reading,
 } from './reading';
-import { spansOf, type Span } from './spans';
+import { type Run, spansOf } from './spans';
+import { countryOf } from './towns';
 import { joined, nameKey, typosAllowed, type Word } from './words';
 
 /** A town of 10,000 under its own name: no need to suspect a typo. */
@@ -19,7 +20,7 @@ const SPANS_TO_RESPELL = 6;
 /** Smaller towns are suggested from the fourth letter on, or when near. */
 const EARLY_SUGGESTION = { letters: 4, population: 20_000, degrees: 1 };
 
-function readHits(query: Query, span: Span, hits: NameHit[]): Reading[] {
+function readHits(query: Query, span: Run, hits: NameHit[]): Reading[] {
   const isLast = span.end === query.words.length;
   return hits
     .map((hit) => ({
@@ -34,7 +35,7 @@ function readHits(query: Query, span: Span, hits: NameHit[]): Reading[] {
     );
 }
 
-function suggestionsFor(query: Query, span: Span): Reading[] {
+function suggestionsFor(query: Query, span: Run): Reading[] {
   const { atlas, words, near } = query;
   if (span.end < words.length || span.key.length < 2) return [];
   const { letters, population, degrees } = EARLY_SUGGESTION;
@@ -50,10 +51,15 @@ function suggestionsFor(query: Query, span: Span): Reading[] {
 
 /** A country or a region alone stands for its largest towns. */
 function readArea(query: Query): Reading[] {
-  const key = joined(query.words);
+  const key = joined(query.words.filter(({ kind }) => kind !== 'number'));
+  const isCode = key.length === 3 && query.words.length === 2;
   const end = query.words.length;
   const largest = query.atlas.towns.largestIn(
-    (area) => area.names.includes(key),
+    (area) =>
+      area.names.includes(key) ||
+      (isCode &&
+        area.codes.includes(key) &&
+        query.atlas.decisiveAreas.has(area.names[0] ?? '')),
     5,
   );
   if (largest.some((town) => nameKey(town.name) === key)) return [];
@@ -65,6 +71,7 @@ function readArea(query: Query): Reading[] {
     whole: true,
     misspelt: false,
     unfinished: false,
+    alternate: false,
     narrowed: false,
     firm: false,
     score: standing(query, town.id) - COST.wholeArea,
@@ -74,9 +81,9 @@ function readArea(query: Query): Reading[] {
 /** The spans worth trying as misspelt, which is the dearest search. */
 function suspectSpans(
   { atlas }: Query,
-  spans: Span[],
+  spans: Run[],
   readings: Reading[],
-): Span[] {
+): Run[] {
   const convincing = readings.filter(
     ({ score, whole }) => score + (whole ? 0 : COST.wordsLeft) >= CONVINCING,
   );
@@ -100,10 +107,17 @@ function suspectSpans(
 
 /** In "Mattituck, New York" the village comes first, however large the city. */
 function withRegionsSecond(readings: Reading[]): Reading[] {
-  const firm = readings.filter((reading) => reading.firm);
+  const narrowed = readings.filter((reading) => reading.narrowed);
   return readings.map((reading) => {
-    const outer = firm.filter(
-      ({ nameEnd, end }) => nameEnd <= reading.start && end >= reading.end,
+    // An alternate name is too weak to outrank its own region's city, but it does settle the country.
+    const outer = narrowed.filter(
+      ({ nameEnd, end, firm, alternate, misspelt, town }) =>
+        nameEnd <= reading.start &&
+        end >= reading.end &&
+        (firm ||
+          (alternate &&
+            !misspelt &&
+            countryOf(town) !== countryOf(reading.town))),
     );
     if (outer.length === 0) return reading;
     const ceiling =

@@ -1,10 +1,11 @@
 import {
+  type Box,
   boxAround,
   distanceKm,
-  splitAtAntimeridian,
-  type Box,
   type Point,
+  splitAtAntimeridian,
 } from '@barbershop/core/distance';
+import { onlyRow } from '../../models/database';
 import {
   cell,
   onFirstUse,
@@ -123,6 +124,10 @@ export const openTowns = onFirstUse(
       await readJson<Area[]>('areas'),
     ),
 );
+
+export function countryOf({ area }: Pick<Town, 'area'>): string {
+  return onlyRow(area.codes).toUpperCase();
+}
 
 /** "Oregon, United States", without a region that only repeats the town. */
 export function areaLabel({ name, area }: Town): string {

@@ -44,14 +44,14 @@ const LINKS = groups(`
 export type WordKind =
   'name' | 'number' | 'link' | 'direction' | 'leading' | 'trailing' | 'either';
 
-export interface Meaning {
+export interface Sense {
   stem: string;
   kind: WordKind;
 }
 
-const meaningsOf = (list: string[][], kind: WordKind): [string, Meaning][] =>
+const meaningsOf = (list: string[][], kind: WordKind): [string, Sense][] =>
   list.flatMap((spellings) =>
-    spellings.map((spelling): [string, Meaning] => [
+    spellings.map((spelling): [string, Sense] => [
       spelling,
       { stem: spellings[0] ?? spelling, kind },
     ]),
@@ -65,6 +65,18 @@ export const MEANINGS = new Map([
   ...meaningsOf([...TITLES, ...SPELLED_ORDINALS], 'name'),
   ...meaningsOf(LINKS, 'link'),
 ]);
+
+/** The languages in which these words for a street are used. English ones are used everywhere. */
+export const STREET_LANGUAGES = new Map(
+  groups(`
+  pt rua travessa praca rodovia, es calle carrera cra paseo avda carrer, pt|es avenida,
+  it|es via, it viale corso piazza, fr rue cours chemin impasse quai,
+  de str strasse gasse platz, nl straat laan, de|nl weg, sv gatan, da gade vej,
+  pl|ru ul ulica ulitsa, tr caddesi cad cd sokak, id|ms jl jalan`).flatMap(
+    ([languages = '', ...spellings]) =>
+      spellings.map((spelling) => [spelling, languages.split('|')] as const),
+  ),
+);
 
 /** A street type written onto the end of its name. */
 export const COMPOUND =

@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
-import { COMPOUND, MEANINGS, UNIT, type Meaning } from './vocabulary';
+import { COMPOUND, MEANINGS, UNIT, type Sense } from './vocabulary';
 
-export interface Word extends Meaning {
+export interface Word extends Sense {
   /** Lower-case ASCII, as it was written. */
   text: string;
   /** Words share a phrase until a comma or a number comes between them. */
@@ -20,6 +20,14 @@ export function nameKey(name: string): string {
     .replace(/[^a-z\d]/g, '');
 }
 
+export const EAST_ASIAN =
+  /[\p{sc=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}]/u;
+
+/** A name in its own characters, since many that differ sound alike. */
+export function nativeKey(name: string): string {
+  return Buffer.from(name.normalize('NFKC'), 'utf16le').toString('hex');
+}
+
 function tokensOf(text: string): string[] {
   const spaced = text
     .normalize('NFKC')
@@ -35,13 +43,17 @@ function tokensOf(text: string): string[] {
       /\b([nsew]|\d+) (\d{1,3}) (?=(?:st|street|ave?|avenue)\b)/g,
       '$1 $2th ',
     )
-    .replace(UNIT, ',');
+    .replace(UNIT, ',')
+    .replace(
+      /\bco(?:unty)?\b\.? (?=[a-z]{4,}(?:,| [a-z]\d|$))| - |(?<=[a-z]{2})\/(?=[a-z]{2})/g,
+      ',',
+    );
   return (plain.match(TOKEN) ?? []).flatMap(
     (token) => COMPOUND.exec(token)?.slice(1) ?? token,
   );
 }
 
-function meaningOf(token: string): Meaning {
+function meaningOf(token: string): Sense {
   const ordinal = ORDINAL.exec(token)?.[1];
   if (ordinal) return { stem: ordinal, kind: 'name' };
   if (/\d/.test(token)) return { stem: token, kind: 'number' };

@@ -36,6 +36,7 @@ const ADDRESS_TAGS = [
   'addr:street',
   'addr:place',
   'addr:city',
+  'addr:postcode',
 ];
 const TAGS = {
   node: ADDRESS_TAGS,

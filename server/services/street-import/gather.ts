@@ -1,5 +1,5 @@
 import { distanceKm, type Point } from '@barbershop/core/distance';
-import type { IndexedStreet, StreetPart } from '../../models/streets';
+import type { IndexedStreet, StreetPart } from '../../models/discovery/streets';
 import { termsOfStreet } from '../gazetteer/street-terms';
 import { lowest } from '../gazetteer/towns';
 

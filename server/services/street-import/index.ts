@@ -1,21 +1,22 @@
 import { stat } from 'node:fs/promises';
 import type { Point } from '@barbershop/core/distance';
 import type { Database, Db } from '../../models/database';
+import { PostcodeTally } from '../../models/discovery/postcodes';
 import {
+  type IndexedStreet,
   lockStreets,
   namesakeParts,
   replaceStreets,
   saveStreetParts,
-  type IndexedStreet,
   type StreetPart,
-} from '../../models/streets';
+} from '../../models/discovery/streets';
 import { openAtlas } from '../gazetteer/qualifiers';
 import { Boundaries } from './boundaries';
 import {
   blocksOf,
-  UnusableExtract,
   type OsmNode,
   type OsmWay,
+  UnusableExtract,
 } from './extract';
 import { streetsOf } from './gather';
 import { NodeStore } from './node-store';
@@ -72,6 +73,7 @@ class StreetImport {
 
   async saveParts(tx: Db, finder: TownFinder): Promise<void> {
     const batch = new Map<string, StreetPart>();
+    const postcodes = new PostcodeTally();
     const save = async (): Promise<void> => {
       await saveStreetParts(tx, [...batch.values()]);
       batch.clear();
@@ -79,7 +81,7 @@ class StreetImport {
     for await (const block of this.blocks('Saving roads and houses')) {
       for (const item of block) {
         if (item.type !== 'node' && item.type !== 'way') continue;
-        const part = partOf(item, this.pointsOf, finder);
+        const part = partOf(item, this.pointsOf, finder, postcodes);
         if (!part) continue;
         this.totals[part.roadClass ? 'roads' : 'houses'] += 1;
         if (part.streetKey) this.namedParts += 1;
@@ -90,6 +92,7 @@ class StreetImport {
     if (this.namedParts === 0)
       throw new UnusableExtract('The file holds no named streets');
     await save();
+    await postcodes.save(tx);
   }
 
   async *gatherStreets(tx: Db): AsyncGenerator<IndexedStreet[]> {

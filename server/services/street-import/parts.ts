@@ -1,7 +1,9 @@
 import type { RoadClass } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
-import type { StreetPart } from '../../models/streets';
-import { areaLabel } from '../gazetteer/towns';
+import type { PostcodeTally } from '../../models/discovery/postcodes';
+import type { StreetPart } from '../../models/discovery/streets';
+import { postcodeKey } from '../gazetteer/postcodes';
+import { areaLabel, countryOf } from '../gazetteer/towns';
 import { wordsOf } from '../gazetteer/words';
 import type { OsmNode, OsmWay } from './extract';
 import type { TownFinder } from './town-finder';
@@ -40,6 +42,7 @@ export function partOf(
   item: OsmNode | OsmWay,
   pointsOf: (item: OsmNode | OsmWay) => Point[],
   finder: TownFinder,
+  postcodes: PostcodeTally,
 ): StreetPart | null {
   const { tags } = item;
   if (!tags) return null;
@@ -59,6 +62,14 @@ export function partOf(
   const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
   const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const town = name ? finder.townAt(middle, tags['addr:city']) : undefined;
+  const code = postcodeKey(tags['addr:postcode'] ?? '');
+  if (town && code)
+    postcodes.add({
+      code,
+      country: countryOf(town),
+      town: town.name,
+      ...centre,
+    });
   const townName = town?.name ?? '';
   const area = town ? areaLabel(town) : '';
   return {

@@ -1,12 +1,17 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { clientOver } from '@barbershop/core/contract/client';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { purgeDeletedAccounts } from '../../jobs/purge';
+import { scrubErasedData } from '../../jobs/scrub';
 import { openDatabase } from '../../models/connection/open';
 import {
   checkpoint,
   vacuumChangedTables,
 } from '../../models/connection/upkeep';
-import { scratchPath } from '../program';
+import { startMemoryBackend } from '../memory-backend';
+import { morningIn, scratchPath } from '../program';
+import { seeding } from '../seeding';
 
 const dataDir = scratchPath('data');
 const database = await openDatabase({ dataDir });
@@ -62,4 +67,37 @@ test("the planner's statistics follow a table as it grows and shrinks", async ()
   expect(await estimate()).toBe(5000);
   await pool.query("delete from rate_limits where key <> 'one'");
   expect(await estimate()).toBe(1);
+});
+
+test('a deleted name leaves the raw files', async () => {
+  const { backend, call } = await startMemoryBackend({
+    database,
+    settings: { dataDir },
+  });
+  const seed = seeding((token) =>
+    clientOver((name, input) => call(name, input, token)),
+  );
+  const { serviceId } = await seed.shop();
+  const { api } = await seed.customer('Quixabeira Zanzibar');
+  await api.requestAppointment({
+    serviceId,
+    startAt: morningIn(3),
+    note: 'For Quixabeira',
+  });
+  await pool.query('analyze; checkpoint');
+  const holders = () =>
+    fs
+      .readdirSync(dataDir, { recursive: true, encoding: 'utf8' })
+      .filter((name) => {
+        const path = join(dataDir, name);
+        return (
+          fs.statSync(path).isFile() &&
+          fs.readFileSync(path).includes('uixabeira')
+        );
+      });
+  await api.deleteAccount({});
+  await purgeDeletedAccounts(backend);
+  expect(holders()).not.toEqual([]);
+  await scrubErasedData(backend);
+  expect(holders()).toEqual([]);
 });

@@ -106,7 +106,9 @@ describe.each(Object.entries(SOURCES))('installed from %s', (_, source) => {
     expect(policy).toContain("default-src 'self';");
     expect(policy).not.toMatch(/script-src|upgrade-insecure/);
 
-    const [, path] = /<script src="([^"]+)"/.exec(await page.text())!;
+    const [, path] = /<script type="module" src="([^"]+)"/.exec(
+      await page.text(),
+    )!;
     for (const encoding of ['br', 'gzip']) {
       const script = await fetch(server.origin + path, {
         headers: { 'accept-encoding': encoding },

@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 import { migrationsKnowing } from '../../models/connection/migrate';
-import { samplePhoto } from '../full-book';
+import { changeThreshold } from '../../operations/points/threshold';
+import { takeTurn } from '../../operations/turn';
+import { inDatabase, samplePhoto } from '../full-book';
 import { eventually, morningIn, scratchPath, startServer } from '../program';
 import { PASSWORD } from '../seeding';
+import { outcomesOf } from '../team-world';
 import { postgresInstall, query } from './installs';
 
 const settings = await postgresInstall();
@@ -107,4 +110,52 @@ test('each reminder goes out once, however many servers look', async () => {
       [customer.id],
     ),
   ).toEqual(days.map(() => ({ count: 1 })));
+});
+
+test('50 customers who ask for anyone fill exactly the free chairs', async () => {
+  const { api, shopId, serviceId } = await one.shop();
+  for (const name of ['Ben', 'Cy', 'Di']) await api.addStaff({ shopId, name });
+  const booking = { serviceId, startAt: morningIn(3) };
+  await api.requestAppointment({ ...booking, guest: { fullName: 'Wes' } });
+  const customers = await Promise.all(
+    Array.from({ length: 50 }, (_, turn) => either(turn).customer()),
+  );
+  expect(
+    await outcomesOf(
+      customers.map(({ api }) => api.requestAppointment(booking)),
+    ),
+  ).toEqual([...Array(3).fill('done'), ...Array(47).fill('slot_taken')]);
+});
+
+test("a change of threshold that is under way holds up no other shop's notices", async () => {
+  const [changing, next] = [await one.shop(), await other.shop()];
+  const [holder, newcomer] = [await one.customer(), await one.customer()];
+  await holder.api.followShop(changing);
+  await changing.api.adjustPoints({
+    shopId: changing.shopId,
+    customerId: holder.id,
+    delta: 80,
+    note: 'Stamps',
+  });
+  await inDatabase(settings, (database) =>
+    takeTurn(
+      { ...database, caller: { role: 'barber' }, now: new Date() },
+      changing.shopId,
+      async (turn) => {
+        await changeThreshold(turn, { to: 150, keepProgress: true });
+        await newcomer.api.requestAppointment({
+          serviceId: next.serviceId,
+          startAt: morningIn(3),
+        });
+        expect((await next.api.collectNotices({})).items).toHaveLength(1);
+      },
+    ),
+  );
+});
+
+test('WORKERS serve one port, and stop together', async () => {
+  const server = await startServer({ ...settings, WORKERS: '2' });
+  expect((await server.shop()).shopId).toBeTruthy();
+  expect((await server.stop()).status).toBe(0);
+  await expect(fetch(server.origin)).rejects.toThrow();
 });

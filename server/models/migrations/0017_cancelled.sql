@@ -1,0 +1,1 @@
+CREATE INDEX "appointments_cancelled" ON "appointments" USING btree ("shop_id","start_at","id") WHERE status = 'cancelled';

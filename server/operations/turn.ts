@@ -1,0 +1,100 @@
+import type { Appointment } from '@barbershop/core/contract/appointments';
+import type { Customer } from '@barbershop/core/contract/customers';
+import { notFound } from '@barbershop/core/refusal';
+import type { Role } from '@barbershop/core/status';
+import type { Caller } from '../models/accounts/sessions';
+import { readAppointment } from '../models/book/appointment-views';
+import { lockShopOfAppointment } from '../models/book/appointments';
+import {
+  readSchedule,
+  type ScheduleWindow,
+  type ShopSchedule,
+} from '../models/book/schedules';
+import { type Link, readCustomer } from '../models/customers/customers';
+import type { Database, Db } from '../models/database';
+import { lockShop } from '../models/shops/lock';
+import { readShopRow, type ShopRow } from '../models/shops/shops';
+
+/** One side's turn at a shop's book: a transaction that holds the shop's lock. */
+export interface Turn {
+  tx: Db;
+  shop: ShopRow;
+  role: Role;
+  now: Date;
+}
+
+/** What an operation needs of a route's context; a job or a command can make one too. */
+export interface Actor {
+  db: Db;
+  transaction: Database['transaction'];
+  /** Null for a visitor. */
+  caller: { role: Role | null } | null;
+  now: Date;
+}
+
+export function takeTurn<Result>(
+  { transaction, caller, now }: Actor,
+  shop: string | ((tx: Db) => Promise<ShopRow>),
+  work: (turn: Turn) => Promise<Result>,
+): Promise<Result> {
+  return transaction(async (tx) => {
+    const locked = await (typeof shop === 'string'
+      ? lockShop(tx, shop)
+      : shop(tx));
+    // It may have closed while this call waited for the lock.
+    if (locked.closedAt) throw notFound('Shop');
+    return work({ tx, shop: locked, role: caller?.role ?? 'customer', now });
+  });
+}
+
+/** The barber's turn with no lock and no transaction, for work that only reads. */
+export async function rehearsal(
+  { db, now }: Pick<Actor, 'db' | 'now'>,
+  shopId: string,
+): Promise<Turn> {
+  return { tx: db, shop: await readShopRow(db, shopId), role: 'barber', now };
+}
+
+export function scheduleIn(
+  { tx, shop }: Turn,
+  window: ScheduleWindow,
+  serviceIds: readonly string[] = [],
+): Promise<ShopSchedule> {
+  return readSchedule(
+    tx,
+    { shopId: shop.id, callerId: shop.ownerId, serviceIds },
+    window,
+  );
+}
+
+export function readFromBook(
+  { tx, shop }: Turn,
+  id: string,
+): Promise<Appointment> {
+  return readAppointment(tx, { id: shop.ownerId, shopId: shop.id }, id);
+}
+
+/** A turn at one of the caller's appointments. */
+export function amend<Result>(
+  actor: Actor & { caller: Caller },
+  appointmentId: string,
+  work: (turn: Turn, current: Appointment) => Promise<Result>,
+): Promise<Result> {
+  return takeTurn(
+    actor,
+    (tx) => lockShopOfAppointment(tx, actor.caller, appointmentId),
+    async (turn) =>
+      work(turn, await readAppointment(turn.tx, actor.caller, appointmentId)),
+  );
+}
+
+/** The barber's turn at one of their customers. */
+export function withCustomer<Result>(
+  actor: Actor,
+  link: Link,
+  work: (turn: Turn, customer: Customer) => Promise<Result>,
+): Promise<Result> {
+  return takeTurn(actor, link.shopId, async (turn) =>
+    work(turn, await readCustomer(turn.tx, link)),
+  );
+}

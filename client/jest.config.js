@@ -23,7 +23,7 @@ function project(platform) {
       '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|supercluster|kdbush)',
     ],
     moduleNameMapper: {
-      '^@/services/api$': '<rootDir>/test/harness/memory-api.ts',
+      '^@/services/api/client$': '<rootDir>/test/harness/memory-api.ts',
       '^@/(.*)$': '<rootDir>/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',

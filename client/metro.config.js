@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Zod's index pulls in every one of its translations, a tenth of the first screen's script.
+// Zod's index pulls in every one of its translations, which the app never shows.
 config.resolver.resolveRequest = (context, name, platform) =>
   name === '../locales/index.js' &&
   /[\\/]zod[\\/]/.test(context.originModulePath)

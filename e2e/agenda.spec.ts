@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { seeding } from '../server/test/seeding';
 import {
   button,
@@ -7,12 +6,11 @@ import {
   expectAccessible,
   inDays,
   openApp,
+  shown,
   test,
 } from './harness';
 
 const ALWAYS_OPEN = everyDay('00:00', '24:00');
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function requested(
   seed: ReturnType<typeof seeding>,
@@ -70,7 +68,7 @@ test('an hour before, with a cutoff of two, there is no Cancel', async ({
     inAnHour.setTime(inAnHour.getTime() + quarter);
   const { customer, path } = await requested(seed, inAnHour.toISOString());
   await openApp(page, customer, path);
-  await expect(button(page, 'Call +1 202 555 0123')).toBeVisible();
+  await expect(button(page, 'Call')).toBeVisible();
   await expect(button(page, 'Cancel')).toHaveCount(0);
 });
 

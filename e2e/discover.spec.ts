@@ -35,6 +35,7 @@ test('a new barber drags the pin to the door, and a customer nearby finds the sh
   for (const name of ['Tuesday', 'Wednesday', 'Thursday', 'Friday'])
     await page.getByRole('checkbox', { name }).uncheck();
   await button(page, 'Open my shop').click();
+  await button(page, 'Go to my agenda').click();
   await page.getByRole('tab', { name: 'Shop' }).click();
   await expect(page.getByText('Customers nearby can find you')).toBeVisible();
   await expect(page.getByText(/^Next free/)).toBeVisible();
@@ -46,10 +47,12 @@ test('a new barber drags the pin to the door, and a customer nearby finds the sh
   const customer = await anotherPage();
   await standAt(customer, { lat: shop!.lat + 0.08, lng: shop!.lng });
   await openApp(customer, await seed.customer(), '/discover');
-  await expect(button(customer, /^Harbour Cuts 8\.9 km/)).toContainText(
+  await expect(button(customer, /^Harbour Cuts About 5\.5 mi/)).toContainText(
     'From A$30.00',
   );
-  await button(customer, /^Next free/).click();
+  await button(customer, /Book at Harbour Cuts$/)
+    .first()
+    .click();
   await button(customer, 'Confirm booking').click();
   await expect(customer.getByText('Request sent')).toBeVisible();
 });
@@ -68,7 +71,7 @@ test('with location denied, a city search lists its complete shops only', async 
 
   await page.getByLabel('Search an address or city').fill('oslo');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('1 shop within 10 km')).toBeVisible();
+  await expect(page.getByText('1 shop within 6.2 mi')).toBeVisible();
   await expect(page.getByText('Fjord Frisør')).toBeVisible();
   await expect(page.getByText('Unfinished')).toBeHidden();
   await expectAccessible(page);
@@ -87,6 +90,9 @@ test('with location denied, a city search lists its complete shops only', async 
   await page.getByText('Fjord Frisør').click();
   await button(page, 'Follow').click();
   await expect(button(page, 'Following. Unfollow')).toBeVisible();
+  await page
+    .getByRole('heading', { name: 'Location' })
+    .evaluate((heading) => heading.scrollIntoView());
   await expect(page.getByRole('img', { name: 'Shop pin' })).toBeAttached();
   await expectAccessible(page);
 });
@@ -101,12 +107,12 @@ test('the map and the list move together, page after page', async ({
   await seed.shop({ ...here, lat: -1.29, lng: 36.74, name: '<b>West</b>' });
   await standAt(page, here);
   await openApp(page, await seed.customer(), '/discover');
-  await expect(page.getByText('22 shops within 10 km')).toBeVisible();
+  await expect(page.getByText('22 shops within 6.2 mi')).toBeVisible();
 
   const chosen = page.getByRole('region', { name: 'Chosen on the map' });
   await button(page, '<b>West</b>, from $20').click();
   await expect(chosen).toContainText('<b>West</b>');
-  await expect(chosen).toContainText('8.9 km');
+  await expect(chosen).toContainText('5.5 mi');
   await expectAccessible(page);
   await button(page, '21 shops').click();
   await expect(chosen.getByText(/^Stall/)).toHaveCount(21);

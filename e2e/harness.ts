@@ -1,13 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import {
-  expect,
-  test as plainTest,
   type BrowserContext,
   type BrowserContextOptions,
+  expect,
   type Page,
+  test as plainTest,
 } from '@playwright/test';
 import { httpClient } from '../server/test/http-client';
-import { seeding, type Account } from '../server/test/seeding';
+import { type Account, PASSWORD, seeding } from '../server/test/seeding';
 
 export { expect };
 export { everyDay, PASSWORD } from '../server/test/seeding';
@@ -23,6 +25,69 @@ export function inDays(days: number, time: string) {
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Taps each in turn, so the number of names is the number of taps. */
+export async function tap(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    const dialog = page.getByRole('dialog').last();
+    const named = (within: Page | Locator) =>
+      (['button', 'radio', 'checkbox', 'switch', 'tab'] as const)
+        .map((role) => within.getByRole(role, { name, exact: true }))
+        .reduce((either, other) => either.or(other));
+    await named((await dialog.count()) ? dialog : page).click();
+  }
+}
+
+/** A zone in which it is now early afternoon, so that today has hours both behind and ahead. */
+export const MIDDAY_ZONE = [
+  'Pacific/Honolulu',
+  'America/Phoenix',
+  'America/Bogota',
+  'America/Sao_Paulo',
+  'Africa/Abidjan',
+  'Africa/Nairobi',
+  'Asia/Dhaka',
+  'Asia/Tokyo',
+  'Pacific/Tarawa',
+].find((timeZone) =>
+  /^1[234]/.test(new Date().toLocaleTimeString('en-GB', { timeZone })),
+)!;
+
+/** The instant at which the clocks of `MIDDAY_ZONE` read `time`, today or some days on. */
+export function atLocal(time: string, days = 0) {
+  const timeZone = MIDDAY_ZONE;
+  const offset =
+    new Date()
+      .toLocaleString('en', { timeZone, timeZoneName: 'longOffset' })
+      .split('GMT')[1] || 'Z';
+  const date = new Date(Date.now() + days * 86_400_000).toLocaleDateString(
+    'sv-SE',
+    { timeZone },
+  );
+  return new Date(`${date}T${time}${offset}`).toISOString();
+}
+
+export async function signUp(
+  page: Page,
+  fullName: string,
+  role: 'Barber' | 'Customer',
+) {
+  await field(page, 'Full name').fill(fullName);
+  await field(page, 'Email').fill(`${randomUUID()}@example.com`);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tap(
+    page,
+    'Create account',
+    role,
+    `Continue as a ${role.toLowerCase()}`,
+  );
+}
+
 /** Opens the app at `path`, signed in as `account`. */
 export async function openApp(page: Page, account: Account, path = '/') {
   const profile = JSON.stringify(await account.api.readProfile({}));
@@ -35,8 +100,39 @@ export async function openApp(page: Page, account: Account, path = '/') {
   await page.goto(path);
 }
 
+/** Controls that run off the side of the window, other than in a strip that scrolls sideways. */
+function clippedControls(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' ||
+        scrollsSideways(element.parentElement));
+    return [
+      ...document.querySelectorAll(
+        'button, a, input, [role=button], [role=heading], [role=tab]',
+      ),
+    ]
+      .filter((element) => {
+        const { left, right, width } = element.getBoundingClientRect();
+        const isOut = width > 0 && (left < -1 || right > window.innerWidth + 1);
+        return (
+          isOut &&
+          !scrollsSideways(element) &&
+          !element.closest('.leaflet-container')
+        );
+      })
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+}
+
+/** With SCREENSHOTS set to a folder, it also saves a picture there. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({
+      path: `${process.env.SCREENSHOTS}/${basename(plainTest.info().file, '.spec.ts')}-${page.viewportSize()?.width}-${Date.now()}.png`,
+    });
+  expect(await clippedControls(page)).toEqual([]);
   const grave = violations.filter(
     ({ impact }) => impact === 'serious' || impact === 'critical',
   );
@@ -59,7 +155,7 @@ function watch(context: BrowserContext, origin: string, faults: string[]) {
     // It also asks for the page's icon at each change of address, offline too.
     const iconOffline =
       message.text().includes('ERR_INTERNET_DISCONNECTED') &&
-      message.location().url.endsWith('/favicon.ico');
+      message.location().url.endsWith('/icon-192.png');
     if (
       ['error', 'warning'].includes(message.type()) &&
       !failedCall &&

@@ -3,7 +3,7 @@ import { expect, expectAccessible, openApp, test } from './harness';
 
 const LEEDS = { lat: 53.79648, lng: -1.54785 };
 
-test('a barber finds the city and drags the pin to the door', async ({
+test('a pin that is dragged on a map with no streets stays approximate', async ({
   page,
   seed,
 }) => {
@@ -36,7 +36,7 @@ test('a barber finds the city and drags the pin to the door', async ({
   const shop = await barber.api.readShop({ shopId: barber.shopId });
   expect(shop).toMatchObject({
     address: '12 Nowhere Lane, Leeds',
-    approximate: false,
+    approximate: true,
     timeZone: 'Europe/London',
   });
   expect(shop.lat).toBeLessThan(LEEDS.lat);
@@ -53,7 +53,7 @@ test('the current position places the pin, and a tap moves it', async ({
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -16.8, longitude: 179.9995 });
   await openApp(page, await seed.shop(), '/shop/location');
-  await page.getByRole('button', { name: 'Use my current position' }).click();
+  await page.getByRole('button', { name: 'I’m at the shop now' }).click();
   await expect(page.getByText('Pin at -16.80000, 179.99950')).toBeVisible();
 
   await page

@@ -3,17 +3,28 @@ import {
   DarkTheme,
   DefaultTheme,
   getStateFromPath,
-  NavigationContainer,
-  useNavigationContainerRef,
   type LinkingOptions,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  Suspense,
+  useEffect,
+  useState,
+} from 'react';
+import { Spinner } from '@/components/ui/query-state';
+import { useLanguage } from '@/hooks/language';
 import type { StackRoutes } from '@/hooks/navigation';
-import { launchLink, spendLaunchLink } from '@/services/launch-link';
-import { watchNoticeTaps } from '@/services/notifier';
-import { holdLink, takePendingLinks } from '@/services/pending-link';
+import { SERVER_ADDRESS } from '@/services/api/server-address';
+import { launchLink, spendLaunchLink } from '@/services/device/launch-link';
+import { watchNoticeTaps } from '@/services/device/notifier';
+import { holdLink, takePendingLinks } from '@/services/device/pending-link';
+import { noteOpenedLink } from '@/services/device/private-links';
 import { useTheme } from '@/theme';
 import { noticeTarget } from './common/notice-target';
 
@@ -41,13 +52,18 @@ export function LinkedStack({
   const { dark, colors } = useTheme();
   const container = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
+  // Another language draws every screen anew. The tabs do that for their own, and so keep their place.
+  const language = useLanguage();
+
   const linking: LinkingOptions<StackRoutes> = {
-    prefixes: [createURL('/'), 'barbershop://'],
+    prefixes: [createURL('/'), 'barbershop://', SERVER_ADDRESS].filter(Boolean),
+
     config: paths,
     getInitialURL: launchLink,
     getStateFromPath: (path, config) => {
       if (holdsLinks && WORTH_HOLDING.test(path)) void holdLink(path);
-      return getStateFromPath(path, config);
+      noteOpenedLink(path);
+      return getStateFromPath(path.replace(/#.*/, ''), config);
     },
   };
   const theme = {
@@ -65,6 +81,8 @@ export function LinkedStack({
   useEffect(() => {
     if (!ready || holdsLinks) return;
     void takePendingLinks().then((links) => {
+      if (links.length > 0 && container.getRootState()?.index)
+        container.dispatch(StackActions.popToTop());
       for (const link of links) {
         const route = getStateFromPath(link, paths)?.routes.at(-1);
         if (route)
@@ -87,7 +105,17 @@ export function LinkedStack({
         setReady(true);
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children: screen }) => (
+          <Suspense
+            key={route.name === 'Tabs' ? null : language}
+            fallback={<Spinner />}
+          >
+            {screen}
+          </Suspense>
+        )}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,29 +5,34 @@ import {
 } from '@barbershop/core/calendar-date';
 import type { OutputOf } from '@barbershop/core/contract';
 import { LIMITS } from '@barbershop/core/limits';
+import { rangeOf } from '@barbershop/core/spans';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { firstOfWeek, spanOfDates } from '@/services/week';
+import { firstOfWeek, spanOfDates } from '@/services/format/week';
 import { useOwnShop } from './own-shop';
 import { prefetchCall, useCall } from './use-call';
 
 export type AppointmentList = UseQueryResult<OutputOf<'listAppointments'>>;
 
 function weekAround(date: CalendarDate): { from: string; to: string } {
-  const { start, end } = spanOfDates(firstOfWeek(date), 7);
-  return {
-    from: new Date(start).toISOString(),
-    to: new Date(end).toISOString(),
-  };
+  return rangeOf(spanOfDates(firstOfWeek(date), 7));
 }
 
 const wholeWeek = (date: CalendarDate): object => ({
   ...weekAround(date),
+  view: 'uncancelled',
   limit: LIMITS.pageSize,
 });
+const ONE_WEEK = { whole: true, dated: true };
 
-export function useWeekAppointments(date: CalendarDate): AppointmentList {
-  return useCall('listAppointments', wholeWeek(date));
+export function useWeekAppointments(
+  date: CalendarDate,
+  background = false,
+): AppointmentList {
+  return useCall('listAppointments', wholeWeek(date), {
+    ...ONE_WEEK,
+    background,
+  });
 }
 
 /** The week around `date`. The weeks on either side are kept fresh too, for the arrows and for offline. */
@@ -38,12 +43,16 @@ export function useAgendaWeek(date: CalendarDate): {
   const { id: shopId } = useOwnShop();
   const first = firstOfWeek(date);
   const appointments = useWeekAppointments(first);
-  const openings = useCall('listOpenings', { shopId, ...weekAround(first) });
+  const openings = useCall(
+    'listOpenings',
+    { shopId, ...weekAround(first) },
+    { dated: true },
+  );
   const { dataUpdatedAt } = appointments;
   useEffect(() => {
     if (!dataUpdatedAt) return;
     for (const neighbour of [dateAfter(first, 7), dateAfter(first, -7)]) {
-      prefetchCall('listAppointments', wholeWeek(neighbour));
+      prefetchCall('listAppointments', wholeWeek(neighbour), ONE_WEEK);
       prefetchCall('listOpenings', { shopId, ...weekAround(neighbour) });
     }
     prefetchCall('listServices', { shopId });
@@ -58,8 +67,8 @@ export function useWaiting(
 ): AppointmentList {
   return useCall(
     'listAppointments',
-    { view, limit: 100 },
-    { refetchInterval: MINUTE_MS, background },
+    { view, limit: LIMITS.pageSize },
+    { whole: true, refetchInterval: MINUTE_MS, background },
   );
 }
 

@@ -1,4 +1,4 @@
-import type { WriteState } from './use-write';
+import type { WriteState } from './use-call-mutation';
 
 /** Several writes that one button runs in turn, as the state of that button. */
 export function allWrites(...writes: WriteState[]): WriteState {

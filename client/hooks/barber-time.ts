@@ -1,11 +1,20 @@
-import { MINUTE_MS, type CalendarDate } from '@barbershop/core/calendar-date';
+import {
+  type CalendarDate,
+  dateAfter,
+  MINUTE_MS,
+} from '@barbershop/core/calendar-date';
+import { readFormTime } from '@barbershop/core/clock-time';
 import { clockTime } from '@barbershop/core/contract/availability';
 import { calendarDate, instant } from '@barbershop/core/contract/fields';
+import { hoursOn } from '@barbershop/core/hours';
 import type { Refusal } from '@barbershop/core/refusal';
+import { LOOK_BACK_DAYS } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { dateOf, deviceOffsetAt } from '@/services/format';
-import { deviceInstant } from '@/services/week';
+import { deviceInstant } from '@/services/format/week';
 import { useOwnShop } from './own-shop';
+import { useCall } from './use-call';
 
 interface Chosen {
   /** In the shop's zone, as its slots are listed. */
@@ -53,10 +62,21 @@ export function useBarberTime(asked: {
     const date = picked
       ? shopDateOf(picked)
       : calendarDate.safeParse(asked.date).data;
-    return date && date >= today ? { date, picked } : { date: today };
+    return date && date >= dateAfter(today, -LOOK_BACK_DAYS)
+      ? { date, picked }
+      : { date: today };
   });
   const { date, picked, typed } = chosen;
-  const read = typed ? clockTime.safeParse(typed) : undefined;
+  const hours = useCall(
+    'readHours',
+    { shopId: shop.id },
+    { background: true },
+  ).data;
+  const read = typed
+    ? clockTime.safeParse(
+        readFormTime(typed, hours && hoursOn(hours, date)) ?? typed,
+      )
+    : undefined;
   const startAt = read?.data
     ? new Date(deviceInstant(date, read.data)).toISOString()
     : picked;
@@ -72,7 +92,7 @@ export function useBarberTime(asked: {
     startAt,
     problem:
       demanded && !startAt
-        ? (read?.error?.issues[0]?.message ?? 'Choose a time')
+        ? (read?.error?.issues[0]?.message ?? t`Choose a time`)
         : undefined,
     shopOffsetAt,
     turnTo: (to) => choose(to === date ? chosen : { date: to, typed }),

@@ -1,6 +1,7 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { Role } from '@barbershop/core/status';
-import { addToCalendar } from '@/services/calendar';
+import { t } from '@lingui/core/macro';
+import { addToCalendar } from '@/services/device/calendar';
 import { toast } from '@/services/toast';
 import { callServer } from './call-server';
 
@@ -12,7 +13,7 @@ export async function saveToCalendar(
     (await callServer('exportAppointment', { appointmentId: appointment.id }))
       .ics;
   await addToCalendar(appointment, viewer, fetchIcs).catch((error: Error) =>
-    toast.error('This could not be added to your calendar', {
+    toast.error(t`This could not be added to your calendar`, {
       body: error.message,
     }),
   );

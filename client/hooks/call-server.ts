@@ -7,8 +7,8 @@ import {
 import { profile, type Profile } from '@barbershop/core/contract/accounts';
 import type { Call } from '@barbershop/core/contract/call';
 import type { Refusal } from '@barbershop/core/refusal';
-import { apiClient } from '@/services/api';
-import { serverSilent } from '@/services/connectivity';
+import { apiClient } from '@/services/api/client';
+import { serverSilent } from '@/services/api/connectivity';
 import { endSession, keepProfile, sessionToken } from './session';
 
 /** Makes a call as whoever is signed in. A 401 signs them out. */
@@ -28,7 +28,9 @@ export async function callServer<Name extends CallName>(
     const expired =
       (error as Refusal).status === 401 && call.access !== 'public';
     if (expired && token && token === sessionToken())
-      void endSession('expired');
+      void endSession(
+        (error as Refusal).code === 'account_deleted' ? 'deleted' : 'expired',
+      );
     throw error;
   }
 }

@@ -6,8 +6,8 @@ import {
   hasNetwork,
   serverSilent,
   watchNetwork,
-} from '@/services/connectivity';
-import { isOutage } from '@/services/failures';
+} from '@/services/api/connectivity';
+import { isOutage } from '@/services/api/failures';
 import { callServer } from './call-server';
 import { isOnScreen, queryClient, refresh } from './query-client';
 import { endSession, sessionToken } from './session';
@@ -28,7 +28,13 @@ function leavesScreenBlank(failed: Query): boolean {
           isOnScreen(observer) && !observer.options.meta?.background,
       ),
   });
+  const isAnotherDate =
+    Boolean(failed.meta?.dated) &&
+    queryClient
+      .getQueriesData({ queryKey: [failed.queryKey[0]] })
+      .some(([, data]) => data);
   return (
+    !isAnotherDate &&
     onScreen.includes(failed) &&
     onScreen.every(({ state }) => state.data === undefined)
   );
@@ -44,7 +50,10 @@ function judgeFailedRead(query: Query, refusal: Refusal): void {
     leavesScreenBlank(query)
   ) {
     void endSession('unreachable');
-  } else if (isOutage(refusal) && query.state.data !== undefined) {
+  } else if (
+    unreachable ||
+    (isOutage(refusal) && query.state.data !== undefined)
+  ) {
     serverSilent.set(true);
   }
 }

@@ -35,7 +35,8 @@ export type StackRoutes = {
         startAt?: string;
         date?: CalendarDate;
         customerId?: string;
-        serviceId?: string;
+        serviceIds?: string;
+        staffId?: string;
       }
     | undefined;
   BarberMove: { appointmentId: string };
@@ -43,6 +44,12 @@ export type StackRoutes = {
   Services: undefined;
   Hours: undefined;
   ShopSettings: undefined;
+  ShopLink: { isNew?: 'true' } | undefined;
+  Team: undefined;
+  Barber: { staffId: string };
+  Takings: undefined;
+  Transfer: undefined;
+  Import: { subject: 'customers' | 'appointments' };
   ShopLocation: undefined;
   PointsProgram: undefined;
   PointsOverview: undefined;
@@ -52,11 +59,23 @@ export type StackRoutes = {
   Booking: {
     shopId: string;
     serviceId?: string;
+    /** With commas between. */
+    serviceIds?: string;
+    staffId?: string;
+    date?: CalendarDate;
     startAt?: string;
     appointmentId?: string;
   };
   Booked: { appointmentId: string };
   Invite: { code?: string } | undefined;
+
+  PublicShop: { slug: string };
+  FindBarber: undefined;
+  /** With `keep`, its visits go into the account that was just made for them. */
+  PrivateLink: { keep?: 'true' } | undefined;
+  Unsubscribe: { code?: string } | undefined;
+  ChangeEmail: undefined;
+  CalendarFeed: undefined;
 
   Appointment: { appointmentId: string };
   Ledger: { shopId: string; customerId: string };

@@ -1,15 +1,28 @@
+import type { OutputOf } from '@barbershop/core/contract';
 import type { Profile } from '@barbershop/core/contract/accounts';
 import type { Notice } from '@barbershop/core/contract/notices';
 import type { Refusal } from '@barbershop/core/refusal';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { hasNetwork } from '@/services/connectivity';
-import { isOutage } from '@/services/failures';
-import { noticeCursor } from '@/services/notice-cursor';
-import { notifier } from '@/services/notifier';
-import { reconcileReminders, remindsLocally } from '@/services/reminders';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState } from 'react-native';
+import { hasNetwork } from '@/services/api/connectivity';
+import { isOutage } from '@/services/api/failures';
+import { noticeCursor } from '@/services/api/notice-cursor';
+import { restoreLanguage } from '@/services/device/language';
+import { notifier } from '@/services/device/notifier';
+import {
+  reconcileReminders,
+  remindsLocally,
+} from '@/services/device/reminders';
 import { callServer } from './call-server';
+import { useLanguage } from './language';
 import { refresh } from './query-client';
+import { restoreSession, session } from './session';
 import { useCall } from './use-call';
 
 const WAIT_SECONDS = 25;
@@ -19,7 +32,11 @@ const MOST_RAISED_AT_ONCE = 3;
 /** iOS keeps 64 scheduled notifications. */
 const MOST_REMINDERS = 60;
 
-async function raise(userId: string, notices: Notice[]): Promise<void> {
+/** Raises what is news, and tells the server if someone can have seen it, so that it is not mailed. */
+async function takeIn(userId: string, notices: Notice[]): Promise<void> {
+  const upTo = notices.at(-1)?.id;
+  if (!upTo) return;
+  await noticeCursor.keep(upTo);
   const unseen = notices.filter(({ silent, read }) => !silent && !read);
   for (const {
     title,
@@ -28,6 +45,8 @@ async function raise(userId: string, notices: Notice[]): Promise<void> {
     appointmentId,
     shopId,
     customerId,
+    date,
+    opening,
   } of unseen.slice(-MOST_RAISED_AT_ONCE)) {
     if (
       kind === 'reminder' &&
@@ -40,8 +59,40 @@ async function raise(userId: string, notices: Notice[]): Promise<void> {
       appointmentId,
       shopId,
       customerId,
+      date,
+      opening,
     });
   }
+  if (notifier.allowed || AppState.currentState === 'active')
+    await callServer('markNoticesShown', { upTo });
+}
+
+/** One round of what an open app does all the time. */
+export async function catchUp(): Promise<void> {
+  if (session.get().state === 'restoring')
+    await restoreLanguage().then(restoreSession);
+  const current = session.get();
+  const after = await noticeCursor.read();
+  if (
+    current.state !== 'signedIn' ||
+    after === null ||
+    !(await notifier.register({ mayAsk: false }))
+  )
+    return;
+  const { id, role, notifyReminders } = current.profile;
+  await takeIn(
+    id,
+    (await callServer('collectNotices', { after, reportsShown: 'true' })).items,
+  );
+  if (role === 'customer' && notifyReminders)
+    await reconcileReminders(
+      (
+        await callServer('listAppointments', {
+          view: 'upcoming',
+          limit: MOST_REMINDERS,
+        })
+      ).items,
+    );
 }
 
 async function startingPoint(signal: AbortSignal): Promise<number> {
@@ -55,22 +106,22 @@ async function startingPoint(signal: AbortSignal): Promise<number> {
 /** Long polls until `signal` fires. Each notice refreshes the screen, even a silent one. */
 async function listen(userId: string, signal: AbortSignal): Promise<void> {
   let after: number | undefined;
+  let revision = -1;
   let failing = false;
   while (!signal.aborted) {
     try {
       after ??= await startingPoint(signal);
-      const { items }: { items: Notice[] } = await callServer(
+      const news: OutputOf<'collectNotices'> = await callServer(
         'collectNotices',
-        { after, wait: WAIT_SECONDS },
+        { after, revision, wait: WAIT_SECONDS, reportsShown: 'true' },
         signal,
       );
       failing = false;
-      const last = items.at(-1);
-      if (!last || signal.aborted) continue;
-      after = last.id;
-      void refresh();
-      await noticeCursor.keep(after);
-      await raise(userId, items);
+      if (signal.aborted) return;
+      if (news.items.length > 0 || news.revision !== revision) void refresh();
+      after = news.items.at(-1)?.id ?? after;
+      revision = news.revision ?? revision;
+      await takeIn(userId, news.items);
     } catch (error) {
       if (signal.aborted) return;
       // If the server is really gone, this refresh fails too and raises the Offline banner.
@@ -95,7 +146,10 @@ function useReturns(): number {
 }
 
 /** Keeps a signed-in user's screens, notifications and reminders up to date. */
-export function useNotices({ id, role, notifyReminders }: Profile): void {
+export function useNotices(profile: Profile): void {
+  const { id, notifyReminders } = profile;
+  // A guest's link opens no inbox.
+  const role = profile.guestOf ? null : profile.role;
   const networked = useSyncExternalStore(hasNetwork.subscribe, hasNetwork.get);
   const returns = useReturns();
   const [token, setToken] = useState<string | null>(null);
@@ -115,6 +169,18 @@ export function useNotices({ id, role, notifyReminders }: Profile): void {
     void listen(id, listening.signal);
     return () => listening.abort();
   }, [id, role, networked, returns]);
+
+  const language = useLanguage();
+  const declare = useEffectEvent(() => {
+    if (!profile.guestOf && profile.language !== language)
+      callServer('editProfile', { language }).then(
+        () => refresh(),
+        () => undefined,
+      );
+  });
+  useEffect(() => {
+    if (networked) declare();
+  }, [language, networked]);
 
   const remindable = Boolean(token) && role === 'customer';
   const upcoming = useCall(

@@ -7,6 +7,7 @@ import type {
 } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
 import { useCall } from './use-call';
 import { useDebounced } from './use-debounced';
 
@@ -27,7 +28,13 @@ export function useSuggestions(
   const q = useDebounced(text, 200);
   const query = useCall(
     'findPlaces',
-    q ? { q, ...(near && { lat: near.lat, lng: near.lng }) } : null,
+    q
+      ? {
+          q,
+          country: /^[A-Z]{2}$/.exec(getLocales()[0].regionCode ?? '')?.[0],
+          ...(near && { lat: near.lat, lng: near.lng }),
+        }
+      : null,
     { ...READ, keepPrevious: true },
   );
   return {
@@ -38,10 +45,11 @@ export function useSuggestions(
 
 export function useSurroundings(
   point: Point | null,
+  country?: string,
 ): UseQueryResult<Surroundings> {
   return useCall(
     'readSurroundings',
-    point && { lat: point.lat, lng: point.lng },
+    point && { lat: point.lat, lng: point.lng, country },
     { ...READ, keepPrevious: true },
   );
 }

@@ -1,15 +1,19 @@
 import type { CallName, InputOf, OutputOf } from '@barbershop/core/contract';
 import type { Refusal } from '@barbershop/core/refusal';
 import {
-  QueryClient,
   type InfiniteData,
   type Query,
+  QueryClient,
 } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: Refusal;
-    queryMeta: { background: boolean; isOnScreen: () => boolean };
+    queryMeta: {
+      background: boolean;
+      dated: boolean;
+      isOnScreen: () => boolean;
+    };
   }
 }
 

@@ -3,8 +3,11 @@ import type { Place } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
 import { LIMITS } from '@barbershop/core/limits';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { lastPlace } from '@/services/last-place';
-import { currentPosition, type PositionProblem } from '@/services/location';
+import { lastPlace } from '@/services/device/last-place';
+import {
+  currentPosition,
+  type PositionProblem,
+} from '@/services/device/location';
 
 export interface SearchArea {
   centre: Point;

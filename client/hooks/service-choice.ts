@@ -1,36 +1,43 @@
+import { type Totals, totalsOf } from '@barbershop/core/book/terms';
 import type { Service } from '@barbershop/core/contract/services';
 import { useState } from 'react';
 
 export interface ServiceChoice {
-  service: Service | undefined;
-  /** The service as it was when chosen, if its price or duration has changed since. */
-  former: Service | undefined;
-  /** The service that was asked for is no longer offered. */
+  services: Service[];
+  /** The totals as they were when chosen, if the price or duration has changed since. */
+  former: Totals | undefined;
+  /** A service that was asked for is no longer offered. */
   withdrawn: boolean;
-  choose: (service: Service) => void;
+  choose: (services: Service[]) => void;
+}
+
+export function servicesWithIds(offered: Service[], ids: string[]): Service[] {
+  return ids.flatMap((wanted) => offered.find(({ id }) => id === wanted) ?? []);
+}
+
+export function idsOf(services: Service[]): string[] {
+  return services.map(({ id }) => id);
 }
 
 /** A shop's only service needs no choosing, unless another was asked for. */
 export function useServiceChoice(
-  services: Service[],
-  askedId: string | undefined,
+  offered: Service[],
+  askedIds: string[] | undefined,
 ): ServiceChoice {
-  const [seen, choose] = useState(() =>
-    services.find(({ id }) =>
-      askedId ? id === askedId : services.length === 1,
-    ),
-  );
-  const wantedId = seen ? seen.id : askedId;
-  const service = services.find(({ id }) => id === wantedId);
+  const [chosen, setChosen] = useState(() => {
+    const ids = askedIds ?? (offered.length === 1 ? idsOf(offered) : []);
+    return { ids, totals: totalsOf(servicesWithIds(offered, ids)) };
+  });
+  const services = servicesWithIds(offered, chosen.ids);
+  const withdrawn = services.length < chosen.ids.length;
+  const { priceCents, durationMin } = totalsOf(services);
   const changed =
-    service &&
-    seen &&
-    (service.priceCents !== seen.priceCents ||
-      service.durationMin !== seen.durationMin);
+    priceCents !== chosen.totals.priceCents ||
+    durationMin !== chosen.totals.durationMin;
   return {
-    service,
-    former: changed ? seen : undefined,
-    withdrawn: wantedId !== undefined && !service,
-    choose,
+    services: withdrawn ? [] : services,
+    former: changed ? chosen.totals : undefined,
+    withdrawn,
+    choose: (next) => setChosen({ ids: idsOf(next), totals: totalsOf(next) }),
   };
 }

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { allWrites } from './all-writes';
 import { useOwnShop } from './own-shop';
 import { refresh } from './query-client';
-import { useWrite, type WriteState } from './use-write';
+import { useCallMutation, type WriteState } from './use-call-mutation';
 
 type Terms = Omit<InputOf<'offerService'>, 'shopId'>;
 
@@ -18,11 +18,11 @@ export function useServiceListWrite(
   onDone: () => void,
 ): WriteState & { run: (wanted: Terms[]) => Promise<void> } {
   const { id: shopId } = useOwnShop();
-  const offer = useWrite('offerService', ONE_OF_MANY);
-  const edit = useWrite('editService', ONE_OF_MANY);
-  const withdraw = useWrite('withdrawService', ONE_OF_MANY);
+  const offer = useCallMutation('offerService', ONE_OF_MANY);
+  const edit = useCallMutation('editService', ONE_OF_MANY);
+  const withdraw = useCallMutation('withdrawService', ONE_OF_MANY);
   const found = useRef<Service[]>([]);
-  const list = useWrite('listServices', {
+  const list = useCallMutation('listServices', {
     ...ONE_OF_MANY,
     onDone: ({ items }) => (found.current = items),
   });

@@ -1,24 +1,24 @@
-import type { InputOf } from '@barbershop/core/contract';
-import type { Appointment } from '@barbershop/core/contract/appointments';
+import type { InputOf, OutputOf } from '@barbershop/core/contract';
 import type { Slot } from '@barbershop/core/contract/slots';
-import type { Refusal } from '@barbershop/core/refusal';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { isWorthRetrying } from '@/services/failures';
+import { isWorthRetrying } from '@/services/api/failures';
+import { useAnswerLost } from './lost-answers';
 import { refresh } from './query-client';
 import type { TimeChoice } from './time-choice';
-import { useWrite, type WriteState } from './use-write';
+import { useCallMutation, type WriteState } from './use-call-mutation';
 
-type SlotCall = 'requestAppointment' | 'moveAppointment';
+type SlotCall = 'requestAppointment' | 'moveAppointment' | 'bookAsVisitor';
 
 const TIME_REFUSALS = ['slot_taken', 'slot_unavailable'];
-const GONE = 'That time is no longer free. Please choose another';
-const SAFE_TO_RETRY = 'It may have gone through, and Retry will not book twice';
 
 export interface SlotWriteState extends WriteState {
   slot: Slot | undefined;
 }
 
-interface SlotWrite<Name extends SlotCall> extends SlotWriteState {
+export interface SlotWrite<Name extends SlotCall> extends SlotWriteState {
+  /** Nothing else may be chosen until it is known what became of this. */
+  locked: boolean;
   /** Sent, and not refused: it is under way, or may have taken effect unseen. */
   unanswered: boolean;
   refusedAs: string | undefined;
@@ -28,47 +28,46 @@ interface SlotWrite<Name extends SlotCall> extends SlotWriteState {
 
 /**
  * Books or moves onto the chosen slot. A call whose answer was lost may itself have
- * taken that slot off the list, so it stays on screen and is repeated exactly as sent.
+ * taken that slot off the list, so it stays on screen.
  */
 export function useSlotWrite<Name extends SlotCall>(
   name: Name,
   time: TimeChoice,
-  onDone: (appointment: Appointment) => void,
+  onDone: (output: OutputOf<Name>) => unknown,
 ): SlotWrite<Name> {
-  const [sent, setSent] = useState<{ slot?: Slot; input: InputOf<Name> }>();
-  const [refusal, setRefusal] = useState<Refusal>();
-  const write = useWrite(name, {
-    onDone: (output) => onDone(output as Appointment),
+  const [sent, setSent] = useState<Slot>();
+  const [refusedAs, setRefusedAs] = useState<string>();
+  const inDoubt = useAnswerLost();
+  const write = useCallMutation(name, {
+    inline: true,
+    onDone,
     onRefused: (refused) => {
-      setRefusal(refused);
+      setRefusedAs(refused.code);
       if (!isWorthRetrying(refused)) setSent(undefined);
       if (TIME_REFUSALS.includes(refused.code)) time.chooseSlot(null);
-      if (refused.status === 404) void refresh();
-      return true;
+      if (refused.status === 404 || refused.status === 409) void refresh();
     },
   });
-
-  const canRetry = refusal !== undefined && isWorthRetrying(refusal);
-  const refusalText = canRetry
-    ? `${refusal.message}. ${SAFE_TO_RETRY}`
-    : refusal?.message;
   return {
-    busy: write.busy,
-    blocked: write.blocked,
-    canRetry,
-    problem: refusalText ?? (time.gone && !sent ? GONE : null),
-    slot: sent?.slot ?? time.slot,
+    ...write,
+    refusedAs,
+    problem:
+      write.problem ??
+      (time.gone && !sent
+        ? t`That time is no longer free. Please choose another`
+        : null),
+    slot: sent ?? time.slot,
     unanswered: sent !== undefined,
-    refusedAs: refusal?.code,
+    locked: sent !== undefined && (write.busy || inDoubt),
     send: (input) => {
-      const attempt = sent ?? { slot: time.slot, input };
-      setSent(attempt);
-      setRefusal(undefined);
-      void write.run(attempt.input);
+      setSent(sent ?? time.slot);
+      setRefusedAs(undefined);
+      void write.run(input);
     },
     startOver: () => {
       setSent(undefined);
-      setRefusal(undefined);
+      setRefusedAs(undefined);
+      write.clearProblem();
     },
   };
 }

@@ -13,7 +13,9 @@ const KEEP_FRESH = { refetchInterval: 30_000 };
 
 interface Wanted {
   shop: Shop;
-  serviceId: string | undefined;
+  /** With commas between; empty until one is chosen. */
+  serviceIds: string;
+  staffId: string | undefined;
   /** A time that was picked on another screen. */
   startAt?: string;
   moving?: Appointment;
@@ -22,7 +24,7 @@ interface Wanted {
 export interface TimeChoice {
   days: UseQueryResult<OutputOf<'listDays'>>;
   slots: UseQueryResult<OutputOf<'listSlots'>>;
-  /** In the shop's zone. Null until there is a free day. */
+  /** In the shop's zone. Null until there is an open day. */
   date: CalendarDate | null;
   offered: Slot[];
   slot: Slot | undefined;
@@ -39,7 +41,8 @@ function freeDates(days: Day[] = []): CalendarDate[] {
 /** The dates and slots on offer, and which of them is chosen. */
 export function useTimeChoice({
   shop,
-  serviceId,
+  serviceIds,
+  staffId,
   startAt,
   moving,
 }: Wanted): TimeChoice {
@@ -49,15 +52,22 @@ export function useTimeChoice({
   });
   const appointmentId = moving?.id;
   const fit = useMemo(
-    () => (serviceId ? { shopId: shop.id, serviceId, appointmentId } : null),
-    [shop.id, serviceId, appointmentId],
+    () =>
+      serviceIds
+        ? { shopId: shop.id, serviceIds, staffId, appointmentId }
+        : null,
+    [shop.id, serviceIds, staffId, appointmentId],
   );
 
   const days = useCall('listDays', fit, KEEP_FRESH);
   const free = freeDates(days.data?.items);
   const ownDate = moving && dateOf(moving.startAt, moving.shopOffsetMin);
   const date =
-    chosen.date ?? free.find((day) => day === ownDate) ?? free.at(0) ?? null;
+    chosen.date ??
+    free.find((day) => day === ownDate) ??
+    free.at(0) ??
+    days.data?.items.find(({ closed }) => !closed)?.date ??
+    null;
   const slots = useCall(
     'listSlots',
     fit && date ? { ...fit, date } : null,

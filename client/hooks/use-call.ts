@@ -1,20 +1,20 @@
+import { MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { CallName, InputOf, OutputOf } from '@barbershop/core/contract';
 import type { List } from '@barbershop/core/contract/call';
-import { MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Refusal } from '@barbershop/core/refusal';
 import { NavigationContext } from '@react-navigation/native';
 import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
   type InfiniteData,
+  keepPreviousData,
   type QueryKey,
   type QueryMeta,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useContext, useEffect } from 'react';
-import { isKeptOffline } from '@/services/offline-cache';
+import { isKeptOffline } from '@/services/api/offline-cache';
 import { callServer } from './call-server';
 import { queryClient } from './query-client';
 
@@ -26,6 +26,10 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** Not what the screen is there to show, so it has no say in signing out. */
   background?: boolean;
+  /** One date or week of a screen whose others may be cached, so it has no say in signing out then. */
+  dated?: boolean;
+  /** For a list: every page of it. */
+  whole?: boolean;
   staleTime?: number;
   refetchInterval?: number;
 }
@@ -44,9 +48,14 @@ interface SharedOptions {
 async function read<Name extends CallName>(
   name: Name,
   input: InputOf<Name>,
+  whole = false,
 ): Promise<OutputOf<Name>> {
   await new Promise((resume) => setTimeout(resume));
-  return callServer(name, input);
+  const answer = await callServer(name, input);
+  const { items, next: cursor } = answer as List<unknown>;
+  if (!whole || !cursor) return answer;
+  const rest = (await read(name, { ...input, cursor }, whole)) as List<unknown>;
+  return { items: [...items, ...rest.items], next: null } as OutputOf<Name>;
 }
 
 function keptFor(queryKey: QueryKey): number {
@@ -55,7 +64,7 @@ function keptFor(queryKey: QueryKey): number {
 
 function useSharedOptions(
   queryKey: QueryKey,
-  { keepPrevious, background = false, ...timing }: ReadOptions,
+  { keepPrevious, background = false, dated = false, ...timing }: ReadOptions,
 ): SharedOptions {
   const navigation = useContext(NavigationContext);
   const enabled = queryKey[1] !== null;
@@ -85,6 +94,7 @@ function useSharedOptions(
     retryDelay: CONNECT_PAUSE_MS,
     meta: {
       background,
+      dated,
       isOnScreen: () => enabled && (navigation?.isFocused() ?? true),
     },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -99,19 +109,21 @@ export function useCall<Name extends CallName>(
 ): UseQueryResult<OutputOf<Name>> {
   return useQuery<unknown>({
     ...useSharedOptions([name, input], options),
-    queryFn: () => read(name, input as InputOf<Name>),
+    queryFn: () => read(name, input as InputOf<Name>, options.whole),
   }) as UseQueryResult<OutputOf<Name>>;
 }
 
-/** Fills the cache for a `useCall` that is likely to come. */
+/** Fills the cache for a `useCall` that is likely to come. A change makes it stale sooner. */
 export function prefetchCall<Name extends CallName>(
   name: Name,
   input: InputOf<Name>,
+  { whole }: ReadOptions = {},
 ): void {
   const queryKey = [name, input];
   void queryClient.prefetchQuery({
     queryKey,
-    queryFn: () => read(name, input),
+    queryFn: () => read(name, input, whole),
+    staleTime: MINUTE_MS,
     gcTime: keptFor(queryKey),
   });
 }

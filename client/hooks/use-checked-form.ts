@@ -4,6 +4,7 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
+  type UseFormProps,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
@@ -15,10 +16,15 @@ export function useCheckedForm<
 >(
   schema: z.ZodType<Clean, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
+  following?: Pick<UseFormProps<NoInfer<Typed>>, 'values' | 'resetOptions'>,
 ): UseFormReturn<Typed, unknown, Clean> {
   // The library changes one object in place, which compiled components would take for no change.
   'use no memo';
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+    ...following,
+  });
   const { formState } = form;
   return useMemo(() => ({ ...form, formState }), [form, formState]);
 }

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -14,6 +15,9 @@ let onScreen: ToastShowParams | null = null;
 
 function show(params: ToastShowParams): void {
   onScreen = params;
+  AccessibilityInfo.announceForAccessibility(
+    [params.text1, params.text2].filter(Boolean).join('. '),
+  );
   Toast.show({
     ...params,
     onHide: () => {
@@ -24,7 +28,11 @@ function show(params: ToastShowParams): void {
 
 /** A sheet has its own host, so "Saved" would otherwise close with the sheet. */
 export function passToastOn(): void {
-  if (onScreen) Toast.show(onScreen);
+  if (onScreen) show(onScreen);
+}
+
+export function clearToasts(): void {
+  if (onScreen) Toast.hide();
   onScreen = null;
 }
 

@@ -41,7 +41,7 @@ test('a link makes an account for a new address, and an invite opened before it 
   const { api, shopId } = await seed.shop({ name: 'Inviting Cuts' });
   const { code } = await api.issueInvite({ shopId });
   await openApp(null, `/invite/${code}`);
-  await screen.findByText(/Your barber has invited you/);
+  await screen.findByText(/You are invited. Book now/);
   await tap('Sign in');
   await tap('Email me a link');
   await screen.findByText('This server sends no mail');
@@ -93,7 +93,6 @@ test('a confirmed address replaces a forgotten password by link', async () => {
 
 test('a dead link offers a new one', async () => {
   await openApp(null, '/link?code=spent');
-  await tap('Continue');
   await tap('Get a new link');
   expect(await screen.findByText('Sign in by email')).toBeOnTheScreen();
 });
@@ -128,7 +127,7 @@ test('a refused or oversized photo leaves the placeholder', async () => {
   await screen.findByText(/Allow photo access/);
 
   phone.permissions.photos = true;
-  phone.pickedPhoto = { base64: 'AAAA', fileSize: 6_000_000 };
+  phone.pickedPhoto = { base64: 'A'.repeat(8_000_000) };
   await tap('Add a photo');
   await screen.findByText('A photo can be at most 5 MB');
   expect((await customer.api.readProfile({})).photoUrl).toBeNull();

@@ -11,6 +11,7 @@ import {
   setClock,
   setDeviceZone,
   setNetwork,
+  sql,
   tap,
   waitFor,
   within,
@@ -37,6 +38,27 @@ async function withRequest() {
 }
 
 describe('the day', () => {
+  test.each(['cancelled', 'no_show'])(
+    'three live visits show behind 600 %s ones of the same week',
+    async (status) => {
+      const barber = await seed.shop();
+      const { id } = await walkIn(barber, 'Ann', at(11, '10:00'));
+      await walkIn(barber, 'Ben', at(11, '11:00'));
+      await walkIn(barber, 'Cal', at(11, '12:00'));
+      await sql(
+        `insert into appointments select copy.* from appointments visit, generate_series(1, 600) nth,
+          jsonb_populate_record(visit, jsonb_build_object('id', md5(visit.id::text || nth), 'status', $2::text,
+            'start_at', $3::text, 'end_at', $4::text)) copy where visit.id = $1`,
+        [id, status, at(10, '10:00'), at(10, '10:30')],
+      );
+      await openApp(barber);
+      await button(/^10:00.AM, Ann/);
+      expect(
+        screen.getAllByLabelText(/^\d+:00.[AP]M, .*Confirmed/),
+      ).toHaveLength(3);
+    },
+  );
+
   test('an empty day says so, and its free stretch starts a booking', async () => {
     await openApp(await seed.shop());
     await screen.findByText('No appointments today');
@@ -234,7 +256,7 @@ describe('booking someone in', () => {
     });
   });
 
-  test('a retry after a lost answer books once', async () => {
+  test('a lost answer is found out, and books once', async () => {
     const barber = await seed.shop();
     await openApp(barber, '/agenda/new');
     await fillIn('Name or phone', 'Wally Walkin');
@@ -243,10 +265,8 @@ describe('booking someone in', () => {
     failCalls('answer_lost', ['requestAppointment']);
     await tap('Book');
     await button('Retry');
-
-    failCalls(null);
     await setClock(at(11, '08:02'));
-    await tap('Retry');
+    failCalls(null);
     await screen.findByText('Booked Wally Walkin');
     expect(await booked(barber)).toHaveLength(1);
   });

@@ -71,7 +71,7 @@ test("an hour before, with a cutoff of two, the shop's phone stands in place of 
   const { customer, path } = await requested({ phone: '+12025550123' });
   await setClock(at(12, '13:00'));
   await openApp(customer, path);
-  await tap('Call +1 202 555 0123');
+  await tap('Call');
   expect(button('Cancel')).toBeNull();
   expect(button('Move')).toBeNull();
   expect(phone.openedLinks).toEqual(['tel:+12025550123']);

@@ -61,10 +61,10 @@ test('a guest is added, and found by name or by phone', async () => {
   await tap('Add a guest');
   await fillIn('Name', '  Zoë   Ødegård ');
   await fillIn('Phone (optional)', 'ask her');
-  await tap('Add guest');
+  await tap('Add as new');
   await screen.findByText(/A phone number has 5 to 15 digits/);
   await fillIn('Phone (optional)', '(202) 555.0199');
-  await tap('Add guest');
+  await tap('Add as new');
   await screen.findByText('Zoë Ødegård');
 
   await fillIn('Search name or phone', 'zoe');
@@ -82,7 +82,7 @@ test('a customer opens to their history, notes and phone', async () => {
   await api.setAppointmentStatus({ appointmentId, status: 'completed' });
   await api.adjustPoints({ shopId, customerId, delta: 90, note: 'Old card' });
   await openApp(barber, '/customers');
-  await tap(/Gus Guest.*Last visit: Today, 100 points, reward ready/);
+  await tap(/Gus Guest.*Last visit: Today, 100 points, Reward ready/);
   await screen.findByRole('button', { name: /Haircut, Completed/ });
   await tap('Call');
   expect(phone.openedLinks).toEqual(['tel:+12025550143']);
@@ -92,7 +92,7 @@ test('a customer opens to their history, notes and phone', async () => {
   await tap('Save notes');
   await screen.findByText('Number 2 on the sides');
 
-  await tap('Edit name and phone');
+  await tap('Edit details');
   await fillIn('Name', 'Gustavo Lima');
   await tap('Save');
   await screen.findByRole('heading', { name: 'Gustavo Lima' });
@@ -111,6 +111,8 @@ test("a guest's personal code hands their points to an account", async () => {
   const customer = await seed.customer();
   const shop = await customer.api.redeemInvite({ code: phone.clipboard });
   expect(shop.balance).toBe(40);
+  await screen.findByRole('heading', { name: 'Cam Customer' });
+  await screen.findByText('+1 202 555 0143');
 });
 
 test('a booked guest cannot be removed, but erasing cancels the booking', async () => {
@@ -118,7 +120,7 @@ test('a booked guest cannot be removed, but erasing cancels the booking', async 
   const { id: appointmentId } = await book(at(12, '10:00'));
   await openApp(barber, '/customers');
   await tap(/^Gus Guest/);
-  await tap('Remove customer');
+  await tap('Block or remove');
   await tap('Remove from list');
   await tap('Remove');
   await screen.findByText(/has an upcoming appointment/);

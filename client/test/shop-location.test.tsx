@@ -1,6 +1,6 @@
 import { act, fireEvent, render } from '@testing-library/react-native';
 import { ShopMap } from '@/components/map';
-import { currentPosition } from '@/services/location';
+import { currentPosition } from '@/services/device/location';
 import { fillIn, openApp, phone, screen, seed, tap } from './harness';
 
 const MAP = "Map for placing the shop's pin";
@@ -74,7 +74,7 @@ test('an unknown address is kept as typed, with the current position', async () 
   await fillIn('Address', 'zzqqxx');
   await screen.findByText('Address not found');
   phone.position = { latitude: 38.91, longitude: -77.04 };
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByText('Pin at 38.91000, -77.04000');
   await tap('Save location');
   expect(await saved()).toMatchObject({ address: 'zzqqxx', lat: 38.91 });
@@ -83,20 +83,20 @@ test('an unknown address is kept as typed, with the current position', async () 
 test('a denied position says so, and a hanging one leaves the search usable', async () => {
   await openLocation();
   phone.permissions.location = false;
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByText(/Location is not allowed/);
 
   phone.permissions.location = true;
   phone.position = null;
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByRole('button', {
-    name: 'Use my current position',
+    name: 'I’m at the shop now',
     busy: true,
   });
   await fillIn('Address', 'Baltimore');
   await tap(/^Baltimore, Maryland/);
   await screen.findByRole('button', {
-    name: 'Use my current position',
+    name: 'I’m at the shop now',
     busy: false,
   });
 });

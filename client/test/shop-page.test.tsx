@@ -47,7 +47,9 @@ test('calls, gives directions and shares a link', async () => {
     ]),
   );
   expect(share).toHaveBeenCalledWith({
-    message: `Book at Corner Cuts: https://barbershop.example/shops/${shopId}`,
+    message: expect.stringMatching(
+      '^Book at Corner Cuts: https://barbershop.example/s/corner-cuts',
+    ),
   });
 });
 

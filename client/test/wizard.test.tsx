@@ -32,7 +32,7 @@ async function reachAddress() {
   await tap('Next');
   await tap('Skip for now');
   await fillIn('Address', 'Behind the market');
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByText('USD');
   return async () => (await barber.api.listMyShops({})).items;
 }
@@ -51,7 +51,7 @@ test('setup resumes after a restart at every step, with what was typed', async (
   await fillIn('Address', 'Behind the market');
   await tap('Next');
   await screen.findByText(/Show where the shop is/);
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByText('USD');
   await openApp();
   await screen.findByDisplayValue('Behind the market');
@@ -71,6 +71,7 @@ test('setup resumes after a restart at every step, with what was typed', async (
   await openApp();
   await screen.findByDisplayValue('6pm');
   await tap('Open my shop');
+  await tap('Go to my agenda');
   await tapTab('Shop');
   await screen.findByText('Customers nearby can find you');
 
@@ -86,9 +87,8 @@ test('a lost answer while opening the shop is retried into the same shop', async
   const shops = await reachAddress();
   failCalls('answer_lost', ['openShop']);
   await tap('Next');
-  await screen.findByText('The server took too long to answer');
+  await screen.findByText(/^The server took too long to answer/);
   failCalls(null);
-  await tap('Retry');
   await screen.findByText('Step 4 of 5');
   expect(await shops()).toHaveLength(1);
 });
@@ -99,7 +99,7 @@ test('going back and moving the pin abroad changes zone and currency', async () 
   await screen.findByText('What do you offer?');
   await tap('Back');
   phone.position = { latitude: TOKYO.lat, longitude: TOKYO.lng };
-  await tap('Use my current position');
+  await tap('I’m at the shop now');
   await screen.findByText('JPY');
   await tap('Next');
   await screen.findByText('Step 4 of 5');
@@ -154,6 +154,7 @@ test('a shop in Tokyo prices in whole yen', async () => {
   await tap('Next');
   await screen.findByText(/on the shop’s clock \(Asia\/Tokyo\)/);
   await tap('Open my shop');
+  await tap('Go to my agenda');
   await tapTab('Shop');
   await tap('Services');
   expect(await screen.findByText('¥3,000')).toBeOnTheScreen();

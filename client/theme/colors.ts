@@ -1,4 +1,4 @@
-import type { Role, Status } from '@barbershop/core/status';
+import type { Role, ShownStatus } from '@barbershop/core/status';
 
 /** Text and the tint that it is legible on. */
 export interface Shade {
@@ -19,7 +19,8 @@ export function byTone<Style>(
   ) as Record<Tone, Style>;
 }
 
-export const STATUS_TONES: Record<Status, Tone> = {
+export const STATUS_TONES: Record<ShownStatus, Tone> = {
+  unanswered: 'neutral',
   requested: 'warning',
   confirmed: 'success',
   completed: 'info',

@@ -8,7 +8,13 @@ export const space = {
   xxl: 32,
 };
 export const radius = { slot: 8, card: 12, sheet: 16, chip: 20, round: 999 };
-export const size = { target: 44, control: 56, column: 640 };
+export const size = {
+  target: 44,
+  control: 56,
+  tabBar: 58,
+  column: 640,
+  wide: 900,
+};
 
 /** Fills a phone, and is a centred column in a wide window. */
 export const column = {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Page } from '@/components/page';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Page } from '@/components/ui/page';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { styles } from './auth-page-styles';
 
 interface Props {

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { WriteButton } from '@/components/write-button';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { WriteButton } from '@/components/ui/write-button';
 import type { RouteProps } from '@/hooks/navigation';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { AuthPage } from './auth-page';
 
 export function ConfirmEmail({
@@ -10,7 +11,7 @@ export function ConfirmEmail({
   route,
 }: RouteProps<'ConfirmEmail'>): ReactElement {
   const [confirmed, setConfirmed] = useState(false);
-  const confirmation = useWrite('confirmEmail', {
+  const confirmation = useCallMutation('confirmEmail', {
     inline: true,
     refreshes: ['readProfile'],
     onDone: () => setConfirmed(true),
@@ -18,21 +19,21 @@ export function ConfirmEmail({
   if (confirmed) {
     return (
       <AuthPage
-        title="Email confirmed"
-        hint="We can now mail you what you miss in the app."
+        title={t`Email confirmed`}
+        hint={t`We can now mail you what you miss in the app.`}
       >
-        <Button label="Done" onPress={() => navigation.popToTop()} />
+        <Button label={t`Done`} onPress={() => navigation.popToTop()} />
       </AuthPage>
     );
   }
   return (
     <AuthPage
-      title="Confirm your email"
-      hint="Go on only if you created this account yourself."
+      title={t`Confirm your email`}
+      hint={t`Go on only if you created this account yourself.`}
     >
       <WriteButton
         write={confirmation}
-        label="Confirm my address"
+        label={t`Confirm my address`}
         onPress={() => confirmation.run({ code: route.params?.code ?? '' })}
       />
     </AuthPage>

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { LinkedStack, Stack, type Paths } from '../navigation';
+import { VISITOR_PATHS, visitorRoutes } from '@/app/visitor/public-routes';
+import { LinkedStack, type Paths, Stack } from '../navigation';
 import { MAIL_PATHS, mailRoutes } from './mail-layout';
 import { RoleChoice } from './role-choice';
-import { SignIn } from './sign-in';
-import { SignUp } from './sign-up';
 import { Welcome } from './welcome';
 
 const SIGNED_OUT_PATHS: Paths = {
   initialRouteName: 'Welcome',
-  screens: { ...MAIL_PATHS, Welcome: '', SignUp: 'sign-up', SignIn: 'sign-in' },
+  screens: { ...VISITOR_PATHS, Welcome: '' },
 };
 
 const NEWCOMER_PATHS: Paths = {
@@ -20,9 +19,7 @@ export function SignedOutLayout(): ReactElement {
   return (
     <LinkedStack paths={SIGNED_OUT_PATHS} holdsLinks>
       <Stack.Screen name="Welcome" component={Welcome} />
-      <Stack.Screen name="SignUp" component={SignUp} />
-      <Stack.Screen name="SignIn" component={SignIn} />
-      {mailRoutes}
+      {visitorRoutes}
     </LinkedStack>
   );
 }

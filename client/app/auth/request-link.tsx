@@ -1,14 +1,15 @@
 import { contract } from '@barbershop/core/contract';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { EMAIL_FIELD } from '@/components/common-fields';
-import { FormField } from '@/components/form-field';
-import { WriteButton } from '@/components/write-button';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { EMAIL_FIELD } from '@/components/ui/common-fields';
+import { FormField } from '@/components/ui/form-field';
+import { WriteButton } from '@/components/ui/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 import { AuthPage } from './auth-page';
 
 export function RequestLink({
@@ -20,7 +21,7 @@ export function RequestLink({
   const form = useCheckedForm(contract.sendSignInLink.input, {
     email: route.params?.email ?? '',
   });
-  const send = useWrite('sendSignInLink', {
+  const send = useCallMutation('sendSignInLink', {
     form,
     refreshes: [],
     onDone: (_, { email }) => setSentTo(email),
@@ -29,21 +30,21 @@ export function RequestLink({
   const noMailNote = noMail && (
     <Callout
       tone="warning"
-      title="This server sends no mail"
-      message="Links are saved in its outbox folder. Ask whoever runs it to pass yours on."
+      title={t`This server sends no mail`}
+      message={t`Links are saved in its outbox folder. Ask whoever runs it to pass yours on.`}
     />
   );
 
   if (sentTo) {
     return (
       <AuthPage
-        title={noMail ? 'Your link is ready' : 'Check your email'}
-        hint={`The link for ${sentTo} works once, for 15 minutes.`}
+        title={noMail ? t`Your link is ready` : t`Check your email`}
+        hint={t`The link for ${sentTo} works once, for 15 minutes.`}
       >
         {noMailNote}
         <Button
           variant="outline"
-          label="Ask for another link"
+          label={t`Ask for another link`}
           onPress={() => setSentTo(null)}
         />
       </AuthPage>
@@ -51,8 +52,8 @@ export function RequestLink({
   }
   return (
     <AuthPage
-      title="Sign in by email"
-      hint="Get a link that signs you in, and lets you set a new password."
+      title={t`Sign in by email`}
+      hint={t`Get a link that signs you in, and lets you set a new password.`}
     >
       {noMailNote}
       <FormField
@@ -62,7 +63,7 @@ export function RequestLink({
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      <WriteButton write={send} label="Send the link" onPress={submit} />
+      <WriteButton write={send} label={t`Send the link`} onPress={submit} />
     </AuthPage>
   );
 }

@@ -1,40 +1,48 @@
 import { contract } from '@barbershop/core/contract';
 import type { Role } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
+import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scissors from 'lucide-react-native/icons/scissors';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { NAME_FIELD } from '@/components/common-fields';
-import { FormField } from '@/components/form-field';
-import { Page } from '@/components/page';
-import { SlantedGradient } from '@/components/slanted-gradient';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { WriteButton } from '@/components/write-button';
+import { Button } from '@/components/ui/button';
+import { NAME_FIELD } from '@/components/ui/common-fields';
+import { FormField } from '@/components/ui/form-field';
+import { Page } from '@/components/ui/page';
+import { SlantedGradient } from '@/components/ui/slanted-gradient';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { WriteButton } from '@/components/ui/write-button';
 import { signOut } from '@/hooks/account';
+import { useHeldInvite } from '@/hooks/held-invite';
 import { useProfile } from '@/hooks/session';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 import { AccentRole, GRADIENTS, ON_GRADIENT } from '@/theme';
 import { styles } from './role-choice-styles';
 
-const CHOICES = {
-  customer: {
-    icon: UserRound,
-    title: 'Customer',
-    hint: 'Find a barber, book a time and collect points.',
-  },
-  barber: {
-    icon: Scissors,
-    title: 'Barber',
-    hint: 'Run your agenda, your customers and your shop.',
-  },
-};
+function choices(): Record<
+  Role,
+  { icon: LucideIcon; title: string; hint: string }
+> {
+  return {
+    customer: {
+      icon: UserRound,
+      title: t`Customer`,
+      hint: t`Find a barber, book a time and collect points.`,
+    },
+    barber: {
+      icon: Scissors,
+      title: t`Barber`,
+      hint: t`Run your agenda, your customers and your shop.`,
+    },
+  };
+}
 
 interface CardProps {
   role: Role;
@@ -43,7 +51,7 @@ interface CardProps {
 }
 
 function RoleCard({ role, chosen, onChoose }: CardProps): ReactElement {
-  const { icon: Icon, title, hint } = CHOICES[role];
+  const { icon: Icon, title, hint } = choices()[role];
   const Tick = role === chosen ? CircleCheck : Circle;
   return (
     <Touchable
@@ -78,21 +86,33 @@ function RoleCard({ role, chosen, onChoose }: CardProps): ReactElement {
 export function RoleChoice(): ReactElement {
   const { fullName } = useProfile();
   const form = useCheckedForm(contract.chooseRole.input, { fullName });
-  const chooseRole = useWrite('chooseRole', { form });
+  const chooseRole = useCallMutation('chooseRole', { form });
   const { field, fieldState } = useController({
     control: form.control,
     name: 'role',
   });
   const chosen: Role | undefined = field.value;
+  const isForTeam = useHeldInvite()?.inviteKind === 'team';
+  const { setValue } = form;
+  useEffect(() => {
+    if (isForTeam) setValue('role', 'barber');
+  }, [isForTeam, setValue]);
   return (
     <AccentRole value={chosen ?? 'customer'}>
       <Page
-        title="How will you use the app?"
-        subtitle="This cannot be changed later, except through support."
+        title={t`How will you use the app?`}
+        subtitle={t`This cannot be changed later, except through support.`}
         footer={
           <WriteButton
             write={chooseRole}
-            label={chosen ? `Continue as a ${chosen}` : 'Continue'}
+            label={
+              chosen
+                ? {
+                    barber: t`Continue as a barber`,
+                    customer: t`Continue as a customer`,
+                  }[chosen]
+                : t`Continue`
+            }
             onPress={form.handleSubmit(chooseRole.run)}
           />
         }
@@ -100,7 +120,7 @@ export function RoleChoice(): ReactElement {
         {fullName === '' && (
           <FormField control={form.control} name="fullName" {...NAME_FIELD} />
         )}
-        <Column gap="lg" role="radiogroup" aria-label="Role">
+        <Column gap="lg" role="radiogroup" aria-label={t`Role`}>
           <RoleCard role="customer" chosen={chosen} onChoose={field.onChange} />
           <RoleCard role="barber" chosen={chosen} onChoose={field.onChange} />
         </Column>
@@ -109,7 +129,7 @@ export function RoleChoice(): ReactElement {
             {fieldState.error.message}
           </Text>
         )}
-        <Button variant="plain" compact label="Sign out" onPress={signOut} />
+        <Button variant="plain" compact label={t`Sign out`} onPress={signOut} />
       </Page>
     </AccentRole>
   );

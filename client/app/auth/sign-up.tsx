@@ -1,15 +1,16 @@
 import { contract } from '@barbershop/core/contract';
 import { LIMITS } from '@barbershop/core/limits';
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { EMAIL_FIELD, NAME_FIELD } from '@/components/common-fields';
-import { FormField } from '@/components/form-field';
-import { WriteButton } from '@/components/write-button';
+import { Button } from '@/components/ui/button';
+import { EMAIL_FIELD, NAME_FIELD } from '@/components/ui/common-fields';
+import { FormField } from '@/components/ui/form-field';
+import { WriteButton } from '@/components/ui/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { beginSession } from '@/hooks/session';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 import { AuthPage } from './auth-page';
 
 export function SignUp({ navigation }: RouteProps<'SignUp'>): ReactElement {
@@ -18,12 +19,12 @@ export function SignUp({ navigation }: RouteProps<'SignUp'>): ReactElement {
     email: '',
     password: '',
   });
-  const signUp = useWrite('signUp', { form, onDone: beginSession });
+  const signUp = useCallMutation('signUp', { form, onDone: beginSession });
   const submit = form.handleSubmit(signUp.run);
   return (
     <AuthPage
-      title="Create your account"
-      hint="For barbers and their customers alike."
+      title={t`Create your account`}
+      hint={t`For barbers and their customers alike.`}
     >
       <FormField
         control={form.control}
@@ -42,19 +43,19 @@ export function SignUp({ navigation }: RouteProps<'SignUp'>): ReactElement {
       <FormField
         control={form.control}
         name="password"
-        label="Password"
-        hint={`At least ${LIMITS.passwordMinChars} characters`}
+        label={t`Password`}
+        hint={t`At least ${LIMITS.passwordMinChars} characters`}
         icon={Lock}
         password
         autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-      <WriteButton write={signUp} label="Create account" onPress={submit} />
+      <WriteButton write={signUp} label={t`Create account`} onPress={submit} />
       <Button
         variant="plain"
         compact
-        label="I already have an account"
+        label={t`I already have an account`}
         onPress={() => navigation.replace('SignIn')}
       />
     </AuthPage>

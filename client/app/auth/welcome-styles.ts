@@ -27,6 +27,12 @@ export const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: ON_GRADIENT.veil,
   },
+  more: { justifyContent: 'space-around' },
+  bare: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   signIn: {
     minHeight: size.control,
     justifyContent: 'center',

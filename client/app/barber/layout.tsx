@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
-import { Page } from '@/components/page';
-import { MissingAnswer } from '@/components/query-state';
+import { ShopLink } from '@/app/barber/link/shop-link';
+import { TakingsPage } from '@/app/barber/takings/takings-page';
+import { BarberPage } from '@/app/barber/team/barber-page';
+import { TeamList } from '@/app/barber/team/team-list';
+import { ImportPage } from '@/app/barber/transfer/import-page';
+import { Transfer } from '@/app/barber/transfer/transfer';
+import { VisitPage } from '@/app/barber/visit/visit-page';
+import { Page } from '@/components/ui/page';
+import { MissingAnswer } from '@/components/ui/query-state';
 import { useWaitingCount } from '@/hooks/agenda';
 import { OwnShop } from '@/hooks/own-shop';
 import { useCall } from '@/hooks/use-call';
 import { COMMON_PATHS, commonRoutes } from '../common/layout';
 import { RoleTabs, Tab } from '../common/tabs';
-import { LinkedStack, Stack, type Paths } from '../navigation';
+import { LinkedStack, type Paths, Stack } from '../navigation';
 import { Agenda } from './agenda/agenda';
 import { BarberMove } from './book/barber-move';
 import { BookSomeoneIn } from './book/book-someone-in';
@@ -16,9 +23,9 @@ import { OpeningHours } from './hours/opening-hours';
 import { PointsOverview } from './points/points-overview';
 import { PointsProgram } from './points/points-program';
 import { Services } from './services/services';
+import { ShopLocation } from './shop-location';
 import { ShopMenu } from './shop/shop-menu';
 import { ShopSettings } from './shop/shop-settings';
-import { ShopLocation } from './shop-location';
 import { Wizard } from './wizard/wizard';
 
 const WIZARD_PATHS: Paths = {
@@ -42,6 +49,12 @@ const PATHS: Paths = {
     BarberMove: 'appointments/:appointmentId/move',
     CustomerDetail: 'customers/:customerId',
     Services: 'shop/services',
+    ShopLink: 'shop/link',
+    Takings: 'shop/takings',
+    Team: 'shop/team',
+    Barber: 'shop/team/:staffId',
+    Transfer: 'shop/transfer',
+    Import: 'shop/import/:subject',
     Hours: 'shop/hours',
     ShopSettings: 'shop/settings',
     ShopLocation: 'shop/location',
@@ -49,6 +62,21 @@ const PATHS: Paths = {
     PointsOverview: 'shop/points/overview',
   },
 };
+
+const ownerRoutes = (
+  <>
+    <Stack.Screen name="PointsProgram" component={PointsProgram} />
+    <Stack.Screen name="PointsOverview" component={PointsOverview} />
+    <Stack.Screen name="Hours" component={OpeningHours} />
+    <Stack.Screen name="Services" component={Services} />
+    <Stack.Screen name="ShopSettings" component={ShopSettings} />
+    <Stack.Screen name="ShopLocation" component={ShopLocation} />
+    <Stack.Screen name="Team" component={TeamList} />
+    <Stack.Screen name="Barber" component={BarberPage} />
+    <Stack.Screen name="Transfer" component={Transfer} />
+    <Stack.Screen name="Import" component={ImportPage} />
+  </>
+);
 
 function BarberTabs(): ReactElement {
   const tabBarBadge = useWaitingCount();
@@ -81,13 +109,11 @@ export default function BarberLayout(): ReactElement {
           <Stack.Screen name="Tabs" component={BarberTabs} />
           <Stack.Screen name="BookSomeoneIn" component={BookSomeoneIn} />
           <Stack.Screen name="BarberMove" component={BarberMove} />
-          <Stack.Screen name="PointsProgram" component={PointsProgram} />
-          <Stack.Screen name="PointsOverview" component={PointsOverview} />
+          <Stack.Screen name="Appointment" component={VisitPage} />
           <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
-          <Stack.Screen name="Hours" component={OpeningHours} />
-          <Stack.Screen name="Services" component={Services} />
-          <Stack.Screen name="ShopSettings" component={ShopSettings} />
-          <Stack.Screen name="ShopLocation" component={ShopLocation} />
+          <Stack.Screen name="ShopLink" component={ShopLink} />
+          <Stack.Screen name="Takings" component={TakingsPage} />
+          {shop.isOwner && ownerRoutes}
           {commonRoutes}
         </LinkedStack>
       ) : (

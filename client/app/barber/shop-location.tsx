@@ -1,28 +1,38 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
+import { AddressPicker } from '@/components/places/address-picker';
 import {
-  AddressPicker,
+  type AddressErrors,
   addressOf,
   checkAddress,
-  type AddressErrors,
-} from '@/components/address-picker';
-import { confirm } from '@/components/confirm-dialog';
-import { useDiscardGuard } from '@/components/discard-guard';
-import { Page } from '@/components/page';
-import { WriteButton } from '@/components/write-button';
+} from '@/components/places/shop-address';
+import { confirm } from '@/components/ui/confirm-dialog';
+import { useDiscardGuard } from '@/components/ui/discard-guard';
+import { Page } from '@/components/ui/page';
+import { WriteButton } from '@/components/ui/write-button';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useSurroundings } from '@/hooks/places';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { formatZone } from '@/services/format';
 import { toast } from '@/services/toast';
 
 function confirmZone(from: string, to: string): Promise<boolean> {
-  const [kept, offered] = [from, to].map(formatZone);
+  const [kept, offered] = [formatZone(from), formatZone(to)];
   return confirm({
-    title: 'Change the time zone too?',
-    message: `The new pin is in ${offered}, and your shop keeps ${kept} time. Opening hours follow the zone; booked appointments keep their moment in time.`,
-    confirmLabel: 'Change time zone',
-    cancelLabel: 'Keep time zone',
+    title: t`Change the time zone too?`,
+    message: t`The new pin is in ${offered}, and your shop keeps ${kept} time. Opening hours follow the zone; booked appointments keep their moment in time.`,
+    confirmLabel: t`Change time zone`,
+    cancelLabel: t`Keep time zone`,
+  });
+}
+
+function confirmOldPin(): Promise<boolean> {
+  return confirm({
+    title: t`Is the pin still right?`,
+    message: t`The address is new, but the pin has not moved. If the shop has moved, pick a suggestion or place the pin first.`,
+    confirmLabel: t`The pin is right`,
+    cancelLabel: t`Move the pin`,
   });
 }
 
@@ -33,13 +43,13 @@ export function ShopLocation({
   const [value, setValue] = useState(() => addressOf(shop));
   const [errors, setErrors] = useState<AddressErrors>();
   const moved = value.pin?.lat !== shop.lat || value.pin.lng !== shop.lng;
-  const surroundings = useSurroundings(value.pin);
+  const surroundings = useSurroundings(value.pin, value.country);
   const markSaved = useDiscardGuard(moved || value.address !== shop.address);
-  const write = useWrite('editShop', {
+  const write = useCallMutation('editShop', {
     inline: true,
     onDone: () => {
       markSaved();
-      toast.success('Location saved');
+      toast.success(t`Location saved`);
       navigation.goBack();
     },
   });
@@ -48,9 +58,10 @@ export function ShopLocation({
     const { details, errors: found } = checkAddress(value);
     setErrors(found);
     if (!details) return;
-    const zone = moved
-      ? (await surroundings.refetch()).data?.timeZone
-      : undefined;
+    if (!moved && details.address !== shop.address && !(await confirmOldPin()))
+      return;
+    const around = moved ? (await surroundings.refetch()).data : undefined;
+    const zone = around?.timeZone;
     const changesZone =
       zone &&
       zone !== shop.timeZone &&
@@ -58,21 +69,22 @@ export function ShopLocation({
     await write.run({
       shopId: shop.id,
       ...details,
+      country: around?.country ?? undefined,
       ...(changesZone && { timeZone: zone }),
     });
   }
 
   return (
     <Page
-      title="Location"
+      title={t`Location`}
       footer={
-        <WriteButton write={write} label="Save location" onPress={save} />
+        <WriteButton write={write} label={t`Save location`} onPress={save} />
       }
     >
       <AddressPicker
         value={value}
         errors={errors}
-        showRegion={false}
+
         onChange={(changed) => {
           setErrors(undefined);
           setValue(changed);

@@ -1,37 +1,40 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
-import { Page } from '@/components/page';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Card } from '@/components/ui/card';
+import { Page } from '@/components/ui/page';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 
-const SOURCES = [
-  {
-    name: 'GeoNames',
-    gives: 'Towns, cities and regions',
-    terms: 'CC BY 4.0 · geonames.org',
-  },
-  {
-    name: 'OpenAddresses',
-    gives: 'Street addresses in the United States',
-    terms: 'openaddresses.io',
-  },
-  {
-    name: '© OpenStreetMap contributors',
-    gives: 'Streets imported by this server',
-    terms: 'ODbL · openstreetmap.org/copyright',
-  },
-  {
-    name: 'Natural Earth',
-    gives: 'Coasts and borders on the web map',
-    terms: 'Public domain · naturalearthdata.com',
-  },
-];
+function sources(): Record<'name' | 'gives' | 'terms', string>[] {
+  return [
+    {
+      name: t`GeoNames`,
+      gives: t`Towns, regions and postcodes`,
+      terms: t`CC BY 4.0 · geonames.org`,
+    },
+    {
+      name: t`OpenAddresses`,
+      gives: t`Street addresses in the United States`,
+      terms: 'openaddresses.io',
+    },
+    {
+      name: t`© OpenStreetMap contributors`,
+      gives: t`Lakes, and the streets imported by this server`,
+      terms: t`ODbL · openstreetmap.org/copyright`,
+    },
+    {
+      name: t`Natural Earth`,
+      gives: t`Coasts and borders on the web map`,
+      terms: t`Public domain · naturalearthdata.com`,
+    },
+  ];
+}
 
 export function Credits(): ReactElement {
   return (
-    <Page title="Data credits">
-      <Text>Address search and the map are built on open data.</Text>
-      {SOURCES.map(({ name, gives, terms }) => (
+    <Page title={t`Data credits`}>
+      <Text>{t`Address search and the map are built on open data.`}</Text>
+      {sources().map(({ name, gives, terms }) => (
         <Card key={name}>
           <Column gap="xs">
             <Text variant="strong">{name}</Text>

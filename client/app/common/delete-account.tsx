@@ -1,53 +1,65 @@
 import type { Role } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Gift from 'lucide-react-native/icons/gift';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
-import { RowCard } from '@/components/card';
-import { confirm } from '@/components/confirm-dialog';
-import { Page } from '@/components/page';
-import { InfoRow } from '@/components/rows';
-import { Text } from '@/components/text';
-import { WriteButton } from '@/components/write-button';
+import { RowCard } from '@/components/ui/card';
+import { confirm } from '@/components/ui/confirm-dialog';
+import { Page } from '@/components/ui/page';
+import { InfoRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
+import { useOwnShopIfOpen } from '@/hooks/own-shop';
 import { endSession, useProfile } from '@/hooks/session';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 
-const ERASED =
-  'Your name, email, phone, photos and notes are erased within 30 days.';
+function consequencesFor(who: Role | 'staff'): [LucideIcon, string][] {
+  const erased = t`Your name, email, phone, photos and notes are erased within 30 days.`;
+  const consequences: Record<typeof who, [LucideIcon, string][]> = {
+    staff: [
+      [
+        Store,
+        t`You leave the team. Your appointments stay in the shop’s book under “Former barber”.`,
+      ],
+      [Eraser, erased],
+    ],
+    customer: [
+      [
+        CalendarX,
+        t`Your upcoming appointments are cancelled, and your barbers are told.`,
+      ],
+      [Gift, t`You lose your points at every shop.`],
+      [Eraser, erased],
+      [
+        BookOpen,
+        t`Past visits stay in your barbers’ books as “Deleted customer”.`,
+      ],
+    ],
+    barber: [
+      [
+        CalendarX,
+        t`Every upcoming appointment is cancelled, and your customers are told.`,
+      ],
+      [
+        Store,
+        t`Your shop disappears, with its invites, its guests and its points program.`,
+      ],
+      [Eraser, erased],
+      [BookOpen, t`Customers keep their past visits under “Closed shop”.`],
+    ],
+  };
 
-const CONSEQUENCES: Record<Role, [LucideIcon, string][]> = {
-  customer: [
-    [
-      CalendarX,
-      'Your upcoming appointments are cancelled, and your barbers are told.',
-    ],
-    [Gift, 'You lose your points at every shop.'],
-    [Eraser, ERASED],
-    [
-      BookOpen,
-      'Past visits stay in your barbers’ books as “Deleted customer”.',
-    ],
-  ],
-  barber: [
-    [
-      CalendarX,
-      'Every upcoming appointment is cancelled, and your customers are told.',
-    ],
-    [
-      Store,
-      'Your shop disappears, with its invites, its guests and its points program.',
-    ],
-    [Eraser, ERASED],
-    [BookOpen, 'Customers keep their past visits under “Closed shop”.'],
-  ],
-};
+  return consequences[who];
+}
 
 export function DeleteAccount(): ReactElement {
   const { role, email } = useProfile();
-  const deletion = useWrite('deleteAccount', {
+  const isStaff = useOwnShopIfOpen()?.isOwner === false;
+  const deletion = useCallMutation('deleteAccount', {
     inline: true,
     refreshes: [],
     onDone: () => endSession('deleted'),
@@ -55,10 +67,10 @@ export function DeleteAccount(): ReactElement {
 
   async function askAndDelete(): Promise<void> {
     const sure = await confirm({
-      title: 'Delete your account?',
-      message: `${email} will be signed out everywhere. This cannot be undone.`,
-      confirmLabel: 'Delete for good',
-      cancelLabel: 'Keep my account',
+      title: t`Delete your account?`,
+      message: t`${email} will be signed out everywhere. This cannot be undone.`,
+      confirmLabel: t`Delete for good`,
+      cancelLabel: t`Keep my account`,
       destructive: true,
     });
     if (sure) await deletion.run({});
@@ -66,23 +78,25 @@ export function DeleteAccount(): ReactElement {
 
   return (
     <Page
-      title="Delete account"
+      title={t`Delete account`}
       footer={
         <WriteButton
           write={deletion}
           variant="destructive"
-          label="Delete my account"
+          label={t`Delete my account`}
           onPress={askAndDelete}
         />
       }
     >
-      <Text>You are signed out at once and cannot sign in again.</Text>
+      <Text>{t`You are signed out at once and cannot sign in again.`}</Text>
       <RowCard>
-        {CONSEQUENCES[role ?? 'customer'].map(([icon, text]) => (
-          <InfoRow key={text} icon={icon}>
-            {text}
-          </InfoRow>
-        ))}
+        {consequencesFor(isStaff ? 'staff' : (role ?? 'customer')).map(
+          ([icon, text]) => (
+            <InfoRow key={text} icon={icon}>
+              {text}
+            </InfoRow>
+          ),
+        )}
       </RowCard>
     </Page>
   );

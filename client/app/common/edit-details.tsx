@@ -1,44 +1,45 @@
 import { contract } from '@barbershop/core/contract';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useDiscardGuard } from '@/components/discard-guard';
-import { NAME_FIELD, PHONE_FIELD } from '@/components/common-fields';
-import { FormField } from '@/components/form-field';
-import { Page } from '@/components/page';
-import { PhotoChooser } from '@/components/photo-chooser';
-import { WriteButton } from '@/components/write-button';
+import { NAME_FIELD, PHONE_FIELD } from '@/components/ui/common-fields';
+import { useDiscardGuard } from '@/components/ui/discard-guard';
+import { FormField } from '@/components/ui/form-field';
+import { Page } from '@/components/ui/page';
+import { PhotoChooser } from '@/components/ui/photo-chooser';
+import { WriteButton } from '@/components/ui/write-button';
 import type { RouteProps } from '@/hooks/navigation';
+import { usePhone } from '@/hooks/phone';
 import { useProfile } from '@/hooks/session';
-import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
-import { formatPhoneNumber } from '@/services/phone';
+import { useCallMutation } from '@/hooks/use-call-mutation';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { toast } from '@/services/toast';
 
 export function EditDetails({
   navigation,
 }: RouteProps<'EditDetails'>): ReactElement {
   const { fullName, phone, photoUrl, role } = useProfile();
-  const form = useCheckedForm(contract.editProfile.input, {
+  const form = useEditForm(contract.editProfile.input, {
     fullName,
-    phone: phone ? formatPhoneNumber(phone) : '',
+    phone: usePhone(phone),
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const setPhoto = useWrite('setProfilePhoto', { refreshes: [] });
-  const save = useWrite('editProfile', {
+  const setPhoto = useCallMutation('setProfilePhoto', { refreshes: [] });
+  const save = useCallMutation('editProfile', {
     form,
     onDone: () => {
-      toast.success('Profile saved');
+      toast.success(t`Profile saved`);
       allowLeaving();
       navigation.goBack();
     },
   });
   return (
     <Page
-      title="Edit profile"
+      title={t`Edit profile`}
       footer={
         <WriteButton
           write={save}
-          label="Save"
-          onPress={form.handleSubmit(save.run)}
+          label={t`Save`}
+          onPress={form.handleEdits(save.run)}
         />
       }
     >
@@ -56,8 +57,8 @@ export function EditDetails({
         {...PHONE_FIELD}
         hint={
           role === 'customer'
-            ? 'Your barbers see it, so that they can reach you.'
-            : "Customers see your shop's phone, not this one."
+            ? t`Your barbers see it, so that they can reach you.`
+            : t`Customers see your shop's phone, not this one.`
         }
       />
     </Page>

@@ -1,22 +1,24 @@
 import type { Notice } from '@barbershop/core/contract/notices';
-import type { NoticeKind } from '@barbershop/core/notifier';
+import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Gift from 'lucide-react-native/icons/gift';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
-import { IconTile } from '@/components/icon-tile';
-import { Page } from '@/components/page';
-import { PagedList } from '@/components/paged-list';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Page } from '@/components/ui/page';
+import { PagedList } from '@/components/ui/paged-list';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/clock';
 import { useInbox } from '@/hooks/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -24,7 +26,12 @@ import { dateOf, formatRelativeDate, formatTimeOfDay } from '@/services/format';
 import type { Tone } from '@/theme';
 import { noticeTarget } from './notice-target';
 
-const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
+const LOOKS: Partial<Record<string, [LucideIcon, Tone]>> = {
+  changed: [CalendarClock, 'warning'],
+  repeated: [CalendarCheck, 'success'],
+  slot_opened: [BellRing, 'success'],
+  shop_moved: [MapPin, 'warning'],
+  threshold_changed: [Gift, 'neutral'],
   requested: [CalendarClock, 'warning'],
   moved: [CalendarClock, 'warning'],
   booked: [CalendarCheck, 'success'],
@@ -51,7 +58,7 @@ function NoticeCard({
   const navigation = useAppNavigation();
   const today = useToday();
   const { kind, title, body, createdAt } = notice;
-  const [icon, tone] = LOOKS[kind];
+  const [icon, tone] = LOOKS[kind] ?? [Bell, 'neutral'];
   return (
     <Card onPress={() => navigation.dispatch(noticeTarget(notice))}>
       <Row>
@@ -67,7 +74,7 @@ function NoticeCard({
           )}
           <Row gap="sm" wrap>
             <Text variant="caption">{`${formatRelativeDate(dateOf(createdAt), today)}, ${formatTimeOfDay(createdAt)}`}</Text>
-            {isNew && <Badge label="New" tone="accent" />}
+            {isNew && <Badge label={t`New`} tone="accent" />}
           </Row>
         </Column>
       </Row>
@@ -78,7 +85,7 @@ function NoticeCard({
 export function Inbox(): ReactElement {
   const { notices, newIds } = useInbox();
   return (
-    <Page title="Inbox" scroll={false}>
+    <Page title={t`Inbox`} scroll={false}>
       <PagedList
         query={notices}
         row={(notice) => (
@@ -87,8 +94,8 @@ export function Inbox(): ReactElement {
         empty={
           <EmptyState
             icon={Bell}
-            title="Nothing yet"
-            hint="News of your appointments will appear here."
+            title={t`Nothing yet`}
+            hint={t`News of your appointments will appear here.`}
           />
         }
       />

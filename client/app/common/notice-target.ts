@@ -1,11 +1,12 @@
-import type { NoticeKind, NoticeSubject } from '@barbershop/core/notifier';
+import type { NoticeSubject } from '@barbershop/core/notifier';
 import {
   CommonActions,
-  StackActions,
   type NavigationAction,
+  StackActions,
 } from '@react-navigation/native';
 
-const ABOUT_POINTS: NoticeKind[] = [
+const ABOUT_POINTS = [
+  'threshold_changed',
   'points_earned',
   'reward_ready',
   'points_redeemed',
@@ -18,12 +19,26 @@ export function noticeTarget({
   appointmentId,
   shopId,
   customerId,
+  date,
+  opening,
 }: NoticeSubject): NavigationAction {
+  if (opening)
+    return CommonActions.navigate('Booking', {
+      shopId,
+      startAt: opening.startAt,
+      serviceIds: opening.serviceIds.join(),
+      staffId: opening.staffId ?? undefined,
+    });
   if (ABOUT_POINTS.includes(kind))
     return CommonActions.navigate('Ledger', { shopId, customerId });
   if (appointmentId)
     return CommonActions.navigate('Appointment', { appointmentId });
   if (kind === 'customer_joined')
     return CommonActions.navigate('CustomerDetail', { customerId });
-  return StackActions.popTo('Tabs', { screen: 'Agenda' });
+  if (kind === 'summary')
+    return StackActions.popTo('Tabs', {
+      screen: 'Agenda',
+      params: { date: date ?? undefined },
+    });
+  return CommonActions.navigate('Inbox');
 }

@@ -1,15 +1,15 @@
 import type { Role } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Callout } from '@/components/callout';
-import { RowCard } from '@/components/card';
-import { Page } from '@/components/page';
-import { ToggleRow } from '@/components/rows';
-import { Text } from '@/components/text';
-import { WriteProblem } from '@/components/write-button';
+import { EmailConfirmation } from '@/components/notices/email-confirmation';
+import { RowCard } from '@/components/ui/card';
+import { Page } from '@/components/ui/page';
+import { ToggleRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { WriteProblem } from '@/components/ui/write-button';
 import { useProfile } from '@/hooks/session';
 import { useCall } from '@/hooks/use-call';
-import { useWrite } from '@/hooks/use-write';
-import { toast } from '@/services/toast';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 
 interface Toggle {
   setting:
@@ -18,58 +18,60 @@ interface Toggle {
   hint: string;
 }
 
-const TOGGLES: Record<Role, Toggle[]> = {
-  barber: [
-    {
-      setting: 'notifyBookings',
-      label: 'Bookings',
-      hint: 'Requests, moves and cancellations',
-    },
-    {
-      setting: 'notifyReminders',
-      label: 'Reminders',
-      hint: 'An evening summary of tomorrow',
-    },
-  ],
-  customer: [
-    {
-      setting: 'notifyBookings',
-      label: 'Bookings',
-      hint: 'Confirmations, moves and cancellations',
-    },
-    {
-      setting: 'notifyReminders',
-      label: 'Reminders',
-      hint: '24 hours before an appointment',
-    },
-    {
-      setting: 'notifyPoints',
-      label: 'Points',
-      hint: 'Points earned and rewards ready',
-    },
-  ],
-};
-const BY_EMAIL: Toggle = {
-  setting: 'notifyByEmail',
-  label: 'Email',
-  hint: 'Mail me what I miss in the app',
-};
+function togglesByRole(): Record<Role, Toggle[]> {
+  return {
+    barber: [
+      {
+        setting: 'notifyBookings',
+        label: t`Bookings`,
+        hint: t`Requests and moves. You are always told of a cancellation`,
+      },
+      {
+        setting: 'notifyReminders',
+        label: t`Reminders`,
+        hint: t`An evening summary of tomorrow`,
+      },
+    ],
+    customer: [
+      {
+        setting: 'notifyBookings',
+        label: t`Bookings`,
+        hint: t`Confirmations and moves. You are always told of a cancellation`,
+      },
+      {
+        setting: 'notifyReminders',
+        label: t`Reminders`,
+        hint: t`24 hours before an appointment`,
+      },
+      {
+        setting: 'notifyPoints',
+        label: t`Points`,
+        hint: t`Points earned and rewards ready`,
+      },
+    ],
+  };
+}
+
+function emailToggle(): Toggle {
+  return {
+    setting: 'notifyByEmail',
+    label: t`Email`,
+    hint: t`Mail me what I miss in the app`,
+  };
+}
 
 export function NotificationSettings(): ReactElement {
   const profile = useProfile();
   const sendsMail = useCall('checkHealth', {}, { background: true }).data
     ?.sendsMail;
-  const save = useWrite('editProfile', { refreshes: [] });
-  const resend = useWrite('resendConfirmation', {
-    refreshes: [],
-    onDone: () => toast.success('Email sent', { body: profile.email }),
-  });
+  const save = useCallMutation('editProfile', { refreshes: [] });
+
   const toggles = [
-    ...TOGGLES[profile.role ?? 'customer'],
-    ...(sendsMail ? [BY_EMAIL] : []),
+    ...togglesByRole()[profile.role ?? 'customer'],
+    ...(sendsMail ? [emailToggle()] : []),
   ];
   return (
-    <Page title="Notifications">
+    <Page title={t`Notifications`}>
       <RowCard>
         {toggles.map(({ setting, ...words }) => (
           <ToggleRow
@@ -82,23 +84,11 @@ export function NotificationSettings(): ReactElement {
         ))}
       </RowCard>
       <WriteProblem write={save} />
-      {sendsMail && !profile.emailConfirmed && (
-        <Callout
-          tone="warning"
-          title="Confirm your email address"
-          message={`We only mail ${profile.email} once you have opened the link that we sent there.`}
-          action={{
-            label: 'Send it again',
-            busy: resend.busy,
-            onPress: () => resend.run({}),
-          }}
-        />
+      <EmailConfirmation />
+      <Text variant="small">{t`News reaches you while the app is open, and waits in your inbox while it is closed.`}</Text>
+      {sendsMail === false && (
+        <Text variant="small">{t`This server sends no mail`}</Text>
       )}
-      <Text variant="small">
-        News reaches you while the app is open, and waits in your inbox while it
-        is closed.
-        {sendsMail === false && ' This server sends no mail.'}
-      </Text>
     </Page>
   );
 }

@@ -1,73 +1,83 @@
 import { contract } from '@barbershop/core/contract';
+import type { Profile } from '@barbershop/core/contract/accounts';
 import { LIMITS } from '@barbershop/core/limits';
+import { t } from '@lingui/core/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { FormField } from '@/components/form-field';
-import { Page } from '@/components/page';
-import { WriteButton } from '@/components/write-button';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { CURRENT_PASSWORD_FIELD } from '@/components/ui/common-fields';
+import { FormField } from '@/components/ui/form-field';
+import { Page } from '@/components/ui/page';
+import { WriteButton } from '@/components/ui/write-button';
+import { useNow } from '@/hooks/clock';
 import type { RouteProps } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/session';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 import { toast } from '@/services/toast';
+
+/** A mailed link stands in for the current password for a while. */
+export function needsPassword(
+  {
+    hasPassword,
+    passwordFreeUntil,
+  }: Pick<Profile, 'hasPassword' | 'passwordFreeUntil'>,
+  now: Date,
+): boolean {
+  return hasPassword && new Date(passwordFreeUntil ?? 0) <= now;
+}
 
 export function Password({
   navigation,
   route,
 }: RouteProps<'Password'>): ReactElement {
-  const { hasPassword, email } = useProfile();
+  const { hasPassword, email, passwordFreeUntil } = useProfile();
   const after = route.params?.after;
   const form = useCheckedForm(contract.setPassword.input, {
     currentPassword: '',
     password: '',
   });
-  const save = useWrite('setPassword', {
+  const save = useCallMutation('setPassword', {
     form,
     refreshes: [],
-    // A link only stands in for the current password for a while.
-    onRefused: ({ fields }) =>
-      void (
-        fields?.currentPassword && navigation.setParams({ after: undefined })
-      ),
+
     onDone: () => {
-      toast.success('Password saved');
+      toast.success(t`Password saved`);
       navigation.goBack();
     },
   });
-  const asksCurrent = hasPassword && after !== 'link';
+  const asksCurrent = needsPassword(
+    { hasPassword, passwordFreeUntil },
+    useNow(),
+  );
   const submit = form.handleSubmit(save.run);
   return (
     <Page
-      title={asksCurrent ? 'Change password' : 'Set a password'}
+      title={asksCurrent ? t`Change password` : t`Set a password`}
       footer={
-        <WriteButton write={save} label="Save password" onPress={submit} />
+        <WriteButton write={save} label={t`Save password`} onPress={submit} />
       }
     >
       {after === 'clearing' && (
         <Callout
           tone="warning"
-          title="Your old password was cleared"
-          message="This address had never been confirmed, so we also signed out every other device, in case someone else had registered it."
+          title={t`Your old password was cleared`}
+          message={t`This address had never been confirmed, so we also signed out every other device, in case someone else had registered it.`}
         />
       )}
       {asksCurrent && (
         <FormField
           control={form.control}
           name="currentPassword"
-          label="Current password"
-          icon={Lock}
-          password
-          autoComplete="current-password"
+          {...CURRENT_PASSWORD_FIELD}
         />
       )}
       <FormField
         control={form.control}
         name="password"
-        label="New password"
-        hint={`At least ${LIMITS.passwordMinChars} characters. Your other devices will be signed out.`}
+        label={t`New password`}
+        hint={t`At least ${LIMITS.passwordMinChars} characters. Your other devices will be signed out.`}
         icon={KeyRound}
         password
         autoComplete="new-password"
@@ -77,7 +87,7 @@ export function Password({
         <Button
           variant="plain"
           compact
-          label="Forgot it? Email me a link"
+          label={t`Forgot it? Email me a link`}
           onPress={() => navigation.navigate('RequestLink', { email })}
         />
       )}

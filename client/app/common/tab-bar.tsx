@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,10 +10,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { CornerCount } from '@/components/corner-count';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { CornerCount } from '@/components/ui/corner-count';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { TabRoutes } from '@/hooks/navigation';
+import { useWide } from '@/hooks/use-wide';
 import { useTheme } from '@/theme';
 import { useStyles } from './tab-bar-styles';
 
@@ -26,6 +28,19 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Points: Gift,
   Profile: UserRound,
 };
+
+function labelOf(tab: keyof TabRoutes): string {
+  return {
+    Agenda: t`Agenda`,
+    Customers: t`Customers`,
+    Shop: t`Shop`,
+    Home: t`Home`,
+    Discover: t`Discover`,
+    Appointments: t`Appointments`,
+    Points: t`Points`,
+    Profile: t`Profile`,
+  }[tab];
+}
 
 /** VoiceOver does not announce the tab role. */
 const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -45,15 +60,21 @@ function TabButton({
   const styles = useStyles();
   const { colors } = useTheme();
   const Icon = ICONS[name];
+  const label = labelOf(name);
+  const wide = useWide();
   const ink = selected ? 'accent' : 'muted';
   return (
     <Touchable
       role={ROLE}
       aria-selected={selected}
-      aria-label={waiting > 0 ? `${name}, ${waiting} waiting` : name}
+      aria-label={waiting > 0 ? t`${label}, ${waiting} waiting` : label}
       testID={`tab-${name}`}
       onPress={() => navigation.navigate(name, undefined, { merge: true })}
-      style={[styles.tab, name === 'Appointments' && styles.longest]}
+      style={[
+        styles.tab,
+        name === 'Appointments' && styles.longest,
+        !wide && styles.share,
+      ]}
     >
       <View>
         <Icon size={24} color={colors[ink]} />
@@ -65,7 +86,7 @@ function TabButton({
         allowFontScaling={false}
         style={styles.label}
       >
-        {name}
+        {label}
       </Text>
     </Touchable>
   );
@@ -79,9 +100,16 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const wide = useWide();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View
+      style={[
+        styles.bar,
+        wide && styles.rail,
+        { paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" style={wide ? styles.railTabs : styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <TabButton
             key={key}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
+import { PUBLIC_PATHS, publicRoutes } from '@/app/visitor/public-routes';
 import { COMMON_PATHS, commonRoutes } from '../common/layout';
 import { RoleTabs, Tab } from '../common/tabs';
-import { LinkedStack, Stack, type Paths } from '../navigation';
+import { LinkedStack, type Paths, Stack } from '../navigation';
+import { AppointmentPage } from './appointment';
 import { MyAppointments } from './appointments';
 import { Booked } from './booking/booked';
-import { Booking } from './booking/booking';
 import { Discover } from './discover/discover';
 import { Home } from './home/home';
-import { Invite } from './invite';
 import { Points } from './points';
-import { ShopPage } from './shop-page/shop-page';
 
 const PATHS: Paths = {
   initialRouteName: 'Tabs',
@@ -24,10 +23,8 @@ const PATHS: Paths = {
         Profile: 'profile',
       },
     },
-    ShopPage: 'shops/:shopId',
-    Booking: 'shops/:shopId/book',
+    ...PUBLIC_PATHS,
     Booked: 'booked/:appointmentId',
-    Invite: 'invite/:code?',
   },
 };
 
@@ -42,14 +39,13 @@ function CustomerTabs(): ReactElement {
   );
 }
 
-export default function CustomerLayout(): ReactElement {
+export function CustomerLayout(): ReactElement {
   return (
     <LinkedStack paths={PATHS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
-      <Stack.Screen name="ShopPage" component={ShopPage} />
-      <Stack.Screen name="Booking" component={Booking} />
+      {publicRoutes}
       <Stack.Screen name="Booked" component={Booked} />
-      <Stack.Screen name="Invite" component={Invite} />
+      <Stack.Screen name="Appointment" component={AppointmentPage} />
       {commonRoutes}
     </LinkedStack>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
-import { Text } from '../text';
+import { Text } from '@/components/ui/text';
 import type { Cluster } from './clusters';
 
 interface Props {

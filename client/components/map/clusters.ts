@@ -1,5 +1,6 @@
 import { MAP_ZOOM } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 import type { MapPin } from './map-props';
@@ -56,7 +57,7 @@ function clustersAt(index: Supercluster<MapPin>, zoom: number): Cluster[] {
         ids,
         lat,
         lng,
-        label: `${ids.length} shops`,
+        label: t`${ids.length} shops`,
         caption: String(ids.length),
         splitZoom: splitZoom < MAP_ZOOM.max ? splitZoom : null,
       };

@@ -33,7 +33,7 @@ export interface MapProps {
 
   /** One large pin. With `onPinMove` it can be dragged, or placed by a tap. */
   pin?: Point | null;
-  onPinMove?: (point: Point) => void;
+  onPinMove?: (point: Point, onBlankMap?: boolean) => void;
 
   /** A picture that takes no gestures. */
   still?: boolean;

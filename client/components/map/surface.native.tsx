@@ -3,25 +3,26 @@ import {
   KM_PER_DEGREE,
   type Point,
 } from '@barbershop/core/distance';
+import { t } from '@lingui/core/macro';
 import Constants from 'expo-constants';
 import {
+  type ReactElement,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
-  type ReactElement,
 } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   Circle,
+  type LatLng,
   Marker,
   PROVIDER_GOOGLE,
-  type LatLng,
   type Region,
 } from 'react-native-maps';
 import { useTheme } from '@/theme';
 import { ClusterMarker } from './cluster-marker';
-import { useClusters, type Cluster } from './clusters';
+import { type Cluster, useClusters } from './clusters';
 import type { MapProps } from './map-props';
 
 /** Android crashes on a map without a key. */
@@ -151,7 +152,7 @@ export function Surface({
       ))}
       {pin && (
         <Marker
-          accessibilityLabel="Shop pin"
+          accessibilityLabel={t`Shop pin`}
           coordinate={coordinateOf(pin)}
           pinColor={colors.accent}
           draggable={Boolean(onPinMove)}

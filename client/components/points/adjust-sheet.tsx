@@ -1,45 +1,54 @@
+import { typedCount } from '@barbershop/core/contract/fields';
 import { adjustment, type PointsCard } from '@barbershop/core/contract/points';
+import { phrase } from '@barbershop/core/language/phrase';
 import { adjustmentRefusal, unlocksReward } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { Chip } from '@/components/ui/chip';
+import { FormField } from '@/components/ui/form-field';
+import { Segments } from '@/components/ui/segments';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
+import { WriteButton } from '@/components/ui/write-button';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 import { toast } from '@/services/toast';
-import { Chip } from '../chip';
-import { FormField } from '../form-field';
-import { Segments } from '../segments';
-import { Sheet } from '../sheet';
-import { Row } from '../stack';
-import { WriteButton } from '../write-button';
 import { formatPoints } from './points-words';
-import { typedCount } from '@/services/typed-count';
 
-const DIRECTIONS = [
-  { value: 'add', label: 'Add' },
-  { value: 'take', label: 'Take off' },
-] as const;
-type Direction = (typeof DIRECTIONS)[number]['value'];
+function directions(): { value: Direction; label: string }[] {
+  return [
+    { value: 'add', label: t`Add` },
+    { value: 'take', label: t`Take off` },
+  ];
+}
 
-const USUAL_REASONS: Record<Direction, string[]> = {
-  add: ['Paper stamp card', 'Referred a friend', 'Thank you'],
-  take: ['Added by mistake', 'Visit refunded'],
-};
+type Direction = 'add' | 'take';
+
+function usualReasons(direction: Direction): string[] {
+  return direction === 'add'
+    ? [t`Paper stamp card`, t`Referred a friend`, t`Thank you`]
+    : [t`Added by mistake`, t`Visit refunded`];
+}
 
 const typedAdjustment = z.object({
-  delta: typedCount('Points').pipe(adjustment.shape.delta),
+  delta: typedCount(phrase('Points')).pipe(adjustment.shape.delta),
   note: adjustment.shape.note,
 });
 
 function outcomeOf(card: PointsCard, delta: number | undefined): string {
   const { balance, pointsRewardThreshold: threshold } = card;
-  if (!delta) return `${card.customerName} has ${formatPoints(balance)}`;
+  if (!delta) return t`${card.customerName} has ${formatPoints(balance)}`;
+  const points = formatPoints(balance + delta);
   const unlocks = unlocksReward(balance, delta, threshold);
   return (
     adjustmentRefusal(balance, delta)?.message ??
-    `New balance: ${formatPoints(balance + delta)}${unlocks ? ', which unlocks a reward' : ''}`
+    (unlocks
+      ? t`New balance: ${points}, which unlocks a reward`
+      : t`New balance: ${points}`)
   );
 }
 
@@ -55,35 +64,35 @@ export function AdjustSheet({ card, onClose }: Props): ReactElement {
   const form = useCheckedForm(typedAdjustment, { delta: '', note: '' });
   const typed = useWatch({ control: form.control });
   const amount = typedAdjustment.shape.delta.safeParse(typed.delta).data;
-  const adjust = useWrite('adjustPoints', {
+  const adjust = useCallMutation('adjustPoints', {
     form,
     onDone: ({ balance }) => {
       onClose();
-      toast.success('Points adjusted', {
-        body: `${customerName} now has ${formatPoints(balance)}`,
+      toast.success(t`Points adjusted`, {
+        body: t`${customerName} now has ${formatPoints(balance)}`,
       });
     },
   });
   const submit = form.handleSubmit(({ delta, note }) =>
     adjust.run({ shopId, customerId, delta: sign * delta, note }),
   );
-  const verb = direction === 'add' ? 'Add' : 'Take off';
+  const points = amount ? formatPoints(amount) : t`points`;
 
   return (
     <Sheet
-      title="Adjust points"
+      title={t`Adjust points`}
       onClose={onClose}
       dirty={form.formState.isDirty}
       footer={
         <WriteButton
           write={adjust}
-          label={`${verb} ${amount ? formatPoints(amount) : 'points'}`}
+          label={direction === 'add' ? t`Add ${points}` : t`Take off ${points}`}
           onPress={submit}
         />
       }
     >
       <Segments
-        options={DIRECTIONS}
+        options={directions()}
         value={direction}
         onChange={(chosen) => {
           setDirection(chosen);
@@ -93,7 +102,7 @@ export function AdjustSheet({ card, onClose }: Props): ReactElement {
       <FormField
         control={form.control}
         name="delta"
-        label="Points"
+        label={t`Points`}
         icon={Sparkles}
         inputMode="numeric"
         hint={outcomeOf(card, amount && sign * amount)}
@@ -102,14 +111,14 @@ export function AdjustSheet({ card, onClose }: Props): ReactElement {
       <FormField
         control={form.control}
         name="note"
-        label="Reason"
+        label={t`Reason`}
         icon={MessageSquareText}
-        hint="The customer sees this in their history."
+        hint={t`The customer sees this in their history.`}
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
       <Row wrap gap="sm">
-        {USUAL_REASONS[direction].map((reason) => (
+        {usualReasons(direction).map((reason) => (
           <Chip
             key={reason}
             label={reason}

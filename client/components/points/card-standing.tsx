@@ -1,7 +1,8 @@
 import type { PointsCard } from '@barbershop/core/contract/points';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Column } from '../stack';
-import { Text } from '../text';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { formatPoints } from './points-words';
 import { RewardProgress } from './reward-progress';
 
@@ -11,9 +12,7 @@ export function CardStanding({ card }: { card: PointsCard }): ReactElement {
     return (
       <Column>
         <Text variant="strong">{formatPoints(card.balance)}</Text>
-        <Text variant="small">
-          This shop has closed, so its points can no longer be redeemed.
-        </Text>
+        <Text variant="small">{t`This shop has closed, so its points can no longer be redeemed.`}</Text>
       </Column>
     );
   }

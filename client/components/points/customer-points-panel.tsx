@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { QueryState } from '@/components/ui/query-state';
 import { useAppNavigation } from '@/hooks/navigation';
 import { usePagedCall } from '@/hooks/use-call';
-import { Button } from '../button';
-import { Card } from '../card';
-import { QueryState } from '../query-state';
 import { CardStanding } from './card-standing';
 import { PointsActions } from './points-actions';
 
@@ -32,8 +33,8 @@ export function CustomerPointsPanel({
                 compact
                 variant="outline"
                 icon={ReceiptText}
-                label="History"
-                spokenLabel="Points history"
+                label={t`History`}
+                spokenLabel={t`Points history`}
                 onPress={() => navigation.navigate('Ledger', link)}
               />
             </PointsActions>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ON_GRADIENT, radius, space, useTheme } from '@/theme';
-import { SlantedGradient } from '../slanted-gradient';
+import { SlantedGradient } from '@/components/ui/slanted-gradient';
 
 /** A card in the role's gradient. Its text takes `onPanel`. */
 export function GradientPanel({

@@ -1,10 +1,12 @@
 import type { PointsCard } from '@barbershop/core/contract/points';
+import { t } from '@lingui/core/macro';
 import Diff from 'lucide-react-native/icons/diff';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/stack';
 import { useOffline } from '@/hooks/connection';
-import { Button } from '../button';
-import { Column, Row } from '../stack';
+import { useOwnShop } from '@/hooks/own-shop';
 import { AdjustSheet } from './adjust-sheet';
 import { RedeemButton } from './redeem-button';
 
@@ -17,6 +19,7 @@ interface Props {
 /** What a barber can do to a balance: redeem it when it is enough, and adjust it. */
 export function PointsActions({ card, children }: Props): ReactElement {
   const [adjusting, setAdjusting] = useState(false);
+  const { isOwner } = useOwnShop();
   const offline = useOffline();
   return (
     <Column gap="sm">
@@ -30,16 +33,18 @@ export function PointsActions({ card, children }: Props): ReactElement {
         threshold={card.pointsRewardThreshold}
       />
       <Row gap="sm">
-        <Button
-          compact
-          variant="outline"
-          icon={Diff}
-          label="Adjust"
-          spokenLabel="Adjust points"
-          disabled={offline}
-          onPress={() => setAdjusting(true)}
-          style={styles.half}
-        />
+        {isOwner && (
+          <Button
+            compact
+            variant="outline"
+            icon={Diff}
+            label={t`Adjust`}
+            spokenLabel={t`Adjust points`}
+            disabled={offline}
+            onPress={() => setAdjusting(true)}
+            style={styles.half}
+          />
+        )}
         {children ? <Column style={styles.half}>{children}</Column> : null}
       </Row>
       {adjusting && (

@@ -1,11 +1,12 @@
 import { unlocksReward } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import Gift from 'lucide-react-native/icons/gift';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme';
-import { Row } from '../stack';
-import { Text } from '../text';
 import { formatPoints } from './points-words';
 
 interface Props {
@@ -26,14 +27,14 @@ export function PointsEarnedHint({
   if (points === 0) return null;
   const unlocks = unlocksReward(balance, points, threshold);
   const Icon = unlocks ? Gift : Sparkles;
-  const earns = `Earns ${formatPoints(points)}`;
+  const earns = t`Earns ${formatPoints(points)}`;
   return (
     <Row gap="xs">
       <View>
         <Icon size={14} color={colors.accent} />
       </View>
       <Text variant="caption" color="accent" style={styles.words}>
-        {unlocks ? `${earns}, which unlocks your reward` : earns}
+        {unlocks ? t`${earns}, which unlocks your reward` : earns}
       </Text>
     </Row>
   );

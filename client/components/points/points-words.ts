@@ -1,19 +1,25 @@
-import { pointsToGo, rewardsReady, visitsToGo } from '@barbershop/core/points';
-import { formatCount } from '@/services/format';
+import { worded } from '@barbershop/core/language/phrase';
+import {
+  pointsPhrase,
+  pointsToGo,
+  rewardsReady,
+  visitsToGo,
+} from '@barbershop/core/points';
+import { plural, t } from '@lingui/core/macro';
+import { formatNumber } from '@/services/format';
+import { counted } from '@/services/format/counts';
 
 export function formatPoints(points: number): string {
-  return formatCount(points, 'point');
+  return worded(pointsPhrase(points));
 }
 
 /** "+10", "−100". */
 export function formatDelta(delta: number): string {
-  return `${delta < 0 ? '−' : '+'}${Math.abs(delta).toLocaleString()}`;
+  return `${delta < 0 ? '−' : '+'}${formatNumber(Math.abs(delta))}`;
 }
 
 export function readyWords(rewards: number): string {
-  return rewards === 1
-    ? 'Reward ready'
-    : `${rewards.toLocaleString()} rewards ready`;
+  return plural(rewards, { one: 'Reward ready', other: '# rewards ready' });
 }
 
 /** "Reward ready", or "30 points to go · about 3 more visits". */
@@ -24,13 +30,16 @@ export function outlookWords(
 ): string {
   const rewards = rewardsReady(balance, threshold);
   if (rewards > 0) return readyWords(rewards);
-  const toGo = `${formatPoints(pointsToGo(balance, threshold))} to go`;
-  return visits ? `${toGo} · about ${formatCount(visits, 'more visit')}` : toGo;
+  const toGo = t`${formatPoints(pointsToGo(balance, threshold))} to go`;
+  return visits ? t`${toGo} · about ${counted.moreVisits(visits)}` : toGo;
 }
 
 /** "A reward every 10 visits", for a service that earns `pointsPerVisit`. */
 export function paceWords(threshold: number, pointsPerVisit: number): string {
   const visits = visitsToGo(0, threshold, pointsPerVisit);
-  if (visits === null) return 'Earns no points';
-  return `A reward every ${visits === 1 ? 'visit' : formatCount(visits, 'visit')}`;
+  if (visits === null) return t`Earns no points`;
+  return plural(visits, {
+    one: 'A reward every visit',
+    other: 'A reward every # visits',
+  });
 }

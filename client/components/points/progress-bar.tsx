@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '@/services/format';
 import { radius, useTheme } from '@/theme';
 import { formatPoints } from './points-words';
 
@@ -16,7 +18,7 @@ export function ProgressBar({ balance, threshold, thin }: Props): ReactElement {
     <View
       accessible
       role="progressbar"
-      aria-label={`${balance.toLocaleString()} of ${formatPoints(threshold)}`}
+      aria-label={t`${formatNumber(balance)} of ${formatPoints(threshold)}`}
       aria-valuemin={0}
       aria-valuemax={threshold}
       aria-valuenow={reached}

@@ -1,11 +1,13 @@
+import type { Appointment } from '@barbershop/core/contract/appointments';
 import { isRewardReady } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm-dialog';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { toast } from '@/services/toast';
-import { Button, type ButtonProps } from '../button';
-import { confirm } from '../confirm-dialog';
 import { formatPoints } from './points-words';
 
 interface Props extends Pick<ButtonProps, 'compact' | 'variant' | 'style'> {
@@ -25,28 +27,29 @@ function ReadyRedeemButton({
   ...look
 }: Props): ReactElement {
   const { rewardDescription } = useOwnShop();
-  const redeem = useWrite('redeemReward', {
+  const redeem = useCallMutation('redeemReward', {
     onDone: (posted) =>
-      toast.success('Reward redeemed', {
-        body: `${customerName} has ${formatPoints(posted.balance)} left`,
+      toast.success(t`Reward redeemed`, {
+        body: t`${customerName} has ${formatPoints(posted.balance)} left`,
       }),
   });
 
   async function askAndRedeem(): Promise<void> {
     const agreed = await confirm({
-      title: `Redeem “${rewardDescription}”?`,
-      message: `This takes ${formatPoints(threshold)} from ${customerName} and leaves ${formatPoints(balance - threshold)}. A mistake can be undone in their points history.`,
-      confirmLabel: `Redeem ${formatPoints(threshold)}`,
+      title: t`Redeem “${rewardDescription}”?`,
+      message: t`This takes ${formatPoints(threshold)} from ${customerName} and leaves ${formatPoints(balance - threshold)}. A mistake can be undone in their points history.`,
+      confirmLabel: t`Redeem ${formatPoints(threshold)}`,
     });
-    if (agreed) await redeem.run({ shopId, customerId });
+    if (agreed)
+      await redeem.run({ shopId, customerId, expectedThreshold: threshold });
   }
 
   return (
     <Button
       icon={Gift}
       variant="secondary"
-      label="Redeem reward"
-      spokenLabel={`Redeem reward for ${customerName}`}
+      label={t`Redeem reward`}
+      spokenLabel={t`Redeem reward for ${customerName}`}
       busy={redeem.busy}
       disabled={Boolean(redeem.blocked)}
       onPress={askAndRedeem}
@@ -59,4 +62,14 @@ function ReadyRedeemButton({
 export function RedeemButton(props: Props): ReactElement | null {
   if (!isRewardReady(props.balance, props.threshold)) return null;
   return <ReadyRedeemButton key={props.customerId} {...props} />;
+}
+
+export function rewardOf({
+  shopId,
+  customerId,
+  customerName,
+  balance,
+  pointsRewardThreshold: threshold,
+}: Appointment): Props {
+  return { shopId, customerId, customerName, balance, threshold };
 }

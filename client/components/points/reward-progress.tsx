@@ -1,9 +1,11 @@
 import { isRewardReady } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { formatNumber } from '@/services/format';
 import { type } from '@/theme';
-import { Column, Row } from '../stack';
-import { Text } from '../text';
 import { formatPoints, outlookWords } from './points-words';
 import { ProgressBar } from './progress-bar';
 
@@ -25,10 +27,10 @@ export function RewardProgress({
 }: Props): ReactElement {
   const ready = isRewardReady(balance, threshold);
   const outlook = outlookWords(balance, threshold, visitsToGo);
-  const target = `of ${formatPoints(threshold)}`;
+  const target = t`of ${formatPoints(threshold)}`;
 
   if (compact) {
-    const standing = ready ? outlook : `${balance.toLocaleString()} ${target}`;
+    const standing = ready ? outlook : `${formatNumber(balance)} ${target}`;
     return (
       <Column gap="xs">
         <Text
@@ -47,7 +49,7 @@ export function RewardProgress({
     <Column gap="sm">
       <Row wrap gap="sm" style={styles.figures}>
         <Text color="strong" style={type.display}>
-          {balance.toLocaleString()}
+          {formatNumber(balance)}
         </Text>
         <Text variant="small">{target}</Text>
       </Row>

@@ -1,7 +1,7 @@
 import { rewardsReady } from '@barbershop/core/points';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { Badge } from '../badge';
+import { Badge } from '@/components/ui/badge';
 import { readyWords } from './points-words';
 
 interface Props {

@@ -1,11 +1,13 @@
 import type { PointsCard } from '@barbershop/core/contract/points';
 import { isRewardReady, rewardsReady } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { formatNumber } from '@/services/format';
 import { ON_GRADIENT, radius, space, type } from '@/theme';
-import { Column, Row } from '../stack';
-import { Text } from '../text';
 import { GradientPanel, onPanel } from './gradient-panel';
 import { formatPoints, readyWords } from './points-words';
 
@@ -36,13 +38,14 @@ export function RewardVoucher({ card, children }: Props): ReactElement {
         </Row>
         <Text style={[type.title, onPanel]}>{card.rewardDescription}</Text>
         <Text variant="small" style={onPanel}>
-          {`You have ${formatPoints(balance)}, and it takes ${threshold.toLocaleString()}`}
+          {t`You have ${formatPoints(balance)}, and it takes ${formatNumber(threshold)}`}
         </Text>
       </Column>
       <View style={styles.stub}>
-        <Text variant="label" style={onPanel}>
-          Show this to your barber to claim it
-        </Text>
+        <Text
+          variant="label"
+          style={onPanel}
+        >{t`Show this to your barber to claim it`}</Text>
         <Text variant="small" style={onPanel}>
           {card.customerName}
         </Text>

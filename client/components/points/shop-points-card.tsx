@@ -1,12 +1,13 @@
 import type { PointsCard } from '@barbershop/core/contract/points';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/card';
+import { Avatar } from '@/components/ui/photo';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useOffline } from '@/hooks/connection';
 import { ON_GRADIENT, useTheme } from '@/theme';
-import { Card } from '../card';
-import { Avatar } from '../photo';
-import { Column, Row } from '../stack';
-import { Text } from '../text';
-import { Touchable } from '../touchable';
 import { CardStanding } from './card-standing';
 import { onPanel } from './gradient-panel';
 import { formatPoints, outlookWords } from './points-words';
@@ -21,7 +22,7 @@ interface Props {
 export function ShopPointsCard({ card, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const { shopName, balance, pointsRewardThreshold, visitsToGo } = card;
-  const ready = isClaimable(card);
+  const ready = !useOffline() && isClaimable(card);
   const outlook = card.shopClosed
     ? []
     : [

@@ -20,7 +20,13 @@ worker.on('message', ({ id, json, error }) => {
         error.fields && { ...error.fields },
       ),
     );
-  else resolve(json && JSON.parse(json));
+  else
+    resolve(
+      json &&
+        JSON.parse(json, (_, value) =>
+          value?.type === 'Buffer' ? Uint8Array.from(value.data) : value,
+        ),
+    );
 });
 
 export function ask(command: string, ...args: unknown[]): Promise<any> {

@@ -9,7 +9,7 @@ import {
 } from '@testing-library/react-native';
 import { App } from '@/app/root';
 import { beginSession, session, suspendSession } from '@/hooks/session';
-import { serverSilent } from '@/services/connectivity';
+import { serverSilent } from '@/services/api/connectivity';
 import { seeding, type Account } from '../../../server/test/seeding';
 import { ask, clientFor } from './backend';
 import { phone } from './phone';

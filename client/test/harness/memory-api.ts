@@ -1,7 +1,8 @@
 import { clientOver } from '@barbershop/core/contract/client';
 import type { CallName } from '@barbershop/core/contract';
 import { Refusal } from '@barbershop/core/refusal';
-import { timedOut, unreachable } from '@/services/failures';
+import { timedOut, unreachable } from '@/services/api/failures';
+import { language } from '@/services/device/language';
 import { ask } from './backend';
 import { phone } from './phone';
 
@@ -23,7 +24,7 @@ function faultOf(name: CallName) {
   return fault && (fault.only?.includes(name) ?? true) ? fault.kind : null;
 }
 
-/** Stands in for services/api.ts. */
+/** Stands in for services/api/client.ts. */
 export function apiClient(token: string | null) {
   return clientOver(async (name, input) => {
     callsMade.push({ name, input });
@@ -32,7 +33,13 @@ export function apiClient(token: string | null) {
     if (kind === 'timed_out') throw timedOut();
     if (kind === 'server_error')
       throw new Refusal(500, 'internal', 'Something went wrong on the server');
-    const answer = await ask('call', name, input, token ?? undefined);
+    const answer = await ask(
+      'call',
+      name,
+      input,
+      token ?? undefined,
+      language.get(),
+    );
     // Asked again, since a long poll may have lost its connection while it waited.
     if (faultOf(name)) throw timedOut();
     return answer;

@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { phone as mockPhone } from './phone';
+import { backgroundTasks as mockTasks, phone as mockPhone } from './phone';
 
 function mockPermission(name: keyof typeof mockPhone.permissions) {
   return async () => {
@@ -10,6 +10,10 @@ function mockPermission(name: keyof typeof mockPhone.permissions) {
       canAskAgain: granted,
     };
   };
+}
+
+function mockMayFail(part: (typeof mockPhone.broken)[number]) {
+  if (mockPhone.broken.includes(part)) throw new Error(`No ${part}`);
 }
 
 function mockListen(listeners: Set<Function>, listener: Function) {
@@ -69,12 +73,25 @@ jest.mock('expo-constants', () => {
   };
 });
 
-jest.mock('expo-localization', () => ({
-  getLocales: () => [
-    { languageTag: 'en-US', regionCode: 'US', measurementSystem: 'us' },
-  ],
-  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
-}));
+jest.mock('expo-localization', () => {
+  const region = () => mockPhone.locale.split('-')[1];
+  return {
+    getLocales: () => [
+      {
+        languageTag: mockPhone.locale,
+        languageCode: mockPhone.locale.split('-')[0],
+        regionCode: region(),
+        measurementSystem: { US: 'us', GB: 'uk' }[region()!] ?? 'metric',
+      },
+    ],
+    getCalendars: () => [
+      {
+        uses24hourClock: region() !== 'US',
+        firstWeekday: ['US', 'BR'].includes(region()!) ? 1 : 2,
+      },
+    ],
+  };
+});
 
 // Nothing has a size in a test, and a list of no height would draw no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -98,7 +115,10 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key: string) => mockPhone.keychain.get(key) ?? null,
+  getItemAsync: async (key: string) => {
+    mockMayFail('keychain');
+    return mockPhone.keychain.get(key) ?? null;
+  },
   setItemAsync: async (key: string, value: string) =>
     void mockPhone.keychain.set(key, value),
   deleteItemAsync: async (key: string) => void mockPhone.keychain.delete(key),
@@ -106,11 +126,14 @@ jest.mock('expo-secure-store', () => ({
 
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `barbershop://${path}`,
-  openURL: async (url: string) => void mockPhone.openedLinks.push(url),
+  openURL: async (url: string) => {
+    mockMayFail('links');
+    mockPhone.openedLinks.push(url);
+  },
   openSettings: async () => void mockPhone.openedLinks.push('settings'),
 }));
 
-jest.mock('@/services/launch-link', () => ({
+jest.mock('@/services/device/launch-link', () => ({
   launchLink: async () => mockPhone.launchLink,
   spendLaunchLink: () => (mockPhone.launchLink = null),
 }));
@@ -132,7 +155,8 @@ jest.mock('expo-calendar/legacy', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4 },
   getForegroundPermissionsAsync: mockPermission('location'),
-  requestForegroundPermissionsAsync: mockPermission('location'),
+  requestForegroundPermissionsAsync: () =>
+    mockPhone.locationDialog.then(mockPermission('location')),
   getCurrentPositionAsync: () =>
     new Promise(
       (answer) => mockPhone.position && answer({ coords: mockPhone.position }),
@@ -153,13 +177,69 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: (uri: string) => ({
+      resize: (size: object) => Object.assign(mockPhone.pickedPhoto!, size),
       renderAsync: async () => ({
-        saveAsync: async () => ({ uri, ...mockPhone.pickedPhoto }),
+        saveAsync: async ({ format }: any) => ({
+          uri,
+          ...Object.assign(mockPhone.pickedPhoto!, { format }),
+        }),
       }),
     }),
+  },
+}));
+
+jest.mock('expo-contacts', () => ({
+  ContactField: { FULL_NAME: 'fullName', PHONES: 'phones', EMAILS: 'emails' },
+  requestPermissionsAsync: mockPermission('contacts'),
+  Contact: { getAllDetails: async () => mockPhone.contacts },
+}));
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => {
+    const file = mockPhone.pickedFile;
+    if (!file) return { canceled: true, assets: null };
+    mockPhone.files.set('file:///picked', file.text);
+    return {
+      canceled: false,
+      assets: [{ uri: 'file:///picked', name: file.name, size: file.size }],
+    };
+  },
+}));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (...parts: string[]) {
+    const uri = parts.join('/');
+    return {
+      uri,
+      create({ overwrite = false } = {}) {
+        if (mockPhone.files.has(uri) && !overwrite)
+          throw new Error('The file already exists');
+      },
+      write: (content: string | Uint8Array) =>
+        void mockPhone.files.set(uri, content),
+      base64: async () =>
+        Buffer.from(mockPhone.files.get(uri)!).toString('base64'),
+    };
+  },
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri: string) => void mockPhone.sharedFiles.push(uri),
+}));
+jest.mock('expo-print', () => ({
+  printAsync: async ({ html }: any) => void mockPhone.printed.push(html),
+}));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name: string, work: any) => mockTasks.set(name, work),
+}));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async (name: string) => {
+    if (!mockTasks.has(name)) throw new Error(`Task ${name} is not defined`);
   },
 }));
 
@@ -168,7 +248,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => {},
-  setNotificationChannelAsync: async () => null,
+  setNotificationChannelAsync: async () => mockMayFail('channel'),
   // As on Android 13, where a permission that was never asked for reads as denied.
   getPermissionsAsync: async () =>
     mockAsked

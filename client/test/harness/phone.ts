@@ -2,7 +2,22 @@ function freshPhone() {
   return {
     /** Null is a network state that is not known yet. Change it with `setNetwork`. */
     connected: true as boolean | null,
-    permissions: { notifications: true, location: true, photos: true },
+    permissions: {
+      notifications: true,
+      location: true,
+      photos: true,
+      contacts: true,
+    },
+    /** The modules that throw, as their real ones can. */
+    broken: [] as ('keychain' | 'channel' | 'links')[],
+    /** The location dialog stays open until this settles. */
+    locationDialog: Promise.resolve() as Promise<unknown>,
+    contacts: [] as object[],
+    /** What the file picker hands over; null is closing it. */
+    pickedFile: null as null | { name: string; text: string; size?: number },
+    files: new Map<string, string | Uint8Array>(),
+    sharedFiles: [] as string[],
+    printed: [] as string[],
     /** Null is a lookup that never answers. */
     position: { latitude: 38.9, longitude: -77.03 } as {
       latitude: number;
@@ -13,7 +28,10 @@ function freshPhone() {
       base64: string;
       mimeType?: string;
       fileSize?: number;
+      width?: number;
     },
+    /** The device's language and region. Set it before `openApp`. */
+    locale: 'en-US',
     hasMapsKey: false,
     launchLink: null as string | null,
     keychain: new Map<string, string>(),
@@ -27,6 +45,8 @@ function freshPhone() {
     tapListeners: new Set<Function>(),
   };
 }
+
+export const backgroundTasks = new Map<string, () => Promise<number>>();
 
 /** What the mocked native modules read and write. Reset before each test. */
 export const phone = freshPhone();

@@ -1,4 +1,6 @@
 import './native-modules';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -8,7 +10,13 @@ import { callsMade, failCalls } from './memory-api';
 import { resetPhone } from './phone';
 
 configure({ asyncUtilTimeout: 20_000 });
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
+// Compiling a lazy screen for the first time takes longer than a test waits for it.
+const screens = join(__dirname, '../../app');
+for (const file of readdirSync(screens, { recursive: true, encoding: 'utf8' }))
+  if (file.endsWith('.tsx'))
+    jest.requireActual(join(screens, file.replace(/(\.native)?\.tsx$/, '')));
+
 // The cache's own timers run for minutes, and would keep Jest waiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (work, ms) => setTimeout(work, ms).unref(),

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import { calendarDate } from '@barbershop/core/contract/fields';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useToday } from '@/hooks/clock';
 import type { RouteProps } from '@/hooks/navigation';
 
@@ -17,14 +17,15 @@ export function useAgendaDate({
 }: RouteProps<'Agenda'>): AgendaDate {
   const today = useToday();
   const [turned, setTurned] = useState<typeof route.params>();
+  const drawn = useDeferredValue(turned);
   useEffect(() => {
-    if (!turned) return;
+    if (!drawn) return;
     const writing = setTimeout(() => {
-      navigation.setParams(turned);
-      setTurned((latest) => (latest === turned ? undefined : latest));
+      navigation.setParams(drawn);
+      setTurned((latest) => (latest === drawn ? undefined : latest));
     });
     return () => clearTimeout(writing);
-  }, [navigation, turned]);
+  }, [navigation, drawn]);
 
   return {
     today,

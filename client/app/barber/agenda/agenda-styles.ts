@@ -3,7 +3,9 @@ import { byTone, radius, size, space, themedStyles } from '@/theme';
 const TIME_WIDTH = 68;
 
 export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
-  views: { width: 116 },
+  desk: { flex: 1, flexDirection: 'row' },
+  panel: { width: 380, borderLeftWidth: 1, borderColor: colors.divider },
+  views: { minWidth: 116 },
   today: { paddingHorizontal: space.xs },
   totals: {
     flexDirection: 'row',
@@ -69,6 +71,7 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     borderColor: tones.warning.text,
     backgroundColor: tones.warning.fill,
   },
+  waitingAll: { marginBottom: space.md },
   waitingRow: { paddingBottom: space.md },
   waitingWho: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   weekFoot: { paddingHorizontal: space.gutter, paddingVertical: space.sm },

@@ -1,84 +1,99 @@
-import type { CalendarDate } from '@barbershop/core/calendar-date';
-import { LIMITS } from '@barbershop/core/limits';
+import { datesFrom } from '@barbershop/core/calendar-date';
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { IconButton } from '@/components/icon-button';
-import { InboxBell } from '@/components/inbox-bell';
-import { Page } from '@/components/page';
-import { QueryState } from '@/components/query-state';
-import { Segments } from '@/components/segments';
-import { WeekPicker } from '@/components/week/week-picker';
-import type { TileMark } from '@/components/week/week-tiles';
-import { useAgendaWeek, useWaiting } from '@/hooks/agenda';
-import type { RouteProps } from '@/hooks/navigation';
-import { refresh } from '@/hooks/query-client';
+import { Visit } from '@/app/barber/visit/visit-page';
+import { WeekPicker } from '@/components/calendar/week-picker';
+import type { TileMark } from '@/components/calendar/week-tiles';
+import { InboxBell } from '@/components/notices/inbox-bell';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { QueryState } from '@/components/ui/query-state';
+import { Segments } from '@/components/ui/segments';
+import { useAgendaWeek } from '@/hooks/agenda';
 import { useClock } from '@/hooks/clock';
-import { formatCount } from '@/services/format';
-import { firstOfWeek } from '@/services/week';
+import type { RouteProps } from '@/hooks/navigation';
+import { useOwnShop } from '@/hooks/own-shop';
+import { refresh } from '@/hooks/query-client';
+import { useTeam } from '@/hooks/team';
+import { useRemembered } from '@/hooks/use-store';
+import { useWide } from '@/hooks/use-wide';
+import { counted } from '@/services/format/counts';
+import { firstOfWeek } from '@/services/format/week';
 import { useAgendaDate } from './agenda-date';
 import { useStyles } from './agenda-styles';
-import { planWeek, soonestStart, totalsOf, type DayPlan } from './day-plan';
+import { OpenBeside } from './agenda-taps';
+import { type DayPlan, plannerOf, soonestStart, sumsOf } from './day-plan';
 import { DayView } from './day-view';
-import { Waiting } from './waiting';
+import { TeamDay } from './team-day';
+import { AgendaLead } from './waiting';
 import { WeekView } from './week-view';
-
-const VIEWS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-] as const;
 
 function tileMarkOf(day: DayPlan | undefined): TileMark {
   if (!day) return {};
-  const { count } = totalsOf([day]);
+  const { count } = sumsOf([day]);
   const closed = day.open?.length === 0;
   if (count === 0 && closed)
-    return { closed, note: 'Closed', spokenNote: 'closed' };
+    return {
+      closed,
+      note: t({ message: 'Closed', context: 'narrow tile' }),
+      spokenNote: t`Closed`,
+    };
   return {
     closed,
     note: count || undefined,
-    spokenNote: formatCount(count, 'appointment'),
+    spokenNote: counted.appointments(count),
   };
 }
 
-export function Agenda({
-  route,
-  navigation,
-}: RouteProps<'Agenda'>): ReactElement {
+function AgendaPage({ route, navigation }: RouteProps<'Agenda'>): ReactElement {
   const styles = useStyles();
+  const shop = useOwnShop();
+  const wide = useWide();
   const [view, setView] = useState<'day' | 'week'>('day');
   const { date, today, turnTo } = useAgendaDate({ route, navigation });
   const first = firstOfWeek(date);
   const { appointments, openings } = useAgendaWeek(date);
-  // Read here in both views, so that turning to an unsaved week on a weak signal never counts as a blank screen.
-  const requests = useWaiting('needs_answer').data;
-  const soonest = useClock(soonestStart);
-  const days = useMemo(
-    () =>
-      appointments.data
-        ? planWeek(
-            first,
-            appointments.data.items,
-            openings.data?.items,
-            soonest,
-          )
-        : [],
-    [first, appointments.data, openings.data, soonest],
+  const { barbers, hasTeam } = useTeam(shop.id);
+  const [wantedId, setWantedId] = useRemembered(
+    'agenda-barber',
+    shop.isOwner ? null : shop.staffId,
   );
-  const planOf = (wanted: CalendarDate): DayPlan | undefined =>
-    days.find((day) => day.date === wanted);
+  const staffId = hasTeam
+    ? barbers.find(({ id }) => id === wantedId)?.id
+    : undefined;
+
+  const soonest = useClock(soonestStart);
+  const plan = useMemo(
+    () =>
+      appointments.data &&
+      plannerOf(appointments.data.items, openings.data, soonest),
+    [appointments.data, openings.data, soonest],
+  );
+  const days = useMemo(
+    () => (plan ? datesFrom(first, 7).map((each) => plan(each, staffId)) : []),
+    [plan, first, staffId],
+  );
+
   // The header answers a tap at once, and the day or week under it follows.
+  const layout = view === 'day' && hasTeam && !staffId ? 'columns' : view;
   const shown = useDeferredValue(
-    useMemo(() => ({ view, date, first, days }), [view, date, first, days]),
+    useMemo(
+      () => ({ layout, date, first, days, plan }),
+      [layout, date, first, days, plan],
+    ),
   );
   const day = shown.days.find((each) => each.date === shown.date);
+  const lead = <AgendaLead staffId={staffId} />;
 
   return (
     <Page
-      title="Agenda"
-      scroll={shown.view === 'day'}
+      title={t`Agenda`}
+      fullWidth={wide && view === 'day'}
+      scroll={shown.layout === 'day'}
       onRefresh={refresh}
       action={
         <>
@@ -86,7 +101,7 @@ export function Agenda({
             <Button
               compact
               variant="plain"
-              label="Today"
+              label={t`Today`}
               style={styles.today}
               onPress={() => turnTo(today)}
             />
@@ -95,47 +110,100 @@ export function Agenda({
           <IconButton
             variant="primary"
             icon={Plus}
-            label="New appointment"
-            onPress={() => navigation.navigate('BookSomeoneIn', { date })}
+            label={t`New appointment`}
+            onPress={() =>
+              navigation.navigate('BookSomeoneIn', { date, staffId })
+            }
           />
         </>
       }
       header={
-        <WeekPicker
-          date={date}
-          today={today}
-          overGrid={view === 'week'}
-          markOf={(tile) => tileMarkOf(planOf(tile))}
-          onTurn={turnTo}
-          onPick={(picked) => {
-            turnTo(picked);
-            setView('day');
-          }}
-          trailing={
-            <View style={styles.views}>
-              <Segments options={VIEWS} value={view} onChange={setView} />
+        <>
+          <WeekPicker
+            date={date}
+            today={today}
+            overGrid={view === 'week'}
+            markOf={(tile) =>
+              tileMarkOf(days.find((each) => each.date === tile))
+            }
+            onTurn={turnTo}
+            onPick={(picked) => {
+              turnTo(picked);
+              setView('day');
+            }}
+            trailing={
+              <View style={styles.views}>
+                <Segments
+                  options={[
+                    { value: 'day', label: t`Day` },
+                    { value: 'week', label: t`Week` },
+                  ]}
+                  value={view}
+                  onChange={setView}
+                />
+              </View>
+            }
+          />
+          {hasTeam && (
+            <View role="radiogroup" aria-label={t`Whose agenda`}>
+              <ChipRow>
+                <Chip
+                  label={t`Everyone`}
+                  selected={!staffId}
+                  onPress={() => setWantedId(null)}
+                />
+                {barbers.map(({ id, name }) => (
+                  <Chip
+                    key={id}
+                    label={name}
+                    selected={id === staffId}
+                    onPress={() => setWantedId(id)}
+                  />
+                ))}
+              </ChipRow>
             </View>
-          }
-        />
+          )}
+        </>
       }
     >
-      {shown.view === 'day' && <Waiting requests={requests} />}
+      {shown.layout === 'day' && lead}
       <QueryState query={appointments}>
-        {({ next }) => (
+        {() => (
           <>
-            {next && (
-              <Callout
-                tone="warning"
-                message={`Only the first ${LIMITS.pageSize} appointments of this week are shown.`}
-              />
-            )}
-            {shown.view === 'week' && (
+            {shown.layout === 'week' && (
               <WeekView first={shown.first} days={shown.days} />
             )}
-            {shown.view === 'day' && day && <DayView day={day} today={today} />}
+            {shown.layout === 'day' && day && (
+              <DayView day={day} today={today} />
+            )}
+            {shown.layout === 'columns' && day && shown.plan && (
+              <TeamDay day={day} today={today} plan={shown.plan} lead={lead} />
+            )}
           </>
         )}
       </QueryState>
     </Page>
+  );
+}
+
+export function Agenda(props: RouteProps<'Agenda'>): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  const [openId, setOpenId] = useState<string | null>(null);
+  return (
+    <OpenBeside value={wide ? setOpenId : null}>
+      <View style={styles.desk}>
+        <AgendaPage {...props} />
+        {wide && openId && (
+          <View style={styles.panel}>
+            <Visit
+              appointmentId={openId}
+              onReplaced={setOpenId}
+              onClose={() => setOpenId(null)}
+            />
+          </View>
+        )}
+      </View>
+    </OpenBeside>
   );
 }

@@ -1,20 +1,20 @@
-import {
-  datesFrom,
-  MINUTE_MS,
-  type CalendarDate,
-} from '@barbershop/core/calendar-date';
+import { type CalendarDate, MINUTE_MS } from '@barbershop/core/calendar-date';
+import type { OutputOf } from '@barbershop/core/contract';
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import type { Slot } from '@barbershop/core/contract/slots';
+import type { TimeOff } from '@barbershop/core/contract/slots';
 import { LIMITS } from '@barbershop/core/limits';
 import {
+  commonSpans,
   freeGaps,
   liesWithin,
   overlaps,
-  spanOf,
   type Span,
+  spanOf,
 } from '@barbershop/core/spans';
 import { isLive } from '@barbershop/core/status';
-import { spanOfDates } from '@/services/week';
+import { spanOfDates } from '@/services/format/week';
+
+export type Openings = OutputOf<'listOpenings'>;
 
 export interface Booking extends Span {
   appointment: Appointment;
@@ -24,18 +24,20 @@ export interface Booking extends Span {
 export interface DayPlan {
   date: CalendarDate;
   span: Span;
-  /** Null while the hours are not known. */
+  /** Whose day it is; undefined for the whole shop's. */
+  staffId: string | undefined;
+  /** The shop's hours. Null while they are not known. */
   open: Span[] | null;
   /** All but the cancelled, earliest first, with any that runs in from the night before. */
   bookings: Booking[];
-  cancelled: Appointment[];
-  /** Open, unbooked and still ahead. */
+  /** Worked, unbooked and still ahead. A day of several chairs has none of its own. */
   gaps: Span[];
   /** Closed between two open stretches, and not yet over. */
   breaks: Span[];
+  timeOff: (Span & { absence: TimeOff })[];
 }
 
-export interface Totals {
+export interface DaySums {
   count: number;
   bookedMin: number;
   takenCents: number;
@@ -64,67 +66,82 @@ function breaksIn(open: Span[]): Span[] {
   });
 }
 
-/** Seven days in the device's zone. */
-export function planWeek(
-  first: CalendarDate,
+export type Planner = (
+  date: CalendarDate,
+  staffId: string | undefined,
+) => DayPlan;
+
+/** Reads a week's answers once, and gives any barber's day of it, in the device's zone. */
+export function plannerOf(
   appointments: Appointment[],
-  openings: Slot[] | undefined,
+  openings: Openings | undefined,
   soonest: number,
-): DayPlan[] {
-  const hours = openings?.map(spanOf);
+): Planner {
+  const hours = openings?.items.map(spanOf);
+  const working = new Map(
+    openings?.chairs.map((chair) => [chair.staffId, chair.working.map(spanOf)]),
+  );
   const all = appointments.map((appointment) => {
     const span = spanOf(appointment);
+    const worked = working.get(appointment.staffId) ?? hours;
     // Hours may have changed since a finished visit, so only live ones are judged by them.
     const outsideHours =
       isLive(appointment.status) &&
-      hours !== undefined &&
-      !liesWithin(span, hours);
+      worked !== undefined &&
+      !liesWithin(span, worked);
     return { ...span, appointment, outsideHours };
   });
-  return datesFrom(first, 7).map((date) => {
+
+  return (date, staffId) => {
     const span = spanOfDates(date);
-    const ofDay = all.filter((booking) => overlaps(booking, span));
-    const open =
-      hours
-        ?.filter((stretch) => overlaps(stretch, span))
-        .map((stretch) => partWithin(stretch, span)) ?? null;
-    const busy = ofDay.filter(({ appointment }) => isLive(appointment.status));
+    const isTheirs = (id: string): boolean => id === (staffId ?? id);
+    const bookings = all.filter(
+      (booking) =>
+        overlaps(booking, span) && isTheirs(booking.appointment.staffId),
+    );
+    const open = hours ? commonSpans(hours, [span]) : null;
+    const [chair, ...otherChairs] = [...working].filter(([id]) => isTheirs(id));
+    const worked =
+      chair && otherChairs.length === 0 ? commonSpans(chair[1], [span]) : [];
+    const busy = bookings.filter(({ appointment }) =>
+      isLive(appointment.status),
+    );
     return {
       date,
       span,
+      staffId,
       open,
-      bookings: ofDay.filter(
-        ({ appointment }) => appointment.status !== 'cancelled',
-      ),
-      cancelled: ofDay
-        .map(({ appointment }) => appointment)
-        .filter(({ status }) => status === 'cancelled'),
+      bookings,
       breaks: breaksIn(open ?? []).filter(({ end }) => end > soonest),
-      gaps: freeGaps(open ?? [], [
+      gaps: freeGaps(worked, [
         { start: -Infinity, end: soonest },
         ...busy,
       ]).filter(({ start, end }) => end - start >= SHORTEST_GAP_MS),
+      timeOff: (openings?.timeOff ?? [])
+        .filter(
+          (absence) =>
+            isTheirs(absence.staffId) && overlaps(spanOf(absence), span),
+        )
+        .map((absence) => ({ ...partWithin(spanOf(absence), span), absence })),
     };
-  });
+  };
 }
 
 /** Each appointment counts on the day that it starts. A no-show was booked, but brings nothing. */
-export function totalsOf(days: DayPlan[]): Totals {
-  const counted = days.flatMap(({ bookings, span }) =>
+export function sumsOf(days: DayPlan[]): DaySums {
+  const visits = days.flatMap(({ bookings, span }) =>
     bookings
       .filter(({ start }) => start >= span.start)
       .map(({ appointment }) => appointment),
   );
   const sum = (amountOf: (appointment: Appointment) => number): number =>
-    counted.reduce((total, appointment) => total + amountOf(appointment), 0);
+    visits.reduce((total, visit) => total + amountOf(visit), 0);
   return {
-    count: counted.length,
+    count: visits.length,
     bookedMin: sum(({ durationMin }) => durationMin),
-    takenCents: sum(({ status, priceCents }) =>
-      status === 'completed' ? priceCents : 0,
-    ),
-    expectedCents: sum(({ status, priceCents }) =>
-      status === 'no_show' ? 0 : priceCents,
+    takenCents: sum(({ paidCents }) => paidCents ?? 0),
+    expectedCents: sum(({ status, paidCents, priceCents }) =>
+      isLive(status) ? priceCents : (paidCents ?? 0),
     ),
   };
 }

@@ -1,19 +1,29 @@
 import { MINUTE_MS } from '@barbershop/core/calendar-date';
+import { type ClockTime, minuteOfDay } from '@barbershop/core/clock-time';
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import type { TimeOff } from '@barbershop/core/contract/slots';
+import type { Wait } from '@barbershop/core/contract/waitlist';
 import { isRewardReady } from '@barbershop/core/points';
-import type { Span } from '@barbershop/core/spans';
-import { STATUS_WORDS } from '@barbershop/core/status';
+import { overlaps, type Span } from '@barbershop/core/spans';
+import { isLive, statusWord } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Gift from 'lucide-react-native/icons/gift';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/badge';
-import { RedeemButton } from '@/components/points/redeem-button';
+import {
+  spokenTimeOff,
+  timeOffInWords,
+  useTimeOffRemoval,
+} from '@/app/barber/hours/time-off';
+import { RedeemButton, rewardOf } from '@/components/points/redeem-button';
 import { RewardReadyBadge } from '@/components/points/reward-ready-badge';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useAppNavigation } from '@/hooks/navigation';
+import { Badge } from '@/components/ui/badge';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useOwnShop } from '@/hooks/own-shop';
 import {
   formatDuration,
   formatMoney,
@@ -22,13 +32,16 @@ import {
 } from '@/services/format';
 import { STATUS_TONES, useTheme } from '@/theme';
 import { useStyles } from './agenda-styles';
+import { useAgendaTaps } from './agenda-taps';
 
 interface EntryProps {
   appointment: Appointment;
   outsideHours?: boolean;
 }
 
-const OUTSIDE_HOURS = 'Outside hours';
+export function asksForReward({ status, wantsReward }: Appointment): boolean {
+  return wantsReward && isLive(status);
+}
 
 function offersReward({
   status,
@@ -51,31 +64,34 @@ export function spokenEntry({ appointment, outsideHours }: EntryProps): string {
     formatShopTime(startAt, shopOffsetMin),
     customerName,
     serviceName,
-    STATUS_WORDS[status],
-    outsideHours && OUTSIDE_HOURS,
-    offersReward(appointment) && 'Reward ready',
+    statusWord(status),
+    outsideHours && t`Outside hours`,
+    asksForReward(appointment)
+      ? t`Wants their reward`
+      : offersReward(appointment) && t`Reward ready`,
   ]
     .filter(Boolean)
     .join(', ');
 }
 
 export function spokenGap({ start, end }: Span): string {
-  return `Book at ${formatTimeOfDay(start)}, free until ${formatTimeOfDay(end)}`;
+  return t`Book at ${formatTimeOfDay(start)}, free until ${formatTimeOfDay(end)}`;
 }
 
 export function Entry(props: EntryProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
-  const navigation = useAppNavigation();
+  const { openVisit } = useAgendaTaps();
   const { appointment, outsideHours } = props;
   const { id, startAt, status, note, balance } = appointment;
   const tone = STATUS_TONES[status];
   const shopTime = formatShopTime(startAt, appointment.shopOffsetMin);
-  const rewarded = offersReward(appointment);
+  const asks = asksForReward(appointment);
+  const rewarded = offersReward(appointment) && !asks;
   const card = (
     <Touchable
       aria-label={spokenEntry(props)}
-      onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
+      onPress={() => openVisit(id)}
       style={styles.line}
     >
       <View style={styles.time}>
@@ -90,12 +106,15 @@ export function Entry(props: EntryProps): ReactElement {
             {appointment.customerName}
           </Text>
           <Text variant="caption" color={tone}>
-            {STATUS_WORDS[status]}
+            {statusWord(status)}
           </Text>
         </View>
         <Text variant="small" numberOfLines={2}>
           {appointment.serviceName} ·{' '}
-          {formatMoney(appointment.priceCents, appointment.currency)}
+          {formatMoney(
+            appointment.paidCents ?? appointment.priceCents,
+            appointment.currency,
+          )}
         </Text>
         {shopTime && <Text variant="caption">{shopTime}</Text>}
         {note && (
@@ -103,15 +122,18 @@ export function Entry(props: EntryProps): ReactElement {
             “{note}”
           </Text>
         )}
-        {(outsideHours || rewarded) && (
+        {(outsideHours || rewarded || asks) && (
           <Row gap="xs" wrap style={styles.marks}>
+            {asks && (
+              <Badge tone="accent" icon={Gift} label={t`Wants their reward`} />
+            )}
             {rewarded && (
               <RewardReadyBadge
                 balance={balance}
                 threshold={appointment.pointsRewardThreshold}
               />
             )}
-            {outsideHours && <Badge tone="warning" label={OUTSIDE_HOURS} />}
+            {outsideHours && <Badge tone="warning" label={t`Outside hours`} />}
           </Row>
         )}
       </View>
@@ -123,11 +145,7 @@ export function Entry(props: EntryProps): ReactElement {
       {rewarded && (
         <RedeemButton
           compact
-          shopId={appointment.shopId}
-          customerId={appointment.customerId}
-          customerName={appointment.customerName}
-          balance={balance}
-          threshold={appointment.pointsRewardThreshold}
+          {...rewardOf(appointment)}
           style={styles.underEntry}
         />
       )}
@@ -135,18 +153,44 @@ export function Entry(props: EntryProps): ReactElement {
   );
 }
 
-export function Gap({ start, end }: Span): ReactElement {
+/** "Waiting: Ana, Ben", for those whose hours a gap touches. */
+export function waitersInWords(
+  gap: Span,
+  waiters: Wait[],
+  shopOffsetMin: number,
+): string | null {
+  const names = waiters
+    .filter(({ date, fromTime, toTime }) => {
+      const edge = (time: ClockTime): number =>
+        Date.parse(date) + (minuteOfDay(time) - shopOffsetMin) * MINUTE_MS;
+      return overlaps(gap, {
+        start: edge(fromTime ?? '00:00'),
+        end: edge(toTime ?? '24:00') + 1,
+      });
+    })
+    .map(({ customerName }) => customerName)
+    .join(', ');
+  return names ? t`Waiting: ${names}` : null;
+}
+
+export function Gap({
+  start,
+  end,
+  staffId,
+  waiters,
+}: Span & { staffId: string | undefined; waiters: Wait[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const navigation = useAppNavigation();
+  const { bookAt } = useAgendaTaps();
+  const waiting = waitersInWords(
+    { start, end },
+    waiters,
+    useOwnShop().shopOffsetMin,
+  );
   return (
     <Touchable
       aria-label={spokenGap({ start, end })}
-      onPress={() =>
-        navigation.navigate('BookSomeoneIn', {
-          startAt: new Date(start).toISOString(),
-        })
-      }
+      onPress={() => bookAt(start, staffId)}
       style={[styles.line, styles.gapLine]}
     >
       <Text variant="small" style={[styles.time, styles.gapTime]}>
@@ -154,9 +198,12 @@ export function Gap({ start, end }: Span): ReactElement {
       </Text>
       <Row style={styles.gap}>
         <Column grow>
-          <Text variant="small">
-            Free for {formatDuration((end - start) / MINUTE_MS)}
-          </Text>
+          <Text variant="small">{t`Free for ${formatDuration((end - start) / MINUTE_MS)}`}</Text>
+          {waiting && (
+            <Text variant="caption" color="warning" numberOfLines={2}>
+              {waiting}
+            </Text>
+          )}
         </Column>
         <Plus size={20} color={colors.accent} />
       </Row>
@@ -164,23 +211,62 @@ export function Gap({ start, end }: Span): ReactElement {
   );
 }
 
-export function Break({ start, end }: Span): ReactElement {
+/** The inside of a line in which nobody works. */
+function Pause({
+  start,
+  children,
+}: {
+  start: number;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={[styles.line, styles.gapLine]}>
+    <>
       <Text variant="small" style={[styles.time, styles.gapTime]}>
         {formatTimeOfDay(start)}
       </Text>
       <Row gap="sm" style={styles.break}>
         <Coffee size={16} color={colors.body} />
-        <Column grow>
-          <Text variant="small" color="body">
-            Closed until {formatTimeOfDay(end)}
-          </Text>
-        </Column>
+        <Column grow>{children}</Column>
       </Row>
+    </>
+  );
+}
+
+export function Break({ start, end }: Span): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.line, styles.gapLine]}>
+      <Pause start={start}>
+        <Text
+          variant="small"
+          color="body"
+        >{t`Closed until ${formatTimeOfDay(end)}`}</Text>
+      </Pause>
     </View>
+  );
+}
+
+export function TimeOffLine({
+  start,
+  absence,
+}: Span & { absence: TimeOff }): ReactElement {
+  const styles = useStyles();
+  const askToRemove = useTimeOffRemoval();
+  return (
+    <Touchable
+      aria-label={spokenTimeOff(absence)}
+      onPress={() => askToRemove(absence)}
+      style={[styles.line, styles.gapLine]}
+    >
+      <Pause start={start}>
+        <Text variant="label">{absence.note ?? t`Time off`}</Text>
+        <Text variant="caption" color="body">
+          {timeOffInWords(absence)}
+        </Text>
+      </Pause>
+    </Touchable>
   );
 }
 
@@ -190,7 +276,7 @@ export function NowLine({ now }: { now: Date }): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={`Now, ${formatTimeOfDay(now)}`}
+      aria-label={t`Now, ${formatTimeOfDay(now)}`}
       style={[styles.line, styles.gapLine]}
     >
       <Text

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useTheme, type Tone } from '@/theme';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { type Tone, useTheme } from '@/theme';
 import { useStyles } from './agenda-styles';
 
 interface Props {
@@ -42,7 +43,7 @@ export function Fold({
         >
           {heading}
           <Text variant="caption" color={tone}>
-            {open ? 'Hide' : lead ? 'Show all' : 'Show'}
+            {open ? t`Hide` : lead ? t`Show all` : t`Show`}
           </Text>
           <Chevron size={18} color={tones[tone].text} />
         </Touchable>

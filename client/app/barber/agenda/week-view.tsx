@@ -1,22 +1,22 @@
-import { MINUTE_MS, type CalendarDate } from '@barbershop/core/calendar-date';
+import { type CalendarDate, MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { STATUS_WORDS, STATUSES } from '@barbershop/core/status';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { STATUSES, statusWord } from '@barbershop/core/status';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { View } from 'react-native';
-import { Spinner } from '@/components/query-state';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import type { GridBlock } from '@/components/week/week-grid';
-import { useAppNavigation, type AppNavigation } from '@/hooks/navigation';
+import type { GridBlock } from '@/components/calendar/week-grid';
+import { Spinner } from '@/components/ui/query-state';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { formatCalendarDate, formatTimeOfDay } from '@/services/format';
-import { STATUS_TONES, useTheme, type Tone } from '@/theme';
+import { STATUS_TONES, type Tone, useTheme } from '@/theme';
 import { useStyles, useToneFills } from './agenda-styles';
-import { partWithin, type DayPlan } from './day-plan';
+import { useAgendaTaps } from './agenda-taps';
+import { type DayPlan, partWithin } from './day-plan';
 import { spokenEntry, spokenGap } from './entries';
 import { TotalsLine } from './totals-line';
 
 const WeekGrid = lazy(async () => ({
-  default: (await import('@/components/calendar-views')).WeekGrid,
+  default: (await import('@/components/calendar/calendar-views')).WeekGrid,
 }));
 
 /** A shorter gap would be drawn over the booking after it. */
@@ -59,17 +59,14 @@ function wordsOn({ customerName, startAt }: Appointment): string {
 }
 
 function blocksOf(
-  { date, span, bookings, gaps }: DayPlan,
-  navigation: AppNavigation,
+  { date, span, bookings, gaps, staffId }: DayPlan,
+  { openVisit, bookAt }: ReturnType<typeof useAgendaTaps>,
 ): GridBlock[] {
   const day = formatCalendarDate(date);
   return [
     ...bookings.map((booking) => ({
       ...partWithin(booking, span),
-      onPress: () =>
-        navigation.navigate('Appointment', {
-          appointmentId: booking.appointment.id,
-        }),
+      onPress: () => openVisit(booking.appointment.id),
       face: (
         <BlockFace
           label={`${day}, ${spokenEntry(booking)}`}
@@ -82,10 +79,7 @@ function blocksOf(
       .filter(({ start, end }) => end - start >= SHORTEST_BLOCK_MS)
       .map((gap) => ({
         ...gap,
-        onPress: () =>
-          navigation.navigate('BookSomeoneIn', {
-            startAt: new Date(gap.start).toISOString(),
-          }),
+        onPress: () => bookAt(gap.start, staffId),
         face: <BlockFace label={`${day}, ${spokenGap(gap)}`} />,
       })),
   ];
@@ -100,8 +94,8 @@ export function WeekView({
 }): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
-  const navigation = useAppNavigation();
-  const blocks = days.flatMap((day) => blocksOf(day, navigation));
+  const taps = useAgendaTaps();
+  const blocks = days.flatMap((day) => blocksOf(day, taps));
   return (
     <>
       <Suspense fallback={<Spinner />}>
@@ -118,7 +112,7 @@ export function WeekView({
                   { backgroundColor: tones[STATUS_TONES[status]].text },
                 ]}
               />
-              <Text variant="caption">{STATUS_WORDS[status]}</Text>
+              <Text variant="caption">{statusWord(status)}</Text>
             </Row>
           ))}
         </View>

@@ -1,17 +1,16 @@
 import { MINUTE_MS } from '@barbershop/core/calendar-date';
-import { overlaps, spanOf } from '@barbershop/core/spans';
-import { isLive } from '@barbershop/core/status';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Callout } from '@/components/callout';
-import { Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { TimeLabel } from '@/components/time-label';
-import { WriteButton } from '@/components/write-button';
-import { useWeekAppointments } from '@/hooks/agenda';
+import { LIMITS } from '@barbershop/core/limits';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { TimeLabel } from '@/components/appointments/time-label';
+import { Callout } from '@/components/ui/callout';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
 import type { BarberTime } from '@/hooks/barber-time';
 import { useCall } from '@/hooks/use-call';
-import type { WriteState } from '@/hooks/use-write';
-import { dateOf, formatTimeOfDay } from '@/services/format';
+import type { WriteState } from '@/hooks/use-call-mutation';
+import { formatDuration } from '@/services/format';
 import { useStyles } from './book-styles';
 import type { Fit } from './time-chooser';
 
@@ -23,6 +22,8 @@ interface Props {
   label: string;
   write: WriteState & { clearProblem: () => void };
   onPress: () => unknown;
+  /** Takes the length that fits before the next visit. */
+  onShorten?: (durationMin: number) => void;
 }
 
 function ChosenTime({
@@ -32,6 +33,7 @@ function ChosenTime({
   price,
   write,
   startAt,
+  onShorten,
 }: Props & { startAt: string }): ReactElement {
   const styles = useStyles();
   const endAt = new Date(
@@ -42,12 +44,15 @@ function ChosenTime({
     { ...fit, startAt },
     { background: true },
   ).data;
-  const clash = useWeekAppointments(dateOf(startAt)).data?.items.find(
-    (other) =>
-      isLive(other.status) &&
-      other.id !== fit.appointmentId &&
-      overlaps(spanOf(other), spanOf({ startAt, endAt })),
-  );
+  const fitsMin = warnings?.fitsMin ?? null;
+  const clash = fitsMin !== null;
+  const shorten =
+    onShorten && clash && fitsMin >= LIMITS.durationMin.min
+      ? {
+          label: t`Shorten to ${formatDuration(fitsMin)}`,
+          onPress: () => onShorten(fitsMin),
+        }
+      : undefined;
   // Once sent, the time may be held by this very booking.
   const sent = write.busy || write.canRetry;
   return (
@@ -55,13 +60,14 @@ function ChosenTime({
       {clash && !sent && (
         <Callout
           tone="warning"
-          message={`${clash.customerName} has the chair from ${formatTimeOfDay(clash.startAt)} to ${formatTimeOfDay(clash.endAt)}.`}
+          message={t`Another visit is in the way.`}
+          action={shorten}
         />
       )}
       {!clash && warnings?.items.includes('outside_hours') && (
         <Callout
           tone="warning"
-          message="This is outside your opening hours. You can still book it."
+          message={t`This is outside your opening hours. You can still book it.`}
         />
       )}
       <Row wrap gap="xs" style={styles.summary}>

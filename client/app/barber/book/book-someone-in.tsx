@@ -1,41 +1,45 @@
+import { totalsOf } from '@barbershop/core/book/terms';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { Service } from '@barbershop/core/contract/services';
+import { t } from '@lingui/core/macro';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { Callout } from '@/components/callout';
-import { Chip } from '@/components/chip';
-import { useDiscardGuard } from '@/components/discard-guard';
-import { EmptyState } from '@/components/empty-state';
-import { FormField } from '@/components/form-field';
-import { Page } from '@/components/page';
-import { QueryState } from '@/components/query-state';
-import { Row, Section } from '@/components/stack';
+import { priceReadAs, typedLength } from '@/components/shops/price-field';
+import { ServiceChips } from '@/components/shops/service-chips';
+import { priceWords } from '@/components/shops/service-filter';
+import { BarberRow, barbersFor } from '@/components/team/barber-row';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { useDiscardGuard } from '@/components/ui/discard-guard';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FormField } from '@/components/ui/form-field';
+import { Page } from '@/components/ui/page';
+import { QueryState } from '@/components/ui/query-state';
+import { Section } from '@/components/ui/stack';
 import { useBarberTime } from '@/hooks/barber-time';
 import {
-  useAppNavigation,
-  useOpenTab,
   type RouteProps,
   type StackRoutes,
+  useAppNavigation,
+  useOpenTab,
 } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
+import { idsOf, servicesWithIds } from '@/hooks/service-choice';
+import { useTeam } from '@/hooks/team';
 import { useCall } from '@/hooks/use-call';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
-import {
-  dateOf,
-  formatDayAndTime,
-  formatDuration,
-  formatMoney,
-} from '@/services/format';
+import { dateOf, formatDayAndTime } from '@/services/format';
 import { toast } from '@/services/toast';
 import { BookBar } from './book-bar';
 import { schemaFor, type Who } from './booking-form';
+import { OwnTermsFields } from './own-terms';
 import { TimeChooser } from './time-chooser';
 import { WhoSection } from './who-section';
-
-const TITLE = 'New appointment';
 
 interface Props {
   asked: NonNullable<StackRoutes['BookSomeoneIn']>;
@@ -51,18 +55,36 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
   const { customerId } = asked;
   const [who, setWho] = useState<Who>(customerId ? { customerId } : null);
   const [missedWho, setMissedWho] = useState(false);
-  const [wantedId, setWantedId] = useState(asked.serviceId);
-  const service = services.find(({ id }) => id === wantedId) ?? usual;
-  const fit = { shopId, serviceId: service.id };
+  const [wantedIds, setWantedIds] = useState(
+    asked.serviceIds?.split(',') ?? [],
+  );
+  const stillOffered = servicesWithIds(services, wantedIds);
+  const chosen = stillOffered.length > 0 ? stillOffered : [usual];
+  const serviceIds = idsOf(chosen);
+  const barbers = barbersFor(useTeam(shopId).barbers, serviceIds);
+  const [wantedBarber, setWantedBarber] = useState(asked.staffId);
+  const staffId = barbers.find(({ id }) => id === wantedBarber)?.id;
+  const [showsTerms, setShowsTerms] = useState(false);
   const time = useBarberTime(asked);
   const search = useRef<TextInput>(null);
-  const form = useCheckedForm(schemaFor(who), { note: '' });
+  const form = useCheckedForm(schemaFor(who, currency), {
+    note: '',
+    durationMin: '',
+    priceCents: '',
+  });
+  const [length, price] = useWatch({
+    control: form.control,
+    name: ['durationMin', 'priceCents'],
+  });
+  const totals = totalsOf(chosen);
+  const durationMin = typedLength.safeParse(length).data;
+  const fit = { shopId, serviceIds: serviceIds.join(), staffId, durationMin };
   const markSaved = useDiscardGuard(
     who === 'guest' || Boolean(form.formState.dirtyFields.note),
   );
 
   function leaveFor({ customerName, startAt }: Appointment): void {
-    toast.success(`Booked ${customerName}`, {
+    toast.success(t`Booked ${customerName}`, {
       body: formatDayAndTime(startAt),
     });
     markSaved();
@@ -73,7 +95,7 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
         date: date === dateOf(new Date()) ? undefined : date,
       });
   }
-  const book = useWrite('requestAppointment', {
+  const book = useCallMutation('requestAppointment', {
     form,
     onRefused: time.release,
     onDone: leaveFor,
@@ -88,7 +110,8 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
         await book.run({
           ...typed,
           ...(who !== 'guest' && who),
-          serviceId: service.id,
+          serviceIds,
+          staffId,
           startAt,
         });
     })();
@@ -96,48 +119,66 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
 
   return (
     <Page
-      title={TITLE}
+      title={t`New appointment`}
       footer={
         <BookBar
           {...{ fit, time }}
-          durationMin={service.durationMin}
-          price={formatMoney(service.priceCents, currency)}
-          label="Book"
+          durationMin={durationMin ?? totals.durationMin}
+          price={priceReadAs(price, currency) ?? priceWords(chosen, currency)}
+          onShorten={(minutes) => {
+            setShowsTerms(true);
+            form.setValue('durationMin', String(minutes));
+          }}
+          label={t`Book`}
           write={book}
           onPress={send}
         />
       }
     >
       <WhoSection
+        title={t`Customer`}
         {...{ who, form }}
         missed={missedWho}
         searchRef={search}
         onChange={setWho}
       />
-      <Section title="Service">
-        {wantedId && wantedId !== service.id && (
+      <Section title={t`Service`}>
+        {stillOffered.length < wantedIds.length && (
           <Callout
             tone="warning"
-            message="That service is no longer offered. Check the one chosen here."
+            message={t`That service is no longer offered. Check the one chosen here.`}
           />
         )}
-        <Row wrap gap="sm" role="radiogroup" aria-label="Service">
-          {services.map(({ id, name, durationMin }) => (
-            <Chip
-              key={id}
-              label={`${name} · ${formatDuration(durationMin)}`}
-              selected={id === service.id}
-              onPress={() => setWantedId(id)}
+        <ServiceChips
+          services={services}
+          value={serviceIds}
+          onChange={setWantedIds}
+        >
+          {!showsTerms && (
+            <Button
+              compact
+              variant="plain"
+              icon={Pencil}
+              label={t`Length or price`}
+              onPress={() => setShowsTerms(true)}
             />
-          ))}
-        </Row>
+          )}
+        </ServiceChips>
+        {showsTerms && <OwnTermsFields control={form.control} usual={totals} />}
       </Section>
+      <BarberRow barbers={barbers} value={staffId} onChange={setWantedBarber} />
+      {wantedBarber && !staffId && barbers.length > 0 && (
+        <Callout
+          tone="warning"
+          message={t`That barber does not do these services, so it goes to one who does.`}
+        />
+      )}
       <TimeChooser fit={fit} time={time} />
       <FormField
         control={form.control}
         name="note"
-        label="Note (optional)"
-        hint="The customer sees it too."
+        label={t`Note (optional)`}
+        hint={t`The customer sees it too.`}
         icon={StickyNote}
         multiline
       />
@@ -151,19 +192,23 @@ export function BookSomeoneIn({
 }: RouteProps<'BookSomeoneIn'>): ReactElement {
   const query = useCall('listServices', { shopId: useOwnShop().id });
   const services = query.data?.items.filter(({ active }) => active) ?? [];
-  const [usual] = services;
+  const barber = useTeam(useOwnShop().id).barbers.find(
+    ({ id }) => id === route.params?.staffId,
+  );
+  const usual =
+    services.find(({ id }) => barber?.serviceIds?.includes(id)) ?? services[0];
   if (usual)
     return <BookingForm asked={route.params ?? {}} {...{ services, usual }} />;
   return (
-    <Page title={TITLE}>
+    <Page title={t`New appointment`}>
       <QueryState query={query}>
         {() => (
           <EmptyState
             icon={Scissors}
-            title="No service to book"
-            hint="Add a service, or switch one back on."
+            title={t`No service to book`}
+            hint={t`Add a service, or switch one back on.`}
             action={{
-              label: 'Open services',
+              label: t`Open services`,
               onPress: () => navigation.navigate('Services'),
             }}
           />

@@ -1,30 +1,30 @@
-import { dateAfter, type CalendarDate } from '@barbershop/core/calendar-date';
+import { type CalendarDate, dateAfter } from '@barbershop/core/calendar-date';
 import { LIMITS } from '@barbershop/core/limits';
+import { LOOK_BACK_DAYS } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-
-import { Chip } from '@/components/chip';
-import { Field } from '@/components/field';
-import { QueryState } from '@/components/query-state';
-import { SlotGroups } from '@/components/slot-groups';
-import { Row, Section } from '@/components/stack';
-import { Text } from '@/components/text';
-import { WeekPicker } from '@/components/week/week-picker';
-import type { TileMark } from '@/components/week/week-tiles';
+import { SlotGroups } from '@/components/booking/slot-groups';
+import { WeekPicker } from '@/components/calendar/week-picker';
+import type { TileMark } from '@/components/calendar/week-tiles';
+import { Chip } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { QueryState } from '@/components/ui/query-state';
+import { Row, Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import type { BarberTime } from '@/hooks/barber-time';
 import { useCall } from '@/hooks/use-call';
-import {
-  formatClockTime,
-  formatCount,
-  formatTimeOfDay,
-} from '@/services/format';
-import { firstOfWeek } from '@/services/week';
+import { formatClockTime, formatTimeOfDay } from '@/services/format';
+import { counted } from '@/services/format/counts';
+import { firstOfWeek } from '@/services/format/week';
 
-/** What has to fit: a service, or with `appointmentId` the appointment being moved. */
+/** What has to fit: some services, or with `appointmentId` the appointment being moved. */
 export interface Fit {
   shopId: string;
-  serviceId: string;
+  serviceIds: string;
+  staffId: string | undefined;
+  durationMin?: number;
   appointmentId?: string;
 }
 
@@ -36,6 +36,7 @@ export function TimeChooser({
   time: BarberTime;
 }): ReactElement {
   const { date, today, startAt, picked, isNow, typed = '' } = time;
+  const firstDate = dateAfter(today, -LOOK_BACK_DAYS);
   const lastDate = dateAfter(today, LIMITS.barberWindowDays);
   const asBarber = { ...fit, view: 'barber' } as const;
   const days = useCall(
@@ -49,26 +50,28 @@ export function TimeChooser({
 
   /** A full or closed day can still be chosen, since a barber may book outside the hours. */
   function markOf(tile: CalendarDate): TileMark {
-    if (tile < today || tile > lastDate)
+    if (tile < firstDate || tile > lastDate)
       return { disabled: true, closed: true };
     const day = days?.items.find((listed) => listed.date === tile);
-    if (!day) return {};
+    if (!day || tile < today) return {};
     if (day.freeSlots > 0)
       return {
-        note: `${day.freeSlots} free`,
-        spokenNote: formatCount(day.freeSlots, 'free time'),
+        note: t`${day.freeSlots} free`,
+        spokenNote: counted.freeTimes(day.freeSlots),
       };
-    const note = day.closed ? 'Closed' : 'Full';
+    const note = day.closed
+      ? t({ message: 'Closed', context: 'narrow tile' })
+      : t`Full`;
     return { note, spokenNote: note, closed: true };
   }
 
   return (
     <Section
-      title="When"
+      title={t`When`}
       action={
         <Chip
           icon={Zap}
-          label="Now"
+          label={t`Now`}
           selected={Boolean(isNow)}
           onPress={time.pickNow}
         />
@@ -76,7 +79,7 @@ export function TimeChooser({
     >
       <WeekPicker
         {...{ date, today, markOf }}
-        minDate={today}
+        minDate={firstDate}
         maxDate={lastDate}
         onPick={time.turnTo}
         onTurn={time.turnTo}
@@ -92,13 +95,14 @@ export function TimeChooser({
         </Row>
       )}
       <Field
-        label="Type any time, or choose below"
+        label={t`Type any time, or choose below`}
         icon={Clock}
-        placeholder={`Such as ${formatClockTime('17:20')}`}
+        placeholder={t`Such as ${formatClockTime('17:20')}`}
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
+        readAs={typed && startAt && formatTimeOfDay(startAt)}
         onChangeText={time.type}
         onBlur={() => typed && time.demand()}
         error={typed ? time.problem : undefined}
@@ -118,8 +122,9 @@ export function TimeChooser({
             />
           ) : (
             <Text variant="small">
-              Nothing is free in this day’s hours. Choose another day, or type a
-              time.
+              {date < today
+                ? t`This day is over. Type the time at which the visit began.`
+                : t`Nothing is free in this day’s hours. Choose another day, or type a time.`}
             </Text>
           )
         }

@@ -1,27 +1,31 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, type Ref, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import {
   GUEST_NAME_FIELD,
   GUEST_PHONE_FIELD,
-} from '@/components/common-fields';
-import { FormField } from '@/components/form-field';
-import { QueryState } from '@/components/query-state';
-import { Row, Section } from '@/components/stack';
+} from '@/components/ui/common-fields';
+import { FormField } from '@/components/ui/form-field';
+import { QueryState } from '@/components/ui/query-state';
+import { Row, Section } from '@/components/ui/stack';
 import { useOwnShop } from '@/hooks/own-shop';
 import { keepAnswer } from '@/hooks/query-client';
 import { useCall } from '@/hooks/use-call';
-import { guestFrom, type Clean, type Typed, type Who } from './booking-form';
+import { type Clean, guestFrom, type Typed, type Who } from './booking-form';
 import { CustomerLine, CustomerSearch } from './customer-search';
 
 interface Props {
   who: Who;
   form: UseFormReturn<Typed, unknown, Clean>;
+  title: string;
+  /** Nobody has to be chosen, so the field waits to be tapped. */
+  optional?: boolean;
   /** Book was pressed with nobody chosen. */
-  missed: boolean;
-  searchRef: Ref<TextInput>;
+  missed?: boolean;
+  searchRef?: Ref<TextInput>;
   onChange: (who: Who) => void;
 }
 
@@ -47,6 +51,8 @@ export function WhoSection({
   who,
   form,
   missed,
+  title,
+  optional,
   searchRef,
   onChange,
 }: Props): ReactElement {
@@ -55,17 +61,18 @@ export function WhoSection({
   const { control } = form;
   if (!who) {
     return (
-      <Section title="Customer">
+      <Section title={title}>
         <CustomerSearch
+          autoFocus={!optional}
           ref={searchRef}
           typed={typed}
-          error={missed ? 'Choose a customer, or add a new guest' : undefined}
+          error={missed ? t`Choose a customer, or add a new guest` : undefined}
           onType={setTyped}
           onPick={(customer) => {
             keepAnswer(
               'readCustomer',
               { shopId, customerId: customer.id },
-              customer,
+              { ...customer, samePhone: [] },
             );
             onChange({ customerId: customer.id });
           }}
@@ -79,13 +86,13 @@ export function WhoSection({
   }
   return (
     <Section
-      title={who === 'guest' ? 'New guest' : 'Customer'}
+      title={who === 'guest' ? t`New guest` : title}
       action={
         <Button
           compact
           variant="plain"
-          label="Change"
-          spokenLabel="Change customer"
+          label={t`Change`}
+          spokenLabel={t`Change customer`}
           onPress={() => onChange(null)}
         />
       }

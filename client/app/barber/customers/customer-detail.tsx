@@ -1,32 +1,38 @@
+import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
-import { AppointmentCard } from '@/components/appointment-card';
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
-import { Page } from '@/components/page';
-import { PagedList } from '@/components/paged-list';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactElement, useState } from 'react';
+import { AppointmentCard } from '@/components/appointments/appointment-card';
 import { CustomerPointsPanel } from '@/components/points/customer-points-panel';
-import { MissingAnswer } from '@/components/query-state';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { PagedList } from '@/components/ui/paged-list';
+import { MissingAnswer } from '@/components/ui/query-state';
+import { Text } from '@/components/ui/text';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useCall, usePagedCall } from '@/hooks/use-call';
-import { RemovalSheet } from './removal-sheet';
 import { CustomerSummary } from './customer-summary';
 import { GuestCard } from './guest-card';
+import { SamePhone } from './merging';
 import { PrivateNotes } from './private-notes';
+import { RemovalSheet } from './removal-sheet';
 
 export function CustomerDetail({
   route,
   navigation,
 }: RouteProps<'CustomerDetail'>): ReactElement {
-  const { customerId } = route.params;
   const { id: shopId } = useOwnShop();
   const [removing, setRemoving] = useState(false);
-  const read = useCall('readCustomer', { shopId, customerId });
+  const read = useCall('readCustomer', {
+    shopId,
+    customerId: route.params.customerId,
+  });
+  // A guest who joins an account, or is merged, goes on under that customer's id.
+  const customerId = read.data?.id ?? route.params.customerId;
   const history = usePagedCall('listAppointments', {
     customerId,
     view: 'history',
@@ -34,7 +40,7 @@ export function CustomerDetail({
   const customer = read.data;
   if (!customer || read.error?.status === 404) {
     return (
-      <Page title="Customer">
+      <Page title={t`Customer`}>
         <MissingAnswer query={read} />
       </Page>
     );
@@ -43,19 +49,19 @@ export function CustomerDetail({
   return (
     <Page
       title={customer.fullName}
-      subtitle={customer.guest ? 'Guest, with no account' : undefined}
+      subtitle={customer.guest ? t`Guest, with no account` : undefined}
       scroll={false}
       action={
         <IconButton
-          icon={Trash2}
-          label="Remove customer"
+          icon={Ellipsis}
+          label={t`Block or remove`}
           onPress={() => setRemoving(true)}
         />
       }
       footer={
         <Button
           icon={CalendarPlus}
-          label="Book"
+          label={t`Book`}
           onPress={() => navigation.navigate('BookSomeoneIn', { customerId })}
         />
       }
@@ -65,10 +71,11 @@ export function CustomerDetail({
         header={
           <>
             <CustomerSummary customer={customer} />
+            <SamePhone customer={customer} others={customer.samePhone} />
             <PrivateNotes customer={customer} />
             <CustomerPointsPanel shopId={shopId} customerId={customerId} />
             {customer.guest && <GuestCard guest={customer} />}
-            <Text variant="section">Appointments</Text>
+            <Text variant="section">{t`Appointments`}</Text>
           </>
         }
         row={(appointment) => (
@@ -83,8 +90,8 @@ export function CustomerDetail({
         empty={
           <EmptyState
             icon={CalendarDays}
-            title="No appointments yet"
-            hint="Book their first one below."
+            title={t`No appointments yet`}
+            hint={t`Book their first one below.`}
           />
         }
       />

@@ -1,9 +1,10 @@
 import type { Customer } from '@barbershop/core/contract/customers';
+import { t } from '@lingui/core/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/empty-state';
-import { PagedList } from '@/components/paged-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
 import { useCustomerSearch } from '@/hooks/customers';
 import { CustomerCard } from './customer-card';
 
@@ -23,16 +24,16 @@ export function CustomerList({ search, onPick, empty }: Props): ReactElement {
     return (
       <EmptyState
         icon={WifiOff}
-        title="Search needs a connection"
-        hint="Clear it to see the customers saved on this device."
+        title={t`Search needs a connection`}
+        hint={t`Clear it to see the customers saved on this device.`}
       />
     );
   }
   const noMatch = (
     <EmptyState
       icon={SearchX}
-      title="No customer matches"
-      hint="Try part of a name, or a few digits of a phone number."
+      title={t`No customer matches`}
+      hint={t`Try part of a name, or a few digits of a phone number.`}
     />
   );
   return (

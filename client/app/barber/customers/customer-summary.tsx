@@ -1,15 +1,17 @@
 import type { Customer } from '@barbershop/core/contract/customers';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { Avatar } from '@/components/photo';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { ContactButtons } from '@/components/ui/contact-buttons';
+import { PhoneNumber } from '@/components/ui/phone-number';
+import { Avatar } from '@/components/ui/photo';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/clock';
-import { dateOf, formatCount, formatRelativeDate } from '@/services/format';
-import { callNumber, formatPhoneNumber, messageNumber } from '@/services/phone';
+import { useOwnShop } from '@/hooks/own-shop';
+import { dateOf, formatRelativeDate } from '@/services/format';
+import { counted } from '@/services/format/counts';
 
 export function CustomerSummary({
   customer,
@@ -17,6 +19,7 @@ export function CustomerSummary({
   customer: Customer;
 }): ReactElement {
   const today = useToday();
+  const { country } = useOwnShop();
   const { phone, visits, noShows, lastVisitAt } = customer;
   return (
     <Card>
@@ -28,40 +31,22 @@ export function CustomerSummary({
         />
         <Column grow>
           <Text variant="strong" selectable>
-            {phone ? formatPhoneNumber(phone) : 'No phone number'}
+            {phone ? (
+              <PhoneNumber {...{ phone, country }} />
+            ) : (
+              t`No phone number`
+            )}
           </Text>
           <Text variant="small">
-            {formatCount(visits, 'visit')} · {formatCount(noShows, 'no-show')}
+            {counted.visits(visits)} · {counted.noShows(noShows)}
           </Text>
           {lastVisitAt && (
-            <Text variant="small">
-              Last visit: {formatRelativeDate(dateOf(lastVisitAt), today)}
-            </Text>
+            <Text variant="small">{t`Last visit: ${formatRelativeDate(dateOf(lastVisitAt), today)}`}</Text>
           )}
         </Column>
       </Row>
-      {phone && (
-        <Row gap="sm">
-          <Column grow>
-            <Button
-              compact
-              variant="outline"
-              icon={Phone}
-              label="Call"
-              onPress={() => callNumber(phone)}
-            />
-          </Column>
-          <Column grow>
-            <Button
-              compact
-              variant="outline"
-              icon={MessageCircle}
-              label="Message"
-              onPress={() => messageNumber(phone)}
-            />
-          </Column>
-        </Row>
-      )}
+      {customer.blocked && <Badge tone="warning" label={t`Blocked`} />}
+      <ContactButtons {...{ phone, country }} />
     </Card>
   );
 }

@@ -1,15 +1,17 @@
 import type { Invite } from '@barbershop/core/contract/invites';
+import { t } from '@lingui/core/macro';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
-import { Page } from '@/components/page';
-import { SearchField } from '@/components/search-field';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { SearchField } from '@/components/ui/search-field';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { CustomerList } from './customer-list';
 import { GuestSheet } from './guest-sheet';
 import { InviteSheet } from './invite-sheet';
@@ -17,31 +19,34 @@ import { InviteSheet } from './invite-sheet';
 export function Customers({
   navigation,
 }: RouteProps<'Customers'>): ReactElement {
-  const { id: shopId } = useOwnShop();
+  const { id: shopId, isOwner } = useOwnShop();
   const [search, setSearch] = useState('');
   const [addingGuest, setAddingGuest] = useState(false);
   const [invite, setInvite] = useState<Invite | null>(null);
-  const issue = useWrite('issueInvite', { refreshes: [], onDone: setInvite });
+  const issue = useCallMutation('issueInvite', {
+    refreshes: [],
+    onDone: setInvite,
+  });
   const inviting = { busy: issue.busy, onPress: () => issue.run({ shopId }) };
 
   return (
     <Page
-      title="Customers"
+      title={t`Customers`}
       scroll={false}
       action={
         <>
-          <Button compact variant="secondary" label="Invite" {...inviting} />
+          <Button compact variant="secondary" label={t`Invite`} {...inviting} />
           <IconButton
             variant="primary"
             icon={Plus}
-            label="Add a guest"
+            label={t`Add a guest`}
             onPress={() => setAddingGuest(true)}
           />
         </>
       }
       header={
         <SearchField
-          label="Search name or phone"
+          label={t`Search name or phone`}
           value={search}
           onChangeText={setSearch}
         />
@@ -53,12 +58,25 @@ export function Customers({
           navigation.navigate('CustomerDetail', { customerId: id })
         }
         empty={
-          <EmptyState
-            icon={Users}
-            title="No customers yet"
-            hint="Send your regulars a code and they can book by themselves. Add anyone without the app as a guest."
-            action={{ label: 'Invite your first customer', ...inviting }}
-          />
+          <>
+            <EmptyState
+              icon={Users}
+              title={t`No customers yet`}
+              hint={t`Send your regulars a code and they can book by themselves. Add anyone without the app as a guest.`}
+              action={{ label: t`Invite your first customer`, ...inviting }}
+            />
+            {isOwner && (
+              <Button
+                compact
+                variant="plain"
+                icon={FileUp}
+                label={t`Import your customers`}
+                onPress={() =>
+                  navigation.navigate('Import', { subject: 'customers' })
+                }
+              />
+            )}
+          </>
         }
       />
       {addingGuest && <GuestSheet onClose={() => setAddingGuest(false)} />}

@@ -1,60 +1,82 @@
 import type { Customer } from '@barbershop/core/contract/customers';
 import type { Invite } from '@barbershop/core/contract/invites';
+import type { StaffMember } from '@barbershop/core/contract/team';
+import { t } from '@lingui/core/macro';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
-import { copyText } from '@/services/clipboard';
+import { copyText } from '@/services/device/clipboard';
+import { shareText } from '@/services/device/share';
 import { formatDay } from '@/services/format';
-import { shareText } from '@/services/share';
 import { useStyles } from './invite-sheet-styles';
 
 interface Props {
   invite: Invite;
   /** Whose personal code this is. */
   guest?: Customer;
+  /** Whose chair it hands over. */
+  barber?: StaffMember;
   onClose: () => void;
 }
 
-export function InviteSheet({ invite, guest, onClose }: Props): ReactElement {
+export function InviteSheet({
+  invite,
+  guest,
+  barber,
+  onClose,
+}: Props): ReactElement {
   const styles = useStyles();
   const { name } = useOwnShop();
   const { code, url } = invite;
   const lastDay = formatDay(invite.expiresAt, 'long');
-  const offer = guest
-    ? `Keep your visits and points at ${name}, and book online`
-    : `Book your next visit to ${name} online`;
-  const message = `${offer}: ${url}\nOr enter the code ${code} in Barbershop Booking. It expires on ${lastDay}.`;
+  const [title, offer, explanation] = barber
+    ? [
+        t`Team code`,
+        t`Join the team of ${name}`,
+        t`Give this to ${barber.name} only. It works once, and opens your agenda and your customers to the account that enters it.`,
+      ]
+    : guest
+      ? [
+          t`Personal code`,
+          t`Keep your visits and points at ${name}, and book online`,
+          t`Give this to ${guest.fullName} only. It works once, and hands their history and points to the account that enters it.`,
+        ]
+      : [
+          t`Invite customers`,
+          t`Book your next visit to ${name} online`,
+          t`Any number of people can use this code. It puts them on your list, and you on their home screen.`,
+        ];
+  const message = [
+    `${offer}: ${url}`,
+    t`Or enter the code ${code} in Barbershop Booking. It expires on ${lastDay}.`,
+  ].join('\n');
 
   return (
     <Sheet
-      title={guest ? 'Personal code' : 'Invite customers'}
+      title={title}
       onClose={onClose}
       footer={
         <>
           <Button
             icon={Share2}
-            label="Share code and link"
+            label={t`Share code and link`}
             onPress={() => shareText(message)}
           />
           <Button
             variant="outline"
             icon={Copy}
-            label="Copy code"
-            onPress={() => copyText(code, 'Code copied')}
+            label={t`Copy code`}
+            onPress={() => copyText(code, t`Code copied`)}
           />
         </>
       }
     >
-      <Text>
-        {guest
-          ? `Give this to ${guest.fullName} only. It works once, and hands their history and points to the account that enters it.`
-          : 'Any number of people can use this code. It puts them on your list, and you on their home screen.'}
-      </Text>
+      <Text>{explanation}</Text>
       <View style={styles.ticket}>
         <Text
           variant="strong"
@@ -69,9 +91,7 @@ export function InviteSheet({ invite, guest, onClose }: Props): ReactElement {
         <Text variant="small" color="body" centered selectable>
           {url}
         </Text>
-        <Text variant="caption" centered>
-          Expires on {lastDay}
-        </Text>
+        <Text variant="caption" centered>{t`Expires on ${lastDay}`}</Text>
       </View>
     </Sheet>
   );

@@ -1,24 +1,25 @@
 import {
-  privateNotes,
   type Customer,
+  privateNotes,
 } from '@barbershop/core/contract/customers';
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
-import { Card } from '@/components/card';
-import { FormField } from '@/components/form-field';
-import { Sheet } from '@/components/sheet';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { WriteButton } from '@/components/write-button';
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useTheme } from '@/theme';
 
 const notesForm = z.object({ notes: privateNotes });
-const PROMPT = 'Clipper guard, usual style, allergies…';
+const prompt = (): string => t`Clipper guard, usual style, allergies…`;
 
 interface Props {
   customer: Customer;
@@ -29,28 +30,30 @@ function NotesSheet({
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
   const { id: shopId } = useOwnShop();
-  const form = useCheckedForm(notesForm, { notes: customer.notes ?? '' });
-  const save = useWrite('editCustomer', {
+  const form = useEditForm(notesForm, { notes: customer.notes ?? '' });
+  const save = useCallMutation('editCustomer', {
     form,
-    refreshes: ['readCustomer', 'listCustomers'],
+    refreshes: ['readCustomer', 'listCustomers', 'readAppointmentBrief'],
     onDone: onClose,
   });
-  const submit = form.handleSubmit(({ notes }) =>
-    save.run({ shopId, customerId: customer.id, notes }),
+  const submit = form.handleEdits((edits) =>
+    save.run({ shopId, customerId: customer.id, ...edits }),
   );
   return (
     <Sheet
-      title="Private notes"
+      title={t`Private notes`}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<WriteButton write={save} label="Save notes" onPress={submit} />}
+      footer={
+        <WriteButton write={save} label={t`Save notes`} onPress={submit} />
+      }
     >
       <FormField
         control={form.control}
         name="notes"
-        label="Notes"
-        hint="Only you can see these."
-        placeholder={PROMPT}
+        label={t`Notes`}
+        hint={t`The customer never sees these.`}
+        placeholder={prompt()}
         icon={Lock}
         multiline
         autoFocus
@@ -66,13 +69,13 @@ export function PrivateNotes({ customer }: Props): ReactElement {
   return (
     <>
       <Card
-        label={notes ? `Private notes: ${notes}` : 'Add private notes'}
+        label={notes ? t`Private notes: ${notes}` : t`Add private notes`}
         onPress={() => setEditing(true)}
       >
         <Row>
           <Column grow gap="xs">
-            <Text variant="strong">Private notes</Text>
-            <Text variant={notes ? 'body' : 'small'}>{notes ?? PROMPT}</Text>
+            <Text variant="strong">{t`Private notes`}</Text>
+            <Text variant={notes ? 'body' : 'small'}>{notes ?? prompt()}</Text>
           </Column>
           <Pencil size={20} color={colors.muted} />
         </Row>

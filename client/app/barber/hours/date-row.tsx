@@ -2,9 +2,9 @@ import { dateAfter, type CalendarDate } from '@barbershop/core/calendar-date';
 import { LIMITS } from '@barbershop/core/limits';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { MonthPicker } from '@/components/month-picker';
-import { MenuRow } from '@/components/rows';
-import { Column } from '@/components/stack';
+import { MonthPicker } from '@/components/calendar/month-picker';
+import { MenuRow } from '@/components/ui/rows';
+import { Column } from '@/components/ui/stack';
 import { useOwnShop } from '@/hooks/own-shop';
 import { formatCalendarDate } from '@/services/format';
 

@@ -1,18 +1,12 @@
+import { type CalendarDate, dateAfter } from '@barbershop/core/calendar-date';
+import { type ClockRange, joinRanges } from '@barbershop/core/clock-time';
 import {
-  datesFrom,
-  daysBetween,
-  type CalendarDate,
-} from '@barbershop/core/calendar-date';
-import { joinRanges, type ClockRange } from '@barbershop/core/clock-time';
-import { hoursOn, type Hours } from '@barbershop/core/hours';
+  datesChangedBy,
+  type Hours,
+  hoursOn,
+  type TypedDay,
+} from '@barbershop/core/hours';
 import type { HoursEdit } from '@/hooks/hours-change';
-
-export function datesThrough(
-  first: CalendarDate,
-  last: CalendarDate,
-): CalendarDate[] {
-  return datesFrom(first, daysBetween(first, last) + 1);
-}
 
 export function sameHours(
   a: readonly ClockRange[],
@@ -24,12 +18,41 @@ export function sameHours(
 /** Gives a date these hours. Its usual ones need no exception, and then follow the week again. */
 export function openingOn(
   hours: Hours,
-  date: CalendarDate,
-  ranges: ClockRange[],
+  first: CalendarDate,
+  typed: TypedDay,
 ): HoursEdit {
-  const usual = hoursOn({ ...hours, exceptions: [] }, date);
-  if (sameHours(usual, ranges)) return { resetDates: [date] };
-  return { exceptions: [{ date, closed: ranges.length === 0, ranges }] };
+  const next = dateAfter(first, 1);
+  const days = [
+    { date: first, ranges: typed.ranges },
+    ...(typed.nextDay.length > 0
+      ? [
+          {
+            date: next,
+            ranges: joinRanges([...typed.nextDay, ...hoursOn(hours, next)]),
+          },
+        ]
+      : []),
+  ];
+  const usual = days.filter(({ date, ranges }) =>
+    sameHours(hoursOn({ ...hours, exceptions: [] }, date), ranges),
+  );
+  return {
+    resetDates: usual.map(({ date }) => date),
+    exceptions: days
+      .filter((day) => !usual.includes(day))
+      .map((day) => ({ ...day, closed: false })),
+  };
+}
+
+/** Has the edit refused if its dates no longer are as in `seen`. */
+export function guarded(edit: HoursEdit, seen: Hours): HoursEdit {
+  const dates = datesChangedBy(edit);
+  return {
+    ...edit,
+    expectedExceptions: seen.exceptions.filter(({ date }) =>
+      dates.includes(date),
+    ),
+  };
 }
 
 /** Closes `dates`, in place of the closure that is being edited. */

@@ -1,36 +1,40 @@
-import type { CalendarDate } from '@barbershop/core/calendar-date';
 import {
-  joinRanges,
-  withoutRange,
-  type ClockRange,
-} from '@barbershop/core/clock-time';
-import { hoursOn, type Hours } from '@barbershop/core/hours';
+  type CalendarDate,
+  datesThrough,
+} from '@barbershop/core/calendar-date';
+import { joinRanges } from '@barbershop/core/clock-time';
+import { type Hours, hoursOn } from '@barbershop/core/hours';
+import { t } from '@lingui/core/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
-import { useHoursChange } from '@/hooks/hours-change';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import {
+  type HoursEdit,
+  useExpected,
+  useHoursChange,
+} from '@/hooks/hours-change';
 import { useOwnShop } from '@/hooks/own-shop';
-import { formatCount } from '@/services/format';
+import { counted } from '@/services/format/counts';
+import { describeRanges } from '@/services/format/hours-text';
 import { toast } from '@/services/toast';
 import { DateRow } from './date-row';
-import { closing, datesThrough, openingOn, sameHours } from './day-edits';
-import { DayTaskChips, type DayTask } from './day-task-chips';
+import { closing, guarded, openingOn, sameHours } from './day-edits';
+import { type DayTask, DayTaskChips } from './day-task-chips';
 import { HoursSheet } from './hours-sheet';
-import {
-  BLANK_RANGE,
-  describeRanges,
-  typedRanges,
-} from '@/services/hours-text';
-import { RangeFields, useRangesForm } from './range-fields';
+import { RangeFields } from './range-fields';
+import { showRanges, useRangesForm, useSavedRangesForm } from './ranges-form';
+import { useTimeOffForm } from './time-off-form';
 
 export interface DayHoursProps {
   /** On the shop's calendar. */
   date: CalendarDate;
   /** The last date of a closure that is being edited. */
   until?: CalendarDate;
-  /** Unless given: blocking time, or adding hours on a closed day. */
+  /** Whose time off is meant. */
+  staffId?: string;
+  /** Unless given: time off, or adding hours on a closed day. */
   task?: DayTask;
   onClose: () => void;
 }
@@ -43,19 +47,30 @@ export function DayHoursEditor({
   onClose,
   ...opened
 }: DayHoursProps & { hours: Hours }): ReactElement {
-  const { today } = useOwnShop();
+  const { today, isOwner } = useOwnShop();
   const [date, setDate] = useState(later(opened.date, today));
   const [until, setUntil] = useState(opened.until ?? date);
   const current = hoursOn(hours, date);
   const [task, setTask] = useState(
-    opened.task ?? (current.length > 0 ? 'block' : 'extend'),
+    opened.task ?? (current.length > 0 || !isOwner ? 'off' : 'extend'),
   );
   const part = useRangesForm([]);
-  const whole = useRangesForm(typedRanges(current));
+  const whole = useSavedRangesForm(current);
+  const off = useTimeOffForm({
+    fromDate: date,
+    toDate: later(until, date),
+    open: current,
+    staffId: opened.staffId,
+  });
+  const dirty = part.formState.isDirty || whole.formState.isDirty || off.dirty;
+  const spansDays = task === 'close' || task === 'off';
   const flow = useHoursChange(() => {
     onClose();
-    toast.success('Hours saved');
+    toast.success(task === 'off' ? t`Time off saved` : t`Hours saved`);
   });
+  const seen = useExpected(hours, whole.formState.isDirty, flow);
+  const propose = (edit: HoursEdit): Promise<unknown> =>
+    flow.propose(guarded(edit, seen));
 
   const dates = datesThrough(
     date,
@@ -67,75 +82,75 @@ export function DayHoursEditor({
   );
 
   function turnTo(next: CalendarDate): void {
-    const ranges = typedRanges(hoursOn(hours, next));
-    whole.reset({ ranges: ranges.length > 0 ? ranges : [BLANK_RANGE] });
+    showRanges(whole, hoursOn(hours, next));
+    if (until === date) setUntil(next);
     setDate(next);
   }
 
-  const savePart = part.handleSubmit(({ ranges }) => {
-    const blocking = task === 'block';
-    const next = blocking
-      ? ranges.reduce<ClockRange[]>(withoutRange, current)
-      : joinRanges([...current, ...ranges]);
-    if (!sameHours(next, current))
-      return flow.propose(openingOn(hours, date, next));
-    const message = `You are already ${blocking ? 'closed' : 'open'} then`;
-    return part.setError('ranges.0.startTime', { message });
+  const savePart = part.handleSubmit(({ ranges, nextDay }) => {
+    const next = joinRanges([...current, ...ranges]);
+    if (!sameHours(next, current) || nextDay.length > 0)
+      return propose(openingOn(hours, date, { ranges: next, nextDay }));
+    return part.setError('ranges.0.startTime', {
+      message: t`You are already open then`,
+    });
   });
   const [saveLabel, onSave] = (
     {
-      block: ['Block this time', savePart],
-      extend: ['Add these hours', savePart],
+      off: [
+        t`Take this time off`,
+        () => off.submit((timeOff) => flow.propose({ timeOff })),
+      ],
+      extend: [t`Add these hours`, savePart],
       replace: [
-        'Save hours',
-        whole.handleSubmit(({ ranges }) =>
-          flow.propose(openingOn(hours, date, ranges)),
-        ),
+        t`Save hours`,
+        whole.handleSubmit((typed) => propose(openingOn(hours, date, typed))),
       ],
       close: [
-        `Close for ${formatCount(dates.length, 'day')}`,
-        () => flow.propose(closing(dates, closure)),
+        t`Close for ${counted.days(dates.length)}`,
+        () => propose(closing(dates, closure)),
       ],
     } as const
   )[task];
 
   return (
     <HoursSheet
-      title="Change hours"
+      title={isOwner ? t`Change hours` : t`Time off`}
       flow={flow}
-      dirty={part.formState.isDirty || whole.formState.isDirty}
+      dirty={dirty}
       saveLabel={saveLabel}
       onSave={onSave}
       onClose={onClose}
     >
-      <DayTaskChips value={task} onChange={setTask} />
+      {isOwner && <DayTaskChips value={task} onChange={setTask} />}
       <Column>
         <DateRow
-          label={task === 'close' ? 'First day' : 'Date'}
+          label={spansDays ? t`First day` : t`Date`}
           value={date}
           onChange={turnTo}
         />
-        {task === 'close' ? (
+        {spansDays ? (
           <DateRow
-            label="Last day"
+            label={t`Last day`}
             value={later(until, date)}
             minDate={date}
             onChange={setUntil}
           />
         ) : (
-          <Text variant="label">Currently: {describeRanges(current)}</Text>
+          <Text variant="label">{t`Currently: ${describeRanges(current)}`}</Text>
         )}
       </Column>
       {task === 'replace' && <RangeFields key={date} form={whole} />}
-      {(task === 'block' || task === 'extend') && <RangeFields form={part} />}
-      {special.length > 0 && (
+      {task === 'extend' && <RangeFields form={part} />}
+      {task === 'off' && off.fields}
+      {task !== 'off' && special.length > 0 && (
         <Button
           compact
           variant="secondary"
           icon={RotateCcw}
-          label="Back to usual hours"
+          label={t`Back to usual hours`}
           disabled={flow.busy || Boolean(flow.blocked)}
-          onPress={() => flow.propose({ resetDates: special })}
+          onPress={() => propose({ resetDates: special })}
         />
       )}
     </HoursSheet>

@@ -1,23 +1,27 @@
+import { t } from '@lingui/core/macro';
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Chip } from '@/components/chip';
-import { Column, Row } from '@/components/stack';
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
 
-const TASK_ROWS = [
-  [
-    { task: 'block', label: 'Block time', icon: Coffee },
-    { task: 'extend', label: 'Extra hours', icon: Plus },
-  ],
-  [
-    { task: 'replace', label: 'Edit hours', icon: Pencil },
-    { task: 'close', label: 'Days off', icon: CalendarOff },
-  ],
-] as const;
+function taskRows(): { task: DayTask; label: string; icon: LucideIcon }[][] {
+  return [
+    [
+      { task: 'off', label: t`Time off`, icon: Coffee },
+      { task: 'extend', label: t`Extra hours`, icon: Plus },
+    ],
+    [
+      { task: 'replace', label: t`Edit hours`, icon: Pencil },
+      { task: 'close', label: t`Close the shop`, icon: CalendarOff },
+    ],
+  ];
+}
 
-export type DayTask = (typeof TASK_ROWS)[number][number]['task'];
+export type DayTask = 'off' | 'extend' | 'replace' | 'close';
 
 interface Props {
   value: DayTask;
@@ -26,9 +30,9 @@ interface Props {
 
 export function DayTaskChips({ value, onChange }: Props): ReactElement {
   return (
-    <Column gap="sm" role="radiogroup" aria-label="What to change">
-      {TASK_ROWS.map((row) => (
-        <Row key={row[0].task} gap="sm">
+    <Column gap="sm" role="radiogroup" aria-label={t`What to change`}>
+      {taskRows().map((row, place) => (
+        <Row key={place} gap="sm">
           {row.map(({ task, ...chip }) => (
             <Column key={task} grow>
               <Chip

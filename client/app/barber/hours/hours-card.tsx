@@ -1,12 +1,12 @@
 import type { ClockRange } from '@barbershop/core/clock-time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
-import { Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme';
 import { styles } from './hours-card-styles';
-import { describeRanges } from '@/services/hours-text';
+import { describeRanges } from '@/services/format/hours-text';
 
 interface Props {
   /** A weekday, a date or a range of dates. */

@@ -1,34 +1,64 @@
 import { specialDatesOf } from '@barbershop/core/hours';
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { QueryState } from '@/components/query-state';
-import { Section } from '@/components/stack';
-import { Text } from '@/components/text';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
+import { Page } from '@/components/ui/page';
+import { QueryState } from '@/components/ui/query-state';
+import { MenuRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
+import { useTeam, useTimeOff } from '@/hooks/team';
 import { useCall } from '@/hooks/use-call';
-import { formatRelativeDate, formatWeekday } from '@/services/format';
+import { formatRelativeDate } from '@/services/format';
+import { dotted } from '@/services/format/counts';
 import { DayHoursEditor, type DayHoursProps } from './day-hours-editor';
 import { HoursCard } from './hours-card';
-import { WEEK } from '@/services/hours-text';
 import { ShopClockNote } from './shop-clock-note';
-import { WeekdaySheet } from './weekday-sheet';
+import { timeOffInWords, useTimeOffRemoval } from './time-off';
+import { WeeklyHours } from './weekday-sheet';
+
+function ComingTimeOff(): ReactElement | null {
+  const { id: shopId } = useOwnShop();
+  const { members, hasTeam } = useTeam(shopId);
+  const coming = useTimeOff(shopId).data?.items;
+  const askToRemove = useTimeOffRemoval();
+  if (!coming?.length) return null;
+  return (
+    <Section title={t`Time off`}>
+      <RowCard>
+        {coming.map((absence) => (
+          <MenuRow
+            key={absence.id}
+            label={timeOffInWords(absence)}
+            hint={dotted(
+              hasTeam && members.find(({ id }) => id === absence.staffId)?.name,
+              absence.note,
+            )}
+            onPress={() => askToRemove(absence)}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
 
 export function OpeningHours(): ReactElement {
   const { id: shopId, today } = useOwnShop();
   const read = useCall('readHours', { shopId });
-  const [weekday, setWeekday] = useState<number | null>(null);
+
   const [day, setDay] = useState<Omit<DayHoursProps, 'onClose'> | null>(null);
 
   return (
     <Page
-      title="Hours"
+      title={t`Hours`}
       onRefresh={read.refetch}
       footer={
         <Button
           icon={Plus}
-          label="Time off or extra hours"
+          label={t`Time off or extra hours`}
           disabled={!read.data}
           onPress={() => setDay({ date: today, task: 'close' })}
         />
@@ -38,24 +68,12 @@ export function OpeningHours(): ReactElement {
       <QueryState query={read}>
         {(hours) => (
           <>
-            <Section title="Every week">
-              {WEEK.map((each) => (
-                <HoursCard
-                  key={each}
-                  when={formatWeekday(each)}
-                  ranges={hours.blocks.filter(
-                    (block) => block.weekday === each,
-                  )}
-                  onPress={() => setWeekday(each)}
-                />
-              ))}
+            <Section title={t`Every week`}>
+              <WeeklyHours blocks={hours.blocks} />
             </Section>
-            <Section title="Special dates">
+            <Section title={t`Special dates`}>
               {hours.exceptions.length === 0 && (
-                <Text variant="small">
-                  None coming up. Holidays, late openings and blocked time will
-                  be listed here.
-                </Text>
+                <Text variant="small">{t`None coming up. Holidays and late openings will be listed here.`}</Text>
               )}
               {specialDatesOf(hours).map(({ date, until, closed, ranges }) => (
                 <HoursCard
@@ -74,13 +92,7 @@ export function OpeningHours(): ReactElement {
                 />
               ))}
             </Section>
-            {weekday !== null && (
-              <WeekdaySheet
-                weekday={weekday}
-                blocks={hours.blocks}
-                onClose={() => setWeekday(null)}
-              />
-            )}
+            <ComingTimeOff />
             {day && (
               <DayHoursEditor
                 {...day}

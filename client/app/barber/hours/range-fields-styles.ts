@@ -3,6 +3,7 @@ import { size, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   edges: { alignItems: 'flex-end' },
+  tops: { alignItems: 'flex-start' },
   edge: { flex: 1 },
   remove: {
     height: size.control,

@@ -1,38 +1,25 @@
-import { readClockTime, type ClockRange } from '@barbershop/core/clock-time';
-import { dayRanges } from '@barbershop/core/contract/availability';
+import { type ClockRange, readFormRange } from '@barbershop/core/clock-time';
 import { LIMITS } from '@barbershop/core/limits';
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { FormField } from '@/components/ui/form-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import {
-  useFieldArray,
-  useFormState,
-  type UseFormReturn,
-} from 'react-hook-form';
-import * as z from 'zod';
-import { Button } from '@/components/button';
-import { FormField } from '@/components/form-field';
-import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { useCheckedForm } from '@/hooks/use-checked-form';
-import { BLANK_RANGE, clockText } from '@/services/hours-text';
+  BLANK_RANGE,
+  clockText,
+  describeRanges,
+} from '@/services/format/hours-text';
 import { styles } from './range-fields-styles';
+import { type RangesForm, readRange } from './ranges-form';
 
-const rangesForm = z.object({ ranges: dayRanges });
-type Ranges = { ranges: ClockRange[] };
-export type RangesForm = UseFormReturn<Ranges, unknown, Ranges>;
-
-export function useRangesForm(typed: ClockRange[]): RangesForm {
-  return useCheckedForm(rangesForm, {
-    ranges: typed.length > 0 ? typed : [BLANK_RANGE],
-  });
-}
-
-const EDGES = [
-  ['startTime', 'From'],
-  ['endTime', 'To'],
-] as const;
+const EDGES = ['startTime', 'endTime'] as const;
 
 /** The From and To of each of a day's blocks. */
 export function RangeFields({ form }: { form: RangesForm }): ReactElement {
@@ -42,10 +29,18 @@ export function RangeFields({ form }: { form: RangesForm }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'ranges' });
   const { errors } = useFormState({ control });
 
-  /** Shows how a time was understood, so that "5" is seen to be the morning. */
-  function spellOut(name: `ranges.${number}.${keyof ClockRange}`): void {
-    const time = readClockTime(form.getValues(name));
-    if (time) form.setValue(name, clockText(time));
+  const labels = {
+    startTime: t({ message: 'From', context: 'time' }),
+    endTime: t`To`,
+  };
+  const night = useWatch({ control, name: 'ranges' })
+    .map((typed) => readRange(typed).nextDay)
+    .find(Boolean);
+
+  /** Shows how a time was understood, so that "5" is seen to be the afternoon. */
+  function spellOut(index: number, edge: keyof ClockRange): void {
+    const time = readFormRange(form.getValues(`ranges.${index}`))[edge];
+    if (time) form.setValue(`ranges.${index}.${edge}`, clockText(time));
     if (errors.ranges) void form.trigger();
   }
 
@@ -54,24 +49,28 @@ export function RangeFields({ form }: { form: RangesForm }): ReactElement {
       {fields.map(({ id }, index) => {
         const problems = errors.ranges?.[index];
         const problem = (problems?.startTime ?? problems?.endTime)?.message;
-        const place = index > 0 ? `, block ${index + 1}` : '';
+
         return (
           <Column key={id} gap="xs">
             <Row gap="sm" style={styles.edges}>
-              {EDGES.map(([edge, label]) => (
+              {EDGES.map((edge) => (
                 <FormField
                   key={edge}
                   control={control}
                   name={`ranges.${index}.${edge}`}
-                  label={label}
-                  aria-label={label + place}
+                  label={labels[edge]}
+                  aria-label={
+                    index > 0
+                      ? t`${labels[edge]}, block ${index + 1}`
+                      : labels[edge]
+                  }
                   hideLabel={index > 0}
                   hideError
-                  placeholder={index > 0 ? label : undefined}
+                  placeholder={index > 0 ? labels[edge] : undefined}
                   autoCapitalize="none"
                   autoCorrect={false}
                   selectTextOnFocus
-                  onBlur={() => spellOut(`ranges.${index}.${edge}`)}
+                  onBlur={() => spellOut(index, edge)}
                   style={styles.edge}
                 />
               ))}
@@ -80,7 +79,7 @@ export function RangeFields({ form }: { form: RangesForm }): ReactElement {
                   <IconButton
                     variant="plain"
                     icon={Trash2}
-                    label={`Remove block ${index + 1}`}
+                    label={t`Remove block ${index + 1}`}
                     onPress={() => remove(index)}
                   />
                 </Column>
@@ -94,15 +93,20 @@ export function RangeFields({ form }: { form: RangesForm }): ReactElement {
           </Column>
         );
       })}
+      {night && (
+        <Callout
+          message={t`This passes midnight, so it is saved as two blocks. The second is ${describeRanges([night])} on the next day.`}
+        />
+      )}
       {!errors.ranges && (
-        <Text variant="small">Type times such as 9, 13:30 or 5pm.</Text>
+        <Text variant="small">{t`Type times such as 9, 13:30 or 5pm.`}</Text>
       )}
       {fields.length < LIMITS.rangesPerDay && (
         <Button
           compact
           variant="outline"
           icon={Plus}
-          label="Add another block"
+          label={t`Add another block`}
           onPress={() => append(BLANK_RANGE)}
           style={styles.add}
         />

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
-import { Callout } from '@/components/callout';
-import { useOwnShop } from '@/hooks/own-shop';
+import { Callout } from '@/components/ui/callout';
 import { useNow } from '@/hooks/clock';
+import { useOwnShop } from '@/hooks/own-shop';
 import { deviceOffsetAt, formatTimeOfDay, formatZone } from '@/services/format';
 
 /** Shown only where the device keeps another time than the shop. */
@@ -14,7 +15,7 @@ export function ShopClockNote(): ReactElement | null {
     <Callout
       tone="info"
       icon={Globe}
-      message={`Hours are on the shop’s clock (${formatZone(timeZone)}), where it is now ${formatTimeOfDay(now, shopOffsetMin)}.`}
+      message={t`Hours are on the shop’s clock (${formatZone(timeZone)}), where it is now ${formatTimeOfDay(now, shopOffsetMin)}.`}
     />
   );
 }

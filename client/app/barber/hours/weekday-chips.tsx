@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Chip } from '@/components/chip';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { formatWeekday } from '@/services/format';
-import { WEEK } from '@/services/hours-text';
+import { WEEK } from '@/services/format/hours-text';
 
 interface Props {
   label: string;

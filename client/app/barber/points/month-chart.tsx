@@ -1,14 +1,15 @@
 import type { PointsMonth } from '@barbershop/core/contract/points';
+import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { formatCalendarDate } from '@/services/format';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { asLabel, formatCalendarDate, formatNumber } from '@/services/format';
 import { useStyles } from './month-chart-styles';
 
 /** As many as leave each month wide enough for a thumb. */
@@ -16,11 +17,12 @@ const MONTHS_SHOWN = 6;
 const SERIES = ['earned', 'redeemed'] as const;
 
 function nameOf({ month }: PointsMonth, style: 'month' | 'monthShort'): string {
-  return formatCalendarDate(`${month}-01`, style);
+  return asLabel(formatCalendarDate(`${month}-01`, style));
 }
 
 function figureOf(month: PointsMonth, series: (typeof SERIES)[number]): string {
-  return `${month[series].toLocaleString()} ${series}`;
+  const points = formatNumber(month[series]);
+  return series === 'earned' ? t`${points} earned` : t`${points} redeemed`;
 }
 
 /** Points earned and redeemed, a pair of bars a month. The chosen month's figures are the legend. */
@@ -48,14 +50,14 @@ export function MonthChart({
         <IconButton
           variant="plain"
           icon={ChevronLeft}
-          label="Earlier month"
+          label={t`Earlier month`}
           disabled={chosen === 0}
           onPress={() => setChosen(chosen - 1)}
         />
         <IconButton
           variant="plain"
           icon={ChevronRight}
-          label="Later month"
+          label={t`Later month`}
           disabled={chosen === last}
           onPress={() => setChosen(chosen + 1)}
         />
@@ -68,7 +70,11 @@ export function MonthChart({
           </Row>
         ))}
       </Row>
-      <View role="radiogroup" aria-label="Points by month" style={styles.plot}>
+      <View
+        role="radiogroup"
+        aria-label={t`Points by month`}
+        style={styles.plot}
+      >
         {months.slice(first, first + MONTHS_SHOWN).map((month, index) => {
           const selected = first + index === chosen;
           const figures = SERIES.map((series) => figureOf(month, series));

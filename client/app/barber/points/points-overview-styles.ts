@@ -6,7 +6,8 @@ export const styles = StyleSheet.create({
   figure: { flex: 1, minWidth: 'auto' },
   tiles: { alignItems: 'stretch' },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     gap: 0,
     paddingHorizontal: space.sm,
     paddingVertical: space.md,

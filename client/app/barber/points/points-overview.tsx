@@ -4,73 +4,88 @@ import {
   type PointsGroup,
 } from '@barbershop/core/contract/points';
 import { LAPSED_DAYS } from '@barbershop/core/points';
+import { plural, t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gift from 'lucide-react-native/icons/gift';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import { useState, type ReactElement } from 'react';
-import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
-import { Page } from '@/components/page';
-import { PagedList } from '@/components/paged-list';
+import { type ReactElement, useState } from 'react';
 import { GradientPanel, onPanel } from '@/components/points/gradient-panel';
 import { formatPoints } from '@/components/points/points-words';
-import { MissingAnswer, StaleNote } from '@/components/query-state';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { PagedList } from '@/components/ui/paged-list';
+import { MissingAnswer, StaleNote } from '@/components/ui/query-state';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import type { RouteProps } from '@/hooks/navigation';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useCall, usePagedCall } from '@/hooks/use-call';
-import { formatCount } from '@/services/format';
+import { formatMoney, formatNumber } from '@/services/format';
+import { counted } from '@/services/format/counts';
 import { type } from '@/theme';
 import { CustomerCard } from '../customers/customer-card';
 import { MonthChart } from './month-chart';
+import { Nudge } from './nudge';
 import { styles } from './points-overview-styles';
 
 type Overview = OutputOf<'readPointsOverview'>;
 
-const GROUPS: Record<
+function groupWords(): Record<
   PointsGroup,
   { label: string; icon: LucideIcon; nobody: string; hint: string }
-> = {
-  ready: {
-    label: 'Reward ready',
-    icon: Gift,
-    nobody: 'Nobody has a reward ready',
-    hint: 'Customers show here once they have enough points.',
-  },
-  close: {
-    label: 'One visit away',
-    icon: Footprints,
-    nobody: 'Nobody is one visit away',
-    hint: 'Customers show here when their usual visit would unlock a reward.',
-  },
-  lapsed: {
-    label: `Not seen in ${LAPSED_DAYS}\u00a0days`,
-    icon: Hourglass,
-    nobody: 'Nobody has drifted away',
-    hint: `Customers show here when they hold points and have not come for ${LAPSED_DAYS} days.`,
-  },
-};
+> {
+  return {
+    ready: {
+      label: t`Reward ready`,
+      icon: Gift,
+      nobody: t`Nobody has a reward ready`,
+      hint: t`Customers show here once they have enough points.`,
+    },
+    close: {
+      label: t`One visit away`,
+      icon: Footprints,
+      nobody: t`Nobody is one visit away`,
+      hint: t`Customers show here when their usual visit would unlock a reward.`,
+    },
+    due: {
+      label: t`Due back`,
+      icon: CalendarClock,
+      nobody: t`Nobody is due back`,
+      hint: t`Regulars show here when they are past their usual gap between visits, with nothing booked.`,
+    },
+    lapsed: {
+      label: t`Not seen in ${LAPSED_DAYS}\u00a0days`,
+      icon: Hourglass,
+      nobody: t`Nobody has drifted away`,
+      hint: t`Customers show here when they hold points and have not come for ${LAPSED_DAYS} days.`,
+    },
+  };
+}
 
 function Totals({
   outstanding,
   holders,
   rewardsReady,
+  rewardsCostCents,
+  friendsBrought,
 }: Overview): ReactElement {
-  const { rewardDescription, pointsRewardThreshold } = useOwnShop();
+  const { rewardDescription, pointsRewardThreshold, currency, referralPoints } =
+    useOwnShop();
   const figures = [
     {
-      label: 'Points outstanding',
+      label: t`Points outstanding`,
       figure: outstanding,
-      detail: `held by ${formatCount(holders, 'customer')}`,
+      detail: t`held by ${counted.customers(holders)}`,
     },
     {
-      label: 'Rewards ready',
+      label: t`Rewards ready`,
       figure: rewardsReady,
-      detail: `${rewardDescription}, at ${formatPoints(pointsRewardThreshold)}`,
+      detail: t`${rewardDescription}, at ${formatPoints(pointsRewardThreshold)}`,
     },
   ];
   return (
@@ -81,15 +96,27 @@ function Totals({
             <Text variant="caption" style={onPanel}>
               {label}
             </Text>
-            <Text style={[type.display, onPanel]}>
-              {figure.toLocaleString()}
-            </Text>
+            <Text style={[type.display, onPanel]}>{formatNumber(figure)}</Text>
             <Text variant="caption" numberOfLines={3} style={onPanel}>
               {detail}
             </Text>
           </Column>
         ))}
       </Row>
+      <Column>
+        <Text
+          variant="small"
+          style={onPanel}
+        >{t`Rewards cost ${formatMoney(rewardsCostCents, currency)} this month`}</Text>
+        {referralPoints + friendsBrought > 0 && (
+          <Text variant="small" style={onPanel}>
+            {plural(friendsBrought, {
+              one: '# friend brought',
+              other: '# friends brought',
+            })}
+          </Text>
+        )}
+      </Column>
     </GradientPanel>
   );
 }
@@ -106,18 +133,24 @@ export function PointsOverview({
     { background: true },
   );
   const { data } = overview;
-  const { icon, nobody, hint } = GROUPS[group];
+  const { icon, nobody, hint } = groupWords()[group];
 
   const header = data && (
     <>
       <StaleNote query={overview} />
       <Totals {...data} />
       <MonthChart months={data.months} />
-      <Row gap="sm" role="radiogroup" aria-label="List" style={styles.tiles}>
+      <Row
+        wrap
+        gap="sm"
+        role="radiogroup"
+        aria-label={t`List`}
+        style={styles.tiles}
+      >
         {POINTS_GROUPS.map((each) => (
           <Card
             key={each}
-            label={`${GROUPS[each].label}, ${formatCount(data.groups[each], 'customer')}`}
+            label={`${groupWords()[each].label}, ${counted.customers(data.groups[each])}`}
             selected={each === group}
             onPress={() => setGroup(each)}
             style={styles.tile}
@@ -127,10 +160,10 @@ export function PointsOverview({
               color={each === group ? 'accent' : 'strong'}
               style={type.section}
             >
-              {data.groups[each].toLocaleString()}
+              {formatNumber(data.groups[each])}
             </Text>
             <Text variant="caption" centered>
-              {GROUPS[each].label}
+              {groupWords()[each].label}
             </Text>
           </Card>
         ))}
@@ -141,11 +174,11 @@ export function PointsOverview({
   return (
     <Page
       scroll={false}
-      title="Points overview"
+      title={t`Points overview`}
       action={
         <IconButton
           icon={Settings2}
-          label="Points program"
+          label={t`Points program`}
           onPress={() =>
             navigation.navigate('PointsProgram', undefined, { pop: true })
           }
@@ -160,14 +193,19 @@ export function PointsOverview({
           }
           header={header}
           row={(customer) => (
-            <CustomerCard
-              customer={customer}
-              onPick={() =>
-                navigation.navigate('CustomerDetail', {
-                  customerId: customer.id,
-                })
-              }
-            />
+            <Column gap="xs">
+              <CustomerCard
+                customer={customer}
+                onPick={() =>
+                  navigation.navigate('CustomerDetail', {
+                    customerId: customer.id,
+                  })
+                }
+              />
+              {(group === 'due' || group === 'lapsed') && (
+                <Nudge key={customer.id} customer={customer} />
+              )}
+            </Column>
           )}
           empty={<EmptyState icon={icon} title={nobody} hint={hint} />}
         />

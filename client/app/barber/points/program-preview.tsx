@@ -1,11 +1,12 @@
 import type { Service } from '@barbershop/core/contract/services';
 import { visitsToGo } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { GradientPanel, onPanel } from '@/components/points/gradient-panel';
 import { formatPoints, paceWords } from '@/components/points/points-words';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
 import { formatMoney } from '@/services/format';
 import { ON_GRADIENT, type } from '@/theme';
@@ -28,15 +29,15 @@ export function ProgramPreview({
   const visits = service && visitsToGo(0, threshold, service.points);
   const basis =
     service && visits
-      ? `Going by ${service.name}: ${formatMoney(visits * service.priceCents, currency)} spent per reward`
-      : services && 'No service earns points yet. Set one below.';
+      ? t`Going by ${service.name}: ${formatMoney(visits * service.priceCents, currency)} spent per reward`
+      : services && t`No service earns points yet. Set one below.`;
   return (
     <GradientPanel>
       <Row gap="sm">
         <Gift size={20} color={ON_GRADIENT.strong} />
         <Column grow>
           <Text variant="label" style={onPanel}>
-            {`${reward} for ${formatPoints(threshold)}`}
+            {t`${reward} for ${formatPoints(threshold)}`}
           </Text>
         </Column>
       </Row>

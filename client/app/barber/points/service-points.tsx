@@ -1,28 +1,30 @@
+import { typedCount } from '@barbershop/core/contract/fields';
 import {
-  serviceDetails,
   type Service,
+  serviceDetails,
 } from '@barbershop/core/contract/services';
+import { phrase } from '@barbershop/core/language/phrase';
+import { t } from '@lingui/core/macro';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { Badge } from '@/components/badge';
-import { RowCard } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
-import { FormField } from '@/components/form-field';
 import { formatDelta, paceWords } from '@/components/points/points-words';
-import { typedCount } from '@/services/typed-count';
-import { MenuRow } from '@/components/rows';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { WriteButton } from '@/components/write-button';
+import { Badge } from '@/components/ui/badge';
+import { RowCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FormField } from '@/components/ui/form-field';
+import { MenuRow } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
 
 const typedEarning = z.object({
-  points: typedCount('Points').pipe(serviceDetails.shape.points),
+  points: typedCount(phrase('Points')).pipe(serviceDetails.shape.points),
 });
 
 function EarningSheet({
@@ -36,7 +38,7 @@ function EarningSheet({
 }): ReactElement {
   const form = useCheckedForm(typedEarning, { points: String(service.points) });
   const typed = typedEarning.safeParse(useWatch({ control: form.control }));
-  const save = useWrite('editService', { form, onDone: onClose });
+  const save = useCallMutation('editService', { form, onDone: onClose });
   const submit = form.handleSubmit(({ points }) =>
     save.run({ serviceId: service.id, points }),
   );
@@ -45,22 +47,21 @@ function EarningSheet({
       title={service.name}
       onClose={onClose}
       dirty={form.formState.isDirty}
-      footer={<WriteButton write={save} label="Save points" onPress={submit} />}
+      footer={
+        <WriteButton write={save} label={t`Save points`} onPress={submit} />
+      }
     >
       <FormField
         control={form.control}
         name="points"
-        label="Points per visit"
+        label={t`Points per visit`}
         icon={Sparkles}
         inputMode="numeric"
         selectTextOnFocus
         hint={typed.data && paceWords(threshold, typed.data.points)}
         onSubmitEditing={() => submit()}
       />
-      <Text variant="small">
-        Appointments that are already booked keep the points they were booked
-        with.
-      </Text>
+      <Text variant="small">{t`Appointments that are already booked keep the points they were booked with.`}</Text>
     </Sheet>
   );
 }
@@ -78,10 +79,10 @@ export function ServicePoints({ services, threshold }: Props): ReactElement {
     return (
       <EmptyState
         icon={Scissors}
-        title="No active services"
-        hint="Customers earn points for each service you complete."
+        title={t`No active services`}
+        hint={t`Customers earn points for each service you complete.`}
         action={{
-          label: 'Add a service',
+          label: t`Add a service`,
           onPress: () => navigation.navigate('Services'),
         }}
       />

@@ -1,23 +1,27 @@
 import type { OutputOf } from '@barbershop/core/contract';
 import type { Customer } from '@barbershop/core/contract/customers';
 import { keptProgress } from '@barbershop/core/points';
+import { t } from '@lingui/core/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { Card } from '@/components/card';
-import { Avatar } from '@/components/photo';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
 import { formatPoints } from '@/components/points/points-words';
-import { QueryState } from '@/components/query-state';
-import { Sheet } from '@/components/sheet';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { WriteButton } from '@/components/write-button';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { Card } from '@/components/ui/card';
+import { Avatar } from '@/components/ui/photo';
+import { QueryState } from '@/components/ui/query-state';
+import { ToggleRow } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
 import { useOwnShop } from '@/hooks/own-shop';
 import { usePagedCall } from '@/hooks/use-call';
-import type { WriteState } from '@/hooks/use-write';
-import { formatCount } from '@/services/format';
+import type { WriteState } from '@/hooks/use-call-mutation';
+import { formatNumber } from '@/services/format';
+import { counted } from '@/services/format/counts';
 import { useTheme } from '@/theme';
 
 function Choice({
@@ -66,83 +70,106 @@ function Affected({
   );
 }
 
-function Warning({
-  losing,
-  holders,
-}: OutputOf<'previewThreshold'>): ReactElement {
-  return losing > 0 ? (
-    <Callout
-      tone="warning"
-      message={`${formatCount(losing, 'customer')} would lose a ready reward, unless you keep their progress.`}
-    />
-  ) : (
-    <Callout
-      message={`Nobody would lose a ready reward, but ${formatCount(holders, 'customer')} would have further to go.`}
-    />
-  );
-}
-
 interface Props {
-  /** The higher threshold, not saved yet. */
+  lastChange: OutputOf<'readPointsOverview'>['lastChange'];
+  /** The new threshold, not saved yet. */
   threshold: number;
   write: WriteState;
-  onSave: (keepProgress: boolean) => unknown;
+  onSave: (choices: { keepProgress: boolean; undoLast: boolean }) => unknown;
   onClose: () => void;
 }
 
 export function ThresholdReview({
   threshold,
+  lastChange,
   write,
   onSave,
   onClose,
 }: Props): ReactElement {
   const { id: shopId, pointsRewardThreshold: current } = useOwnShop();
-  const [keep, setKeep] = useState(true);
+  const [wantsKept, setKeep] = useState(true);
+  const [wantsUndo, setUndo] = useState<boolean>();
+  const undoLast =
+    lastChange !== null &&
+    (wantsUndo ?? threshold > current !== lastChange.to > lastChange.from);
+  const raises = threshold > (undoLast ? lastChange.from : current);
+  const keep = raises && wantsKept;
   const preview = usePagedCall(
     'previewThreshold',
-    { shopId, threshold },
+    { shopId, threshold, undoLast: undoLast ? 'true' : 'false' },
     { background: true, staleTime: 0 },
   );
 
   function outcomeOf({ balance }: Customer): string {
+    if (undoLast) return t`Has ${formatPoints(balance)} now`;
     const after = keep ? keptProgress(balance, current, threshold) : balance;
-    return `${balance.toLocaleString()} of ${current.toLocaleString()} becomes ${after.toLocaleString()} of ${threshold.toLocaleString()}`;
+    return t`${formatNumber(balance)} of ${formatNumber(current)} becomes ${formatNumber(after)} of ${formatNumber(threshold)}`;
   }
 
   return (
     <Sheet
-      title={`Raise to ${formatPoints(threshold)}?`}
+      title={t`Change to ${formatPoints(threshold)}?`}
       onClose={onClose}
       footer={
         <WriteButton
           write={write}
-          label={keep ? 'Raise and keep progress' : 'Raise without adjusting'}
+          label={
+            !raises
+              ? t`Save the change`
+              : keep
+                ? t`Raise and keep progress`
+                : t`Raise without adjusting`
+          }
           disabled={!preview.data}
-          onPress={() => onSave(keep)}
+          onPress={() => onSave({ keepProgress: keep, undoLast })}
         />
       }
     >
+      {lastChange && (
+        <ToggleRow
+          icon={Undo2}
+          label={t`First undo the change from ${lastChange.from} to ${lastChange.to}`}
+          hint={t`Takes back any points that it added.`}
+          value={undoLast}
+          onChange={setUndo}
+        />
+      )}
       <QueryState query={preview}>
         {(review) => (
           <>
-            <Warning {...review} />
-            <Column gap="sm" role="radiogroup" aria-label="Balances">
-              <Choice
-                title="Keep everyone’s progress"
-                hint={`Adds ${formatPoints(review.pointsAdded)} across ${formatCount(review.holders, 'customer')}, shown in each history.`}
-                selected={keep}
-                onPress={() => setKeep(true)}
-              />
-              <Choice
-                title="Leave balances as they are"
-                hint="The same points count toward the higher target."
-                selected={!keep}
-                onPress={() => setKeep(false)}
-              />
-            </Column>
+            <Callout
+              tone={
+                review[keep ? 'rewardsKeepingProgress' : 'rewardsAfter'] ===
+                review.rewardsBefore
+                  ? 'accent'
+                  : 'warning'
+              }
+              title={t`Rewards ready: ${review.rewardsBefore} now, ${keep ? review.rewardsKeepingProgress : review.rewardsAfter} after`}
+              message={
+                raises
+                  ? t`A visit earns the same as before, so rewards will take more visits.`
+                  : t`Whoever gains or loses a ready reward is told.`
+              }
+            />
+            {raises && (
+              <Column gap="sm" role="radiogroup" aria-label={t`Balances`}>
+                <Choice
+                  title={t`Keep everyone’s progress`}
+                  hint={t`Adds ${formatPoints(review.pointsAdded)} across ${counted.customers(review.holders)}, shown in each history.`}
+                  selected={keep}
+                  onPress={() => setKeep(true)}
+                />
+                <Choice
+                  title={t`Leave balances as they are`}
+                  hint={t`The same points count toward the higher target.`}
+                  selected={!keep}
+                  onPress={() => setKeep(false)}
+                />
+              </Column>
+            )}
             {review.losing > 0 && (
               <Text variant="strong">
-                {keep ? 'Who keeps a reward this way' : 'Who loses a reward'}
+                {keep ? t`Who keeps a reward this way` : t`Who loses a reward`}
               </Text>
             )}
             {review.items.map((customer) => (
@@ -156,7 +183,7 @@ export function ThresholdReview({
               <Button
                 compact
                 variant="plain"
-                label="Show more"
+                label={t`Show more`}
                 busy={preview.isFetchingNextPage}
                 onPress={() => preview.fetchNextPage()}
               />

@@ -1,19 +1,27 @@
+import { typedCount } from '@barbershop/core/contract/fields';
 import {
-  serviceDetails,
   type Service,
+  serviceDetails,
 } from '@barbershop/core/contract/services';
-import { priceText, readPrice } from '@barbershop/core/money';
-import * as z from 'zod';
-import { typedCount } from '@/services/typed-count';
+import { phrase } from '@barbershop/core/language/phrase';
+import { priceText } from '@barbershop/core/money';
+import type * as z from 'zod';
+import { typedLength, typedPrice } from '@/components/shops/price-field';
 
-export type ServiceTerms = z.output<typeof serviceDetails>;
-export type TypedTerms = Record<keyof ServiceTerms, string>;
+export type ServiceTerms = Omit<z.output<typeof serviceDetails>, 'priceFrom'>;
+export type TypedTerms = Record<
+  'name' | 'durationMin' | 'priceCents' | 'points',
+  string
+> &
+  Pick<z.input<typeof serviceDetails>, 'category' | 'description'>;
 
 export const NEW_SERVICE: TypedTerms = {
   name: '',
   durationMin: '30',
   priceCents: '',
   points: '10',
+  category: '',
+  description: '',
 };
 
 export function typedTerms(service: Service, currency: string): TypedTerms {
@@ -22,6 +30,8 @@ export function typedTerms(service: Service, currency: string): TypedTerms {
     durationMin: String(service.durationMin),
     priceCents: priceText(service.priceCents, currency),
     points: String(service.points),
+    category: service.category ?? '',
+    description: service.description ?? '',
   };
 }
 
@@ -29,21 +39,11 @@ export function typedTerms(service: Service, currency: string): TypedTerms {
 export function serviceForm(
   currency: string,
 ): z.ZodType<ServiceTerms, TypedTerms> {
-  const { name, durationMin, priceCents, points } = serviceDetails.shape;
-  const price = z.string().transform((typed, context) => {
-    const read = readPrice(typed, currency);
-    if ('cents' in read) return read.cents;
-    context.addIssue({ code: 'custom', message: read.problem });
-    return z.NEVER;
-  });
-  return z.object({
-    name,
-    durationMin: typedCount('Duration').pipe(durationMin),
-    // The contract's message counts in the minor unit, which nobody types.
-    priceCents: price.refine(
-      (cents) => priceCents.safeParse(cents).success,
-      'This price is too high',
-    ),
-    points: typedCount('Points').pipe(points),
-  });
+  return serviceDetails
+    .pick({ name: true, category: true, description: true })
+    .extend({
+      durationMin: typedLength,
+      priceCents: typedPrice(currency),
+      points: typedCount(phrase('Points')).pipe(serviceDetails.shape.points),
+    });
 }

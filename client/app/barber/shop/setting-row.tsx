@@ -1,19 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
-import { Chip } from '@/components/chip';
-import { FormField } from '@/components/form-field';
-import { MenuRow } from '@/components/rows';
-import { Sheet } from '@/components/sheet';
-import { Row } from '@/components/stack';
-import { WriteButton } from '@/components/write-button';
+import { Chip } from '@/components/ui/chip';
+import { FormField } from '@/components/ui/form-field';
+import { MenuRow } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
+import { WriteButton } from '@/components/ui/write-button';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useWrite } from '@/hooks/use-write';
+import { usePhone } from '@/hooks/phone';
+import { useCallMutation } from '@/hooks/use-call-mutation';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { toast } from '@/services/toast';
 import {
-  TYPED_SETTINGS,
   type SettingName,
   type TypedSetting,
+  typedSettings,
 } from './typed-settings';
 
 interface Props {
@@ -25,19 +27,19 @@ function SettingSheet({
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
   const shop = useOwnShop();
-  const setting: TypedSetting = TYPED_SETTINGS[name];
+  const setting: TypedSetting = typedSettings()[name];
   const { label, unit, suggestions = [] } = setting;
-  const form = useCheckedForm(z.object({ [name]: setting.schema }), {
+  const form = useEditForm(z.object({ [name]: setting.schema }), {
     [name]: setting.text(shop),
   });
-  const save = useWrite('editShop', {
+  const save = useCallMutation('editShop', {
     form,
     onDone: () => {
       onClose();
-      toast.success(`${label} saved`);
+      toast.success(t`${label} saved`);
     },
   });
-  const submit = form.handleSubmit((change) =>
+  const submit = form.handleEdits((change) =>
     save.run({ shopId: shop.id, ...change }),
   );
   return (
@@ -45,7 +47,7 @@ function SettingSheet({
       title={label}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<WriteButton write={save} label="Save" onPress={submit} />}
+      footer={<WriteButton write={save} label={t`Save`} onPress={submit} />}
     >
       <FormField
         control={form.control}
@@ -84,14 +86,15 @@ function SettingSheet({
 export function SettingRow({ name }: Props): ReactElement {
   const shop = useOwnShop();
   const [editing, setEditing] = useState(false);
-  const setting: TypedSetting = TYPED_SETTINGS[name];
+  const setting: TypedSetting = typedSettings()[name];
   const { label, icon, text, summary = text } = setting;
+  const phone = usePhone(name === 'phone' ? shop.phone : null, shop.country);
   return (
     <>
       <MenuRow
         icon={icon}
         label={label}
-        hint={summary(shop) || 'Not set'}
+        hint={phone || summary(shop) || t`Not set`}
         onPress={() => setEditing(true)}
       />
       {editing && (

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { MenuRow } from '@/components/rows';
-import { Sheet } from '@/components/sheet';
-import { Column } from '@/components/stack';
+import { MenuRow } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { Column } from '@/components/ui/stack';
 import { signOut } from '@/hooks/account';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/session';
@@ -21,13 +22,13 @@ export function AccountSheet({
         <MenuRow
           icon={LogOut}
           tone="neutral"
-          label="Sign out"
+          label={t`Sign out`}
           onPress={signOut}
         />
         <MenuRow
           icon={Trash2}
           tone="danger"
-          label="Delete my account"
+          label={t`Delete my account`}
           onPress={() => {
             onClose();
             navigation.navigate('DeleteAccount');

@@ -2,7 +2,8 @@ import type { ClockRange } from '@barbershop/core/clock-time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback, useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ShopAddress } from '@/components/address-picker';
+import type { ShopRegion } from '@/components/places/region-rows';
+import type { ShopAddress } from '@/components/places/shop-address';
 import type { ServiceRow } from './service-rows';
 
 export const STEPS = ['name', 'photo', 'address', 'services', 'hours'] as const;
@@ -12,6 +13,9 @@ export type Step = (typeof STEPS)[number];
 export interface Draft {
   step?: Step;
   name?: string;
+  phone?: string | null;
+  /** What was chosen in place of the pin's own. */
+  region?: Partial<ShopRegion>;
   /** A photo, or its removal, that waits for the shop to exist. */
   photo?: { base64: string | null } | null;
   address?: ShopAddress;

@@ -1,15 +1,18 @@
-import { blocksOn } from '@barbershop/core/hours';
+import { withWeekdays } from '@barbershop/core/hours';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { useRangesForm } from '@/app/barber/hours/ranges-form';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
-import { useWrite } from '@/hooks/use-write';
+import { useCallMutation } from '@/hooks/use-call-mutation';
+import { openAfterSignIn } from '@/services/device/pending-link';
+import { typedRanges } from '@/services/format/hours-text';
 import { toast } from '@/services/toast';
-import { typedRanges } from '@/services/hours-text';
-import { RangeFields, useRangesForm } from '../hours/range-fields';
+import { RangeFields } from '../hours/range-fields';
 import { ShopClockNote } from '../hours/shop-clock-note';
 import { WeekdayChips } from '../hours/weekday-chips';
-import { forgetDraft, useKeptForm, type StepProps } from './draft';
+import { forgetDraft, type StepProps, useKeptForm } from './draft';
 import { StepPage } from './step-page';
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
@@ -21,40 +24,43 @@ export function HoursStep({ draft, keep }: StepProps): ReactElement {
   const { weekdays = MONDAY_TO_FRIDAY } = draft;
   const form = useRangesForm(draft.ranges ?? typedRanges(NINE_TO_FIVE));
   useKeptForm(form, keep);
-  const save = useWrite('setHours', {
+  const save = useCallMutation('setHours', {
     inline: true,
     onDone: () => {
-      toast.success(`${name} is open for booking`);
+      toast.success(t`${name} is open for booking`);
+      openAfterSignIn('/shop/link?isNew=true');
       return forgetDraft();
     },
   });
   const submit = form.handleSubmit(
-    ({ ranges }) =>
+    (typed) =>
       weekdays.length > 0 &&
-      save.run({ shopId, blocks: blocksOn(weekdays, ranges) }),
+      save.run({ shopId, blocks: withWeekdays([], weekdays, typed) }),
   );
 
   return (
     <StepPage
       step="hours"
       keep={keep}
-      question="When are you open?"
-      hint="Start with your usual hours. Afterwards each day can have its own, under Shop."
-      nextLabel="Open my shop"
+      question={t`When are you open?`}
+      hint={t`Start with your usual hours. Afterwards each day can have its own, under Shop.`}
+      nextLabel={t`Open my shop`}
       write={save}
       onNext={submit}
     >
       <ShopClockNote />
       <Column gap="sm">
         <WeekdayChips
-          label="Days"
+          label={t`Days`}
           value={weekdays}
           onChange={(changed) => keep({ weekdays: changed })}
         />
         {weekdays.length === 0 && (
-          <Text variant="small" color="danger" role="alert">
-            Choose at least one day
-          </Text>
+          <Text
+            variant="small"
+            color="danger"
+            role="alert"
+          >{t`Choose at least one day`}</Text>
         )}
       </Column>
 

@@ -1,6 +1,6 @@
-import { PHOTO_LIMIT } from '@barbershop/core/limits';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { PhotoChooser } from '@/components/photo-chooser';
+import { PhotoChooser } from '@/components/ui/photo-chooser';
 import { useOwnShopIfOpen } from '@/hooks/own-shop';
 import type { StepProps } from './draft';
 import { StepPage } from './step-page';
@@ -16,9 +16,9 @@ export function PhotoStep({ draft, keep }: StepProps): ReactElement {
     <StepPage
       step="photo"
       keep={keep}
-      question="Show customers your shop"
-      hint={`Your front door or your chair, as a JPEG or PNG of up to ${PHOTO_LIMIT}.`}
-      nextLabel={localUri || photoUrl ? 'Next' : 'Skip for now'}
+      question={t`Show customers your shop`}
+      hint={t`Your front door or your chair, as a JPEG or PNG.`}
+      nextLabel={localUri || photoUrl ? t`Next` : t`Skip for now`}
       onNext={() => keep({ step: 'address' })}
     >
       <PhotoChooser

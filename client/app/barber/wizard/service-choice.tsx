@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { Card } from '@/components/card';
-import { FormField } from '@/components/form-field';
-import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { lengthReadAs, PriceField } from '@/components/shops/price-field';
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useTheme } from '@/theme';
 import { styles } from './service-choice-styles';
 import type { ChosenServices, ServiceRow, TypedRows } from './service-rows';
@@ -35,22 +37,22 @@ export function ServiceChoice({
   } = useController({ control, name: `services.${index}.ticked` });
   const [justTicked, setJustTicked] = useState(false);
   const Box = ticked ? SquareCheck : Square;
-  const name = row.own ? `service ${index + 1}` : row.name;
+  const name = row.own ? t`service ${index + 1}` : row.name;
   return (
     <Card selected={ticked} style={styles.card}>
       {row.own ? (
         <FormField
           control={control}
           name={`services.${index}.name`}
-          label="Name"
-          aria-label={`Name of ${name}`}
+          label={t`Name`}
+          aria-label={t`Name of ${name}`}
           autoComplete="off"
           style={styles.name}
           trailing={
             <IconButton
               variant="plain"
               icon={Trash2}
-              label={`Remove ${name}`}
+              label={t`Remove ${name}`}
               onPress={onRemove}
             />
           }
@@ -74,20 +76,22 @@ export function ServiceChoice({
       )}
       {ticked && (
         <Row style={styles.terms}>
-          <FormField
+          <PriceField
             control={control}
             name={`services.${index}.priceCents`}
-            label={`Price (${currency})`}
-            aria-label={`Price of ${name}`}
-            inputMode="decimal"
+            label={t`Price`}
+            currency={currency}
+            aria-label={t`Price of ${name}`}
+
             autoFocus={justTicked}
             style={styles.price}
           />
           <FormField
             control={control}
             name={`services.${index}.durationMin`}
-            label="Minutes"
-            aria-label={`Minutes for ${name}`}
+            label={t`Minutes`}
+            read={lengthReadAs}
+            aria-label={t`Minutes for ${name}`}
             inputMode="numeric"
             selectTextOnFocus
             style={styles.minutes}

@@ -1,11 +1,12 @@
 import type { Service } from '@barbershop/core/contract/services';
+import { t } from '@lingui/core/macro';
 import * as z from 'zod';
 import {
   NEW_SERVICE,
   serviceForm,
-  typedTerms,
   type ServiceTerms,
   type TypedTerms,
+  typedTerms,
 } from '../services/service-form';
 
 export interface ServiceRow extends TypedTerms {
@@ -18,14 +19,14 @@ export type TypedRows = { services: ServiceRow[] };
 export type ChosenServices = { services: ServiceTerms[] };
 
 /** Minutes by name. Prices differ too much between places to suggest one. */
-const PRESETS = Object.entries({
-  Haircut: 30,
-  'Beard trim': 15,
-  'Haircut and beard': 45,
-  'Skin fade': 45,
-  'Hot towel shave': 30,
-  'Child’s cut': 20,
-});
+const presets = (): [string, number][] => [
+  [t`Haircut`, 30],
+  [t`Beard trim`, 15],
+  [t`Haircut and beard`, 45],
+  [t`Skin fade`, 45],
+  [t`Hot towel shave`, 30],
+  [t`Child’s cut`, 20],
+];
 
 export const OWN_ROW: ServiceRow = { ...NEW_SERVICE, ticked: true, own: true };
 
@@ -35,7 +36,7 @@ export function startingRows(
   currency: string,
 ): ServiceRow[] {
   const rows = new Map<string, ServiceRow>();
-  for (const [name, minutes] of PRESETS) {
+  for (const [name, minutes] of presets()) {
     const terms = { ...NEW_SERVICE, name, durationMin: String(minutes) };
     rows.set(name, { ...terms, ticked: false, own: false });
   }
@@ -65,7 +66,7 @@ export function rowsForm(
       const { data, error } = oneService.safeParse(row);
       error?.issues.forEach(({ path, message }) => refuse(path, message));
       if (services.some(({ name }) => name === data?.name))
-        refuse(['name'], 'This service is already on the list');
+        refuse(['name'], t`This service is already on the list`);
       else if (data) services.push(data);
     });
     return { services };

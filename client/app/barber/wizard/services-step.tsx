@@ -1,22 +1,23 @@
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button } from '@/components/button';
-import { Page } from '@/components/page';
-import { MissingAnswer } from '@/components/query-state';
-import { Column } from '@/components/stack';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { MissingAnswer } from '@/components/ui/query-state';
+import { Column } from '@/components/ui/stack';
 import { useOwnShop } from '@/hooks/own-shop';
 import { useServiceListWrite } from '@/hooks/service-list';
 import { useCall } from '@/hooks/use-call';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { NEW_SERVICE } from '../services/service-form';
-import { useKeptForm, type StepProps } from './draft';
+import { type StepProps, useKeptForm } from './draft';
 import { ServiceChoice } from './service-choice';
 import {
   OWN_ROW,
   rowsForm,
-  startingRows,
   type ServiceRow,
+  startingRows,
 } from './service-rows';
 import { StepPage } from './step-page';
 
@@ -39,15 +40,15 @@ function ServiceChoices({
   );
   const problem =
     triedEmpty && !rows.some(({ ticked }) => ticked)
-      ? 'Tick at least one service, or add your own'
+      ? t`Tick at least one service, or add your own`
       : save.problem;
 
   return (
     <StepPage
       step="services"
       keep={keep}
-      question="What do you offer?"
-      hint={`Tick each service and give its price. A visit earns ${NEW_SERVICE.points} loyalty points, which you can change later.`}
+      question={t`What do you offer?`}
+      hint={t`Tick each service and give its price. A visit earns ${NEW_SERVICE.points} loyalty points, which you can change later.`}
       write={{ ...save, problem }}
       onNext={submit}
     >
@@ -67,7 +68,7 @@ function ServiceChoices({
         compact
         variant="outline"
         icon={Plus}
-        label="Add your own service"
+        label={t`Add your own service`}
         onPress={() => append(OWN_ROW)}
       />
     </StepPage>
@@ -82,7 +83,7 @@ export function ServicesStep({ draft, keep }: StepProps): ReactElement {
     (offered.data && startingRows(offered.data.items, currency));
   if (rows) return <ServiceChoices rows={rows} keep={keep} />;
   return (
-    <Page title="Set up your shop">
+    <Page title={t`Set up your shop`}>
       <MissingAnswer query={offered} />
     </Page>
   );

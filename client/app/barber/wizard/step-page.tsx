@@ -1,17 +1,24 @@
+import { t } from '@lingui/core/macro';
+import { useFocusEffect } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
-import { Page } from '@/components/page';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { WriteButton } from '@/components/write-button';
-import type { WriteState } from '@/hooks/use-write';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WriteButton } from '@/components/ui/write-button';
+import type { WriteState } from '@/hooks/use-call-mutation';
+import { takeOverBack } from '@/services/device/back-button';
 import { AccountSheet } from './account-sheet';
-import { STEPS, type Step, type StepProps } from './draft';
+import { type Step, type StepProps, STEPS } from './draft';
 import { useStyles } from './step-page-styles';
-
 interface Props extends Pick<StepProps, 'keep'> {
   step: Step;
   question: string;
@@ -28,7 +35,7 @@ export function StepPage({
   keep,
   question,
   hint,
-  nextLabel = 'Next',
+  nextLabel = t`Next`,
   write,
   onNext,
   children,
@@ -37,16 +44,22 @@ export function StepPage({
   const [accountOpen, setAccountOpen] = useState(false);
   const index = STEPS.indexOf(step);
   const previous = STEPS[index - 1];
+  useFocusEffect(
+    useCallback(
+      () => previous && takeOverBack(() => keep({ step: previous })),
+      [previous, keep],
+    ),
+  );
 
   return (
     <Page
-      title="Set up your shop"
-      subtitle={`Step ${index + 1} of ${STEPS.length}`}
+      title={t`Set up your shop`}
+      subtitle={t`Step ${index + 1} of ${STEPS.length}`}
       onBack={previous ? () => keep({ step: previous }) : null}
       action={
         <IconButton
           icon={UserRound}
-          label="Your account"
+          label={t`Your account`}
           onPress={() => setAccountOpen(true)}
         />
       }

@@ -1,9 +1,9 @@
 import type { Shop } from '@barbershop/core/contract/shops';
-import { useEffect, type ReactElement } from 'react';
-import { addressOf } from '@/components/address-picker';
+import { type ReactElement, useEffect } from 'react';
+import { addressOf } from '@/components/places/shop-address';
 import { useOwnShopIfOpen } from '@/hooks/own-shop';
 import { AddressStep } from './address-step';
-import { useDraft, type Draft, type Step, type StepProps } from './draft';
+import { type Draft, type Step, type StepProps, useDraft } from './draft';
 import { HoursStep } from './hours-step';
 import { NameStep } from './name-step';
 import { PhotoStep } from './photo-step';
@@ -22,6 +22,12 @@ function progressOf(shop: Shop): Draft {
   return {
     step: shop.fromPriceCents === null ? 'services' : 'hours',
     name: shop.name,
+    phone: shop.phone,
+    region: {
+      country: shop.country,
+      timeZone: shop.timeZone,
+      currency: shop.currency,
+    },
     address: addressOf(shop),
   };
 }

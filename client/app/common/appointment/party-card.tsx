@@ -1,18 +1,20 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import { t } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RowCard } from '@/components/card';
-import { IconButton } from '@/components/icon-button';
-import { Avatar } from '@/components/photo';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { RowCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { PhoneNumber } from '@/components/ui/phone-number';
+import { Avatar } from '@/components/ui/photo';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/navigation';
-import { formatCount } from '@/services/format';
-import { callNumber, formatPhoneNumber, messageNumber } from '@/services/phone';
+import { callNumber, messageNumber } from '@/services/device/contact';
+import { counted } from '@/services/format/counts';
 import { useTheme } from '@/theme';
 import { useStyles } from './appointment-styles';
 
@@ -21,12 +23,19 @@ interface Party {
   about: string;
   photoUrl: string | null;
   phone: string | null;
+  country: string;
   square?: boolean;
   /** Left out for a deleted customer or a closed shop. */
   onOpen?: () => void;
 }
 
-function PartyCard({ about, phone, onOpen, ...pictured }: Party): ReactElement {
+function PartyCard({
+  about,
+  phone,
+  country,
+  onOpen,
+  ...pictured
+}: Party): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { name } = pictured;
@@ -43,7 +52,7 @@ function PartyCard({ about, phone, onOpen, ...pictured }: Party): ReactElement {
     <RowCard>
       {onOpen ? (
         <Touchable
-          aria-label={`Open ${name}, ${about}`}
+          aria-label={t`Open ${name}, ${about}`}
           onPress={onOpen}
           style={styles.party}
         >
@@ -56,18 +65,20 @@ function PartyCard({ about, phone, onOpen, ...pictured }: Party): ReactElement {
       {phone && (
         <Row gap="sm" style={styles.contact}>
           <Column grow>
-            <Text selectable>{formatPhoneNumber(phone)}</Text>
+            <Text selectable>
+              <PhoneNumber {...{ phone, country }} />
+            </Text>
           </Column>
           <IconButton
             variant="secondary"
             icon={Phone}
-            label={`Call ${name}`}
+            label={t`Call ${name}`}
             onPress={() => callNumber(phone)}
           />
           <IconButton
             variant="secondary"
             icon={MessageCircle}
-            label={`Message ${name}`}
+            label={t`Message ${name}`}
             onPress={() => messageNumber(phone)}
           />
         </Row>
@@ -81,8 +92,8 @@ export function trackRecord({
   customerVisits,
   customerNoShows,
 }: Appointment): string {
-  if (customerVisits + customerNoShows === 0) return 'First visit';
-  return `${formatCount(customerVisits, 'visit')} · ${formatCount(customerNoShows, 'no-show')}`;
+  if (customerVisits + customerNoShows === 0) return t`First visit`;
+  return `${counted.visits(customerVisits)} · ${counted.noShows(customerNoShows)}`;
 }
 
 export function CustomerParty({
@@ -98,6 +109,7 @@ export function CustomerParty({
       about={trackRecord(appointment)}
       photoUrl={appointment.customerPhotoUrl}
       phone={appointment.customerPhone}
+      country={appointment.shopCountry}
       onOpen={
         customerGone
           ? undefined
@@ -121,6 +133,7 @@ export function ShopParty({
       about={appointment.shopAddress}
       photoUrl={appointment.shopPhotoUrl}
       phone={appointment.shopPhone}
+      country={appointment.shopCountry}
       onOpen={
         shopClosed
           ? undefined

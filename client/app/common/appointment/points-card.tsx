@@ -1,30 +1,28 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { isRewardReady } from '@barbershop/core/points';
-import type { Role } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import Gift from 'lucide-react-native/icons/gift';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
 import { formatPoints } from '@/components/points/points-words';
-import { RedeemButton } from '@/components/points/redeem-button';
 import { RewardProgress } from '@/components/points/reward-progress';
-import { MenuRow } from '@/components/rows';
+import { Card } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/rows';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useStyles } from './appointment-styles';
 
-/** What a completed visit earned, and a reward that is ready, which the barber redeems here. */
-export function PointsCard({
+/** What a completed visit earned, and a reward that is ready. */
+export function VisitPoints({
   appointment,
-  role,
+  children,
 }: {
   appointment: Appointment;
-  role: Role;
+  children?: ReactNode;
 }): ReactElement | null {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { status, points, balance, shopId, customerId, customerName } =
-    appointment;
+  const { status, points, balance, shopId, customerId } = appointment;
   const threshold = appointment.pointsRewardThreshold;
   const earned = status === 'completed' && points > 0;
   const ready = status !== 'cancelled' && isRewardReady(balance, threshold);
@@ -34,8 +32,8 @@ export function PointsCard({
     <Card style={styles.points}>
       <MenuRow
         icon={earned ? Star : Gift}
-        label={earned ? `Earned ${formatPoints(points)}` : 'Reward ready'}
-        hint={`Balance: ${formatPoints(balance)}`}
+        label={earned ? t`Earned ${formatPoints(points)}` : t`Reward ready`}
+        hint={t`Balance: ${formatPoints(balance)}`}
         onPress={() => navigation.navigate('Ledger', { shopId, customerId })}
       />
       {earned && (
@@ -43,13 +41,7 @@ export function PointsCard({
           <RewardProgress compact {...{ balance, threshold }} />
         </View>
       )}
-      {role === 'barber' && (
-        <RedeemButton
-          compact
-          style={styles.reward}
-          {...{ shopId, customerId, customerName, balance, threshold }}
-        />
-      )}
+      {children}
     </Card>
   );
 }

@@ -1,25 +1,28 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { isLive, type Role } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Star from 'lucide-react-native/icons/star';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
 import { formatPoints } from '@/components/points/points-words';
-import { InfoRow } from '@/components/rows';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { RowCard } from '@/components/ui/card';
+import { InfoRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import { saveToCalendar } from '@/hooks/calendar';
 import { formatDuration, formatMoney } from '@/services/format';
+import { dotted } from '@/services/format/counts';
 
 /** The terms as they were at booking, whatever the service has become since. */
 export function TermsCard({
   appointment,
-  role,
+  viewer,
 }: {
   appointment: Appointment;
-  role: Role;
+  viewer: Role;
 }): ReactElement {
   const {
     serviceName,
@@ -29,6 +32,8 @@ export function TermsCard({
     points,
     note,
     status,
+    paidCents,
+    rewardCents,
   } = appointment;
   return (
     <>
@@ -40,13 +45,31 @@ export function TermsCard({
           }
         >
           <Text color="strong">{serviceName}</Text>
-          <Text variant="small">{formatDuration(durationMin)}</Text>
+          <Text variant="small">
+            {dotted(
+              formatDuration(durationMin),
+              appointment.shopHasTeam && t`With ${appointment.staffName}`,
+            )}
+          </Text>
         </InfoRow>
+        {paidCents !== null && (
+          <InfoRow
+            icon={Banknote}
+            trailing={
+              <Text variant="strong">{formatMoney(paidCents, currency)}</Text>
+            }
+          >
+            <Text color="strong">{t`Paid`}</Text>
+            {rewardCents !== null && (
+              <Text variant="small">{t`Reward used: ${formatMoney(rewardCents, currency)} off`}</Text>
+            )}
+          </InfoRow>
+        )}
         {isLive(status) && points > 0 && (
-          <InfoRow icon={Star}>{`Earns ${formatPoints(points)}`}</InfoRow>
+          <InfoRow icon={Star}>{t`Earns ${formatPoints(points)}`}</InfoRow>
         )}
         {note && (
-          <InfoRow icon={StickyNote} label="Note">
+          <InfoRow icon={StickyNote} label={t`Note`}>
             {note}
           </InfoRow>
         )}
@@ -56,8 +79,8 @@ export function TermsCard({
           compact
           variant="plain"
           icon={CalendarPlus}
-          label="Add to calendar"
-          onPress={() => saveToCalendar(appointment, role)}
+          label={t`Add to calendar`}
+          onPress={() => saveToCalendar(appointment, viewer)}
         />
       )}
     </>

@@ -1,11 +1,17 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { cutoffOf, isPastCutoff, type Role } from '@barbershop/core/status';
+import {
+  cutoffOf,
+  isPastCutoff,
+  type Role,
+  shownStatus,
+} from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StatusBadge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { TimeLabel } from '@/components/time-label';
+import { TimeLabel } from '@/components/appointments/time-label';
+import { StatusBadge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import {
   dateOf,
   formatDayAndTime,
@@ -15,30 +21,34 @@ import { useStyles } from './appointment-styles';
 
 interface Props {
   appointment: Appointment;
-  role: Role;
+  viewer: Role;
   now: Date;
 }
 
 /** What the status means for the one who is looking. */
-function explain({ appointment, role, now }: Props): string | null {
+function explain({ appointment, viewer, now }: Props): string | null {
   const { status, cancelledBy } = appointment;
+  if (shownStatus(appointment, now) === 'unanswered')
+    return t`Its time passed with no answer.`;
   if (status === 'cancelled') {
-    if (cancelledBy === role) return 'Cancelled by you.';
-    return `Cancelled by the ${role === 'barber' ? 'customer' : 'shop'}.`;
+    if (cancelledBy === viewer) return t`Cancelled by you.`;
+    return viewer === 'barber'
+      ? t`Cancelled by the customer.`
+      : t`Cancelled by the shop.`;
   }
-  if (role === 'barber')
-    return status === 'requested' ? 'Waiting for your answer.' : null;
+  if (viewer === 'barber')
+    return status === 'requested' ? t`Waiting for your answer.` : null;
   const free = isPastCutoff(appointment, now)
     ? ''
-    : `You can move or cancel until ${formatDayAndTime(cutoffOf(appointment))}.`;
+    : t`You can move or cancel until ${formatDayAndTime(cutoffOf(appointment))}.`;
   if (status === 'requested')
-    return `Waiting for the barber to confirm. ${free}`.trim();
+    return t`Waiting for the barber to confirm. ${free}`.trim();
   return status === 'confirmed' ? free : null;
 }
 
 export function WhenCard(props: Props): ReactElement {
   const styles = useStyles();
-  const { startAt, endAt, shopOffsetMin, status } = props.appointment;
+  const { startAt, endAt, shopOffsetMin, cancelReason } = props.appointment;
   const explanation = explain(props);
   return (
     <Card>
@@ -47,10 +57,15 @@ export function WhenCard(props: Props): ReactElement {
           <Text variant="strong" color="body">
             {formatRelativeDate(dateOf(startAt), dateOf(props.now))}
           </Text>
-          <StatusBadge status={status} />
+          <StatusBadge visit={props.appointment} />
         </Row>
         <TimeLabel variant="title" {...{ startAt, endAt, shopOffsetMin }} />
         {Boolean(explanation) && <Text variant="small">{explanation}</Text>}
+        {cancelReason && (
+          <Text variant="small" color="body">
+            “{cancelReason}”
+          </Text>
+        )}
       </Column>
     </Card>
   );

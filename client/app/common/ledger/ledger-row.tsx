@@ -1,4 +1,5 @@
 import type { LedgerEntry } from '@barbershop/core/contract/points';
+import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Diff from 'lucide-react-native/icons/diff';
@@ -7,24 +8,26 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/card';
-import { IconTile } from '@/components/icon-tile';
 import { formatDelta } from '@/components/points/points-words';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/navigation';
-import { formatDay } from '@/services/format';
-import { useTheme, type Tone } from '@/theme';
+import { formatDay, formatNumber } from '@/services/format';
+import { type Tone, useTheme } from '@/theme';
 import { styles } from './ledger-row-styles';
 
-const KINDS: Record<
+function kinds(): Record<
   LedgerEntry['reason'],
   { word: string; icon: LucideIcon; tone: Tone }
-> = {
-  visit: { word: 'Visit', icon: Scissors, tone: 'accent' },
-  redeem: { word: 'Reward', icon: Gift, tone: 'info' },
-  adjust: { word: 'Adjustment', icon: Diff, tone: 'neutral' },
-};
+> {
+  return {
+    visit: { word: t`Visit`, icon: Scissors, tone: 'accent' },
+    redeem: { word: t`Reward`, icon: Gift, tone: 'info' },
+    adjust: { word: t`Adjustment`, icon: Diff, tone: 'neutral' },
+  };
+}
 
 interface Props {
   entry: LedgerEntry;
@@ -35,12 +38,14 @@ interface Props {
 export function LedgerRow({ entry, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const { appointmentId, delta } = entry;
-  const { word, icon, tone } = KINDS[entry.reason];
-  const title = entry.serviceName ?? entry.note ?? word;
-  const kind = entry.undone ? `${word}, undone` : word;
+  const { delta } = entry;
+  // A card that is a button can hold no other.
+  const appointmentId = children ? null : entry.appointmentId;
+  const { word, icon, tone } = kinds()[entry.reason];
+  const title = entry.note ?? entry.serviceName ?? word;
+  const kind = entry.undone ? t`${word}, undone` : word;
   const day = formatDay(entry.createdAt, 'dated');
-  const balance = `Balance ${entry.balanceAfter.toLocaleString()}`;
+  const balance = t`Balance ${formatNumber(entry.balanceAfter)}`;
   return (
     <Card
       style={styles.card}

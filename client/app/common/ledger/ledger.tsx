@@ -1,16 +1,20 @@
 import type { PointsCard } from '@barbershop/core/contract/points';
+import { t } from '@lingui/core/macro';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { EmptyState } from '@/components/empty-state';
-import { Page } from '@/components/page';
-import { PagedList } from '@/components/paged-list';
 import { CardStanding } from '@/components/points/card-standing';
+import { FriendLink } from '@/components/points/friend-link';
 import { PointsActions } from '@/components/points/points-actions';
 import { isClaimable, RewardVoucher } from '@/components/points/reward-voucher';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
+import { PagedList } from '@/components/ui/paged-list';
+import { Text } from '@/components/ui/text';
+import { useOffline } from '@/hooks/connection';
 import type { RouteProps } from '@/hooks/navigation';
+import { useOwnShopIfOpen } from '@/hooks/own-shop';
 import { useProfile } from '@/hooks/session';
 import { usePagedCall } from '@/hooks/use-call';
 import { LedgerRow } from './ledger-row';
@@ -23,7 +27,10 @@ function Standing({
   card: PointsCard;
   isBarber: boolean;
 }): ReactElement {
-  if (!isBarber && isClaimable(card)) return <RewardVoucher card={card} />;
+  // A saved copy may show a reward that has been redeemed since.
+  const offline = useOffline();
+  if (!isBarber && !offline && isClaimable(card))
+    return <RewardVoucher card={card} />;
   return (
     <Card>
       <CardStanding card={card} />
@@ -40,17 +47,17 @@ export function Ledger({
   const isBarber = useProfile().role === 'barber';
   const ledger = usePagedCall('readLedger', { shopId, customerId });
   const card = ledger.data;
-  const mayUndo = isBarber && card && !card.customerGone;
+  const mayUndo = useOwnShopIfOpen()?.isOwner && card && !card.customerGone;
   const mayBook = !isBarber && card && !card.shopClosed;
   return (
     <Page
       scroll={false}
-      title="Points history"
+      title={t`Points history`}
       subtitle={isBarber ? card?.customerName : card?.shopName}
       footer={
         mayBook && (
           <Button
-            label="Book a visit"
+            label={t`Book a visit`}
             onPress={() => navigation.navigate('Booking', { shopId })}
           />
         )
@@ -62,7 +69,10 @@ export function Ledger({
           card && (
             <>
               <Standing card={card} isBarber={isBarber} />
-              {card.items.length > 0 && <Text variant="section">Activity</Text>}
+              {!isBarber && <FriendLink card={card} />}
+              {card.items.length > 0 && (
+                <Text variant="section">{t`Activity`}</Text>
+              )}
             </>
           )
         }
@@ -76,11 +86,11 @@ export function Ledger({
         empty={
           <EmptyState
             icon={ReceiptText}
-            title="Nothing here yet"
+            title={t`Nothing here yet`}
             hint={
               isBarber
-                ? 'Complete a visit to award points, or use Adjust to bring in a paper stamp card.'
-                : 'Your first completed visit will show here.'
+                ? t`Complete a visit to award points, or use Adjust to bring in a paper stamp card.`
+                : t`Your first completed visit will show here.`
             }
           />
         }

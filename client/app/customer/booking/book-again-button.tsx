@@ -1,23 +1,26 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import { t } from '@lingui/core/macro';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
+import { againOf } from '@/components/booking/book-again';
+import { Button } from '@/components/ui/button';
 import { useAppNavigation } from '@/hooks/navigation';
 
 export function BookAgainButton({
-  visit: { shopId, serviceId, shopName, serviceName },
+  visit,
 }: {
   visit: Appointment;
 }): ReactElement {
+  const { shopName, serviceName } = visit;
   const navigation = useAppNavigation();
   return (
     <Button
       compact
       variant="secondary"
       icon={Repeat}
-      label="Book again"
-      spokenLabel={`Book again: ${serviceName} at ${shopName}`}
-      onPress={() => navigation.navigate('Booking', { shopId, serviceId })}
+      label={t`Book again`}
+      spokenLabel={t`Book again: ${serviceName} at ${shopName}`}
+      onPress={() => navigation.navigate('Booking', againOf(visit))}
     />
   );
 }

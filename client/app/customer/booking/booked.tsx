@@ -1,64 +1,73 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { isLive, type Status } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { IconTile } from '@/components/icon-tile';
-import { Page } from '@/components/page';
-import { QueryState } from '@/components/query-state';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Page } from '@/components/ui/page';
+import { QueryState } from '@/components/ui/query-state';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { saveToCalendar } from '@/hooks/calendar';
-import { useOpenTab, type RouteProps } from '@/hooks/navigation';
+import { type RouteProps, useOpenTab } from '@/hooks/navigation';
+import { useProfile } from '@/hooks/session';
 import { useCall } from '@/hooks/use-call';
 import { STATUS_TONES } from '@/theme';
 import { styles } from './booked-styles';
 import { VisitCard } from './visit-card';
 
-const OUTCOMES: Record<
+function outcomes(): Record<
   Status,
   { icon: LucideIcon; title: string; hint: string }
-> = {
-  requested: {
-    icon: Hourglass,
-    title: 'Request sent',
-    hint: 'The time is held for you. You will be told as soon as your barber confirms.',
-  },
-  confirmed: {
-    icon: Check,
-    title: 'Booking confirmed',
-    hint: 'Your barber is expecting you.',
-  },
-  cancelled: {
-    icon: X,
-    title: 'Booking cancelled',
-    hint: 'This time is no longer held for you.',
-  },
-  completed: {
-    icon: Check,
-    title: 'Visit completed',
-    hint: 'It is now in your history.',
-  },
-  no_show: {
-    icon: X,
-    title: 'Visit missed',
-    hint: 'It is now in your history.',
-  },
-};
+> {
+  return {
+    requested: {
+      icon: Hourglass,
+      title: t`Request sent`,
+      hint: t`The time is held for you. You will be told as soon as your barber confirms.`,
+    },
+    confirmed: {
+      icon: Check,
+      title: t`Booking confirmed`,
+      hint: t`Your barber is expecting you.`,
+    },
+    cancelled: {
+      icon: X,
+      title: t`Booking cancelled`,
+      hint: t`This time is no longer held for you.`,
+    },
+    completed: {
+      icon: Check,
+      title: t`Visit completed`,
+      hint: t`It is now in your history.`,
+    },
+    no_show: {
+      icon: X,
+      title: t`Visit missed`,
+      hint: t`It is now in your history.`,
+    },
+  };
+}
 
 function Outcome({ status }: Appointment): ReactElement {
-  const { icon, title, hint } = OUTCOMES[status];
+  const { icon, title, hint } = outcomes()[status];
+  const awaitsHere = Boolean(useProfile().guestOf) && status === 'requested';
   return (
     <Column gap="sm" aria-live="polite" style={styles.outcome}>
       <IconTile icon={icon} tone={STATUS_TONES[status]} size={80} />
       <Text variant="display" centered>
         {title}
       </Text>
-      <Text centered>{hint}</Text>
+      <Text centered>
+        {awaitsHere
+          ? t`The time is held for you. This browser remembers your visit, so come back here to see the answer.`
+          : hint}
+      </Text>
     </Column>
   );
 }
@@ -80,11 +89,11 @@ export function Booked({
               compact
               variant="outline"
               icon={CalendarPlus}
-              label="Add to calendar"
+              label={t`Add to calendar`}
               onPress={() => saveToCalendar(booked.data)}
             />
           )}
-          <Button label="Done" onPress={() => openTab('Home')} />
+          <Button label={t`Done`} onPress={() => openTab('Home')} />
         </>
       }
     >
@@ -92,11 +101,16 @@ export function Booked({
         {(appointment) => (
           <>
             <Outcome {...appointment} />
-            <VisitCard visit={appointment} />
+            <VisitCard
+              visit={appointment}
+              barber={
+                appointment.shopHasTeam ? appointment.staffName : undefined
+              }
+            />
             <Button
               compact
               variant="plain"
-              label="View appointment"
+              label={t`View appointment`}
               onPress={() =>
                 navigation.replace('Appointment', { appointmentId })
               }

@@ -1,13 +1,21 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Page } from '@/components/page';
-import { MissingAnswer } from '@/components/query-state';
+import { Page } from '@/components/ui/page';
+import { MissingAnswer } from '@/components/ui/query-state';
 import type { RouteProps } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
 import { MoveForm } from './move-form';
 import { RequestForm } from './request-form';
 
 export function Booking({ route }: RouteProps<'Booking'>): ReactElement {
-  const { shopId, serviceId, startAt, appointmentId } = route.params;
+  const {
+    shopId,
+    serviceId,
+    serviceIds = serviceId,
+    staffId,
+    startAt,
+    appointmentId,
+  } = route.params;
   const shop = useCall('readShop', { shopId });
   const services = useCall('listServices', appointmentId ? null : { shopId });
   const moving = useCall(
@@ -15,7 +23,7 @@ export function Booking({ route }: RouteProps<'Booking'>): ReactElement {
     appointmentId ? { appointmentId } : null,
   );
   // A link can change the parameters of the screen that is already open.
-  const key = [shopId, serviceId, startAt, appointmentId].join();
+  const key = [shopId, serviceIds, staffId, startAt, appointmentId].join();
 
   if (shop.data && moving.data)
     return <MoveForm key={key} shop={shop.data} appointment={moving.data} />;
@@ -25,14 +33,13 @@ export function Booking({ route }: RouteProps<'Booking'>): ReactElement {
         key={key}
         shop={shop.data}
         services={services.data.items}
-        serviceId={serviceId}
-        startAt={startAt}
+        asked={{ serviceIds, staffId, startAt }}
       />
     );
   }
   const subject = appointmentId ? moving : services;
   return (
-    <Page title={appointmentId ? 'Move appointment' : 'Book a time'}>
+    <Page title={appointmentId ? t`Move appointment` : t`Book a time`}>
       <MissingAnswer query={shop.data ? subject : shop} />
     </Page>
   );

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '@/components/button';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { TimeLabel } from '@/components/time-label';
-import { WriteProblem } from '@/components/write-button';
+import { TimeLabel } from '@/components/appointments/time-label';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WriteProblem } from '@/components/ui/write-button';
 import type { SlotWriteState } from '@/hooks/slot-write';
 
 interface Props {
@@ -36,13 +37,13 @@ export function ConfirmBar({
               shopOffsetMin={slot.shopOffsetMin}
             />
           ) : (
-            <Text color="muted">Choose a time</Text>
+            <Text color="muted">{t`Choose a time`}</Text>
           )}
         </Column>
         <Text variant="strong">{price}</Text>
       </Row>
       <Button
-        label={write.canRetry ? 'Retry' : label}
+        label={write.canRetry ? t`Retry` : label}
         busy={write.busy}
         disabled={!slot || write.blocked !== null}
         onPress={onPress}

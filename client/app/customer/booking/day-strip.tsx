@@ -1,12 +1,14 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import type { Day } from '@barbershop/core/contract/slots';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { DayMark } from '@/components/month-grid';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import type { DayMark } from '@/components/calendar/month-grid';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useSteadyCallback } from '@/hooks/use-steady-callback';
-import { formatCalendarDate, formatCount } from '@/services/format';
+import { asLabel, formatCalendarDate } from '@/services/format';
+import { counted } from '@/services/format/counts';
 import { space } from '@/theme';
 import { TILE_WIDTH, useStyles } from './day-strip-styles';
 
@@ -18,7 +20,7 @@ interface Props {
 
 export function markOf({ freeSlots, closed }: Day): DayMark {
   if (freeSlots > 0) return {};
-  return { note: closed ? 'Closed' : 'Full', disabled: true };
+  return { note: closed ? t`Closed` : t`Full`, disabled: closed };
 }
 
 function DayTile({
@@ -38,16 +40,18 @@ function DayTile({
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={`${formatCalendarDate(day.date, 'long')}, ${note ?? formatCount(day.freeSlots, 'free time')}`}
+      aria-label={`${formatCalendarDate(day.date, 'long')}, ${note ?? counted.freeTimes(day.freeSlots)}`}
       disabled={disabled}
       onPress={() => onChange(day.date)}
       style={[
         styles.tile,
-        disabled && styles.unavailable,
+        note !== undefined && styles.unavailable,
         selected && styles.selected,
       ]}
     >
-      <Text {...small}>{formatCalendarDate(day.date, 'weekdayShort')}</Text>
+      <Text {...small}>
+        {asLabel(formatCalendarDate(day.date, 'weekdayShort'))}
+      </Text>
       <Text
         variant="strong"
         color={selected ? 'onAccent' : 'strong'}
@@ -57,7 +61,7 @@ function DayTile({
         {Number(day.date.slice(-2))}
       </Text>
       <Text {...small}>
-        {note ?? formatCalendarDate(day.date, 'monthShort')}
+        {note ?? asLabel(formatCalendarDate(day.date, 'monthShort'))}
       </Text>
     </Touchable>
   );
@@ -84,7 +88,7 @@ export function DayStrip({ days, value, onChange }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.strip}
     >
-      <View role="radiogroup" aria-label="Dates" style={styles.tiles}>
+      <View role="radiogroup" aria-label={t`Dates`} style={styles.tiles}>
         {days.map((day) => (
           <DayTile
             key={day.date}

@@ -1,90 +1,98 @@
-import { appointmentNote } from '@barbershop/core/contract/appointments';
+import { type Totals, totalsOf, visitName } from '@barbershop/core/book/terms';
 import type { Service } from '@barbershop/core/contract/services';
 import type { Shop } from '@barbershop/core/contract/shops';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactElement } from 'react';
-import * as z from 'zod';
-import { AfterPaint } from '@/components/after-paint';
-import { Callout } from '@/components/callout';
-import { useDiscardGuard } from '@/components/discard-guard';
-import { FormField } from '@/components/form-field';
-import { Page } from '@/components/page';
-import { useAppNavigation } from '@/hooks/navigation';
-import { useServiceChoice } from '@/hooks/service-choice';
-import { useSlotWrite } from '@/hooks/slot-write';
+import { t } from '@lingui/core/macro';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactElement, useState } from 'react';
+import { priceWords } from '@/components/shops/service-filter';
+import { BarberRow, barbersFor } from '@/components/team/barber-row';
+import { AfterPaint } from '@/components/ui/after-paint';
+import { Callout } from '@/components/ui/callout';
+import { ContactButtons } from '@/components/ui/contact-buttons';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
+import type { StackRoutes } from '@/hooks/navigation';
+import { idsOf, useServiceChoice } from '@/hooks/service-choice';
+import { useTeam } from '@/hooks/team';
 import { useTimeChoice } from '@/hooks/time-choice';
-import { useCheckedForm } from '@/hooks/use-checked-form';
 import { formatDuration, formatMoney } from '@/services/format';
 import { ConfirmBar } from './confirm-bar';
 import { useFollowChoice } from './follow-choice';
+import { RequestFields } from './request-fields';
 import { ServicePicker } from './service-picker';
 import { BookingSummary } from './summary';
 import { TimePicker } from './time-picker';
-
-const noteForm = z.object({ note: appointmentNote });
+import { useRequest } from './use-request';
+import { WaitOffer } from './waits';
 
 interface Props {
   shop: Shop;
   services: Service[];
-  serviceId?: string;
-  startAt?: string;
+  asked: Pick<StackRoutes['Booking'], 'serviceIds' | 'staffId' | 'startAt'>;
 }
 
 export function RequestForm({
   shop,
-  services,
-  serviceId,
-  startAt,
+  services: offered,
+  asked,
 }: Props): ReactElement {
-  const navigation = useAppNavigation();
-  const serviceChoice = useServiceChoice(services, serviceId);
-  const { service, former } = serviceChoice;
-  const time = useTimeChoice({ shop, serviceId: service?.id, startAt });
-  const form = useCheckedForm(noteForm, { note: '' });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const booking = useSlotWrite('requestAppointment', time, ({ id }) => {
-    allowLeaving();
-    navigation.replace('Booked', { appointmentId: id });
+  const choice = useServiceChoice(offered, asked.serviceIds?.split(','));
+  const { services, former } = choice;
+  const terms = {
+    ...totalsOf(services),
+    serviceIds: idsOf(services),
+    serviceName: visitName(services),
+  };
+  const team = useTeam(shop.id);
+  const barbers = barbersFor(team.barbers, terms.serviceIds);
+  const [wantedId, setWantedId] = useState(asked.staffId);
+  const barber = barbers.find(({ id }) => id === wantedId);
+  const staffId = team.query.data ? barber?.id : wantedId;
+  const time = useTimeChoice({
+    shop,
+    serviceIds: terms.serviceIds.join(),
+    staffId,
+    startAt: asked.startAt,
   });
-  const { slot } = booking;
+  const request = useRequest(shop, time, { ...terms, staffId });
+  const { booking } = request;
+  const { slot, locked } = booking;
   const { scrollRef, onSummaryLayout } = useFollowChoice(slot?.startAt);
 
-  function request({ note }: z.output<typeof noteForm>): void {
-    if (!service || !slot) return;
-    booking.send({
-      serviceId: service.id,
-      startAt: slot.startAt,
-      note,
-      expectedPriceCents: service.priceCents,
-      expectedDurationMin: service.durationMin,
-    });
+  if (!request.mayBook || booking.refusedAs === 'contact_shop') {
+    return (
+      <Page title={t`Book a time`} subtitle={shop.name}>
+        <EmptyState icon={Phone} title={t`Please contact the shop to book`} />
+        <ContactButtons phone={shop.phone} />
+      </Page>
+    );
   }
 
-  const termsOf = ({ priceCents, durationMin }: Service): string =>
-    `${formatMoney(priceCents, shop.currency)} for ${formatDuration(durationMin)}`;
-
+  const isChosen = services.length > 0;
+  const inWords = ({ priceCents, durationMin }: Totals): string =>
+    t`${formatMoney(priceCents, shop.currency)} for ${formatDuration(durationMin)}`;
   return (
     <Page
-      title="Book a time"
+      title={t`Book a time`}
       subtitle={shop.name}
       scrollRef={scrollRef}
       footer={
-        service && (
+        isChosen && (
           <ConfirmBar
             write={
               former && booking.refusedAs === 'service_changed'
                 ? { ...booking, problem: null }
                 : booking
             }
-            label="Confirm booking"
-            price={formatMoney(service.priceCents, shop.currency)}
-            onPress={form.handleSubmit(request)}
+            label={t`Confirm booking`}
+            price={priceWords(services, shop.currency)}
+            onPress={request.submit}
           >
             {former && !booking.unanswered && (
               <Callout
                 tone="warning"
-                title={`${service.name} is now ${termsOf(service)}`}
-                message={`It was ${termsOf(former)}. Confirm if that suits you.`}
+                title={t`${terms.serviceName} is now ${inWords(terms)}`}
+                message={t`It was ${inWords(former)}. Confirm if that suits you.`}
               />
             )}
           </ConfirmBar>
@@ -93,38 +101,63 @@ export function RequestForm({
     >
       <ServicePicker
         shop={shop}
-        services={services}
-        choice={serviceChoice}
+        services={offered}
+        choice={choice}
+        locked={locked}
         onChange={booking.startOver}
       />
-      {service && (
+      {isChosen && (
         <AfterPaint>
-          <TimePicker
-            shop={shop}
-            choice={time}
-            value={slot}
-            onChange={booking.startOver}
+          <BarberRow
+            barbers={barbers}
+            value={staffId}
+            disabled={locked}
+            onChange={(id) => {
+              setWantedId(id);
+              booking.startOver();
+            }}
           />
+          {team.hasTeam && barbers.length === 0 ? (
+            <Callout
+              tone="warning"
+              message={t`No one barber does all of these. Book them as separate visits.`}
+            />
+          ) : (
+            <TimePicker
+              shop={shop}
+              choice={time}
+              value={slot}
+              locked={locked}
+              onChange={booking.startOver}
+              whenFull={
+                time.date && (
+                  <WaitOffer
+                    key={time.date}
+                    wish={{
+                      shopId: shop.id,
+                      serviceIds: terms.serviceIds,
+                      staffId,
+                      date: time.date,
+                    }}
+                    onSignIn={request.signInFirst}
+                  />
+                )
+              }
+            />
+          )}
         </AfterPaint>
       )}
-      {service && slot && (
+      {isChosen && slot && (
         <AfterPaint key={slot.startAt}>
           <BookingSummary
             shop={shop}
-            service={service}
+            terms={terms}
+            barber={barber?.name}
             slot={slot}
             unanswered={booking.unanswered}
             onLayout={onSummaryLayout}
           >
-            <FormField
-              control={form.control}
-              name="note"
-              label="Note for your barber (optional)"
-              placeholder="Anything they should know"
-              icon={MessageSquareText}
-              multiline
-              readOnly={booking.unanswered}
-            />
+            <RequestFields shop={shop} request={request} />
           </BookingSummary>
         </AfterPaint>
       )}

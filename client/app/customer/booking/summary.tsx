@@ -1,28 +1,31 @@
+import type { Totals } from '@barbershop/core/book/terms';
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import type { Service } from '@barbershop/core/contract/services';
 import type { Shop } from '@barbershop/core/contract/shops';
 import type { BookingWarning, Slot } from '@barbershop/core/contract/slots';
 import { cutoffOf } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Callout } from '@/components/callout';
 import { PointsEarnedHint } from '@/components/points/points-earned-hint';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Callout } from '@/components/ui/callout';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useCall } from '@/hooks/use-call';
 import { formatDayAndTime } from '@/services/format';
 import { VisitCard } from './visit-card';
 
-const WARNINGS: Record<BookingWarning, string> = {
-  overlaps_own: 'You already have another appointment at this time.',
-  inside_cutoff:
-    'This starts so soon that you will not be able to cancel or move it in the app.',
-  outside_hours: 'The shop is usually closed at this time.',
-};
+function warningWords(): Record<BookingWarning, string> {
+  return {
+    overlaps_own: t`You already have another appointment at this time.`,
+    inside_cutoff: t`This starts so soon that you will not be able to cancel or move it in the app.`,
+    outside_hours: t`The shop is usually closed at this time.`,
+  };
+}
 
 interface Props {
   shop: Shop;
-  service: Omit<Service, 'active'>;
+  terms: Totals & { serviceIds: string[]; serviceName: string };
+  barber: string | undefined;
   slot: Slot;
   moving?: Appointment;
   /** Once sent, the booking could be found to overlap itself. */
@@ -30,16 +33,17 @@ interface Props {
   onLayout: (event: LayoutChangeEvent) => void;
   children?: ReactNode;
 }
-
-function whatHappensNext(shop: Shop, moving: boolean): string {
-  if (shop.autoConfirm) return 'This time is confirmed at once.';
-  const becomes = moving ? 'It becomes a request again' : 'This is a request';
-  return `${becomes}: the time is held for you until ${shop.barberName} answers.`;
+function whatHappensNext(isConfirmedAtOnce: boolean, moving: boolean): string {
+  if (isConfirmedAtOnce) return t`This time is confirmed at once.`;
+  return moving
+    ? t`It becomes a request again: the time is held for you until the shop answers.`
+    : t`This is a request: the time is held for you until the shop answers.`;
 }
 
 export function BookingSummary({
   shop,
-  service,
+  terms,
+  barber,
   slot,
   moving,
   unanswered,
@@ -47,11 +51,12 @@ export function BookingSummary({
   children,
 }: Props): ReactElement {
   const { startAt } = slot;
+
   const found = useCall(
     'listBookingWarnings',
     {
       shopId: shop.id,
-      serviceId: service.id,
+      serviceIds: terms.serviceIds,
       appointmentId: moving?.id,
       startAt,
     },
@@ -65,31 +70,38 @@ export function BookingSummary({
 
   return (
     <Column gap="md" onLayout={onLayout}>
-      <Text variant="section">Summary</Text>
+      <Text variant="section">{t`Summary`}</Text>
       {warnings.map((warning) => (
-        <Callout key={warning} tone="warning" message={WARNINGS[warning]} />
+        <Callout
+          key={warning}
+          tone="warning"
+          message={warningWords()[warning]}
+        />
       ))}
       <VisitCard
+        barber={barber}
         visit={{
+          ...terms,
           ...slot,
-          serviceName: service.name,
-          durationMin: service.durationMin,
-          priceCents: service.priceCents,
           currency: shop.currency,
           shopName: shop.name,
           shopAddress: shop.address,
         }}
       >
         <PointsEarnedHint
-          points={service.points}
+          points={terms.points}
           balance={shop.balance}
           threshold={shop.pointsRewardThreshold}
         />
       </VisitCard>
       <Text variant="small">
-        {whatHappensNext(shop, moving !== undefined)}
-        {!warnings.includes('inside_cutoff') &&
-          ` You can cancel or move it until ${cutoff}.`}
+        {[
+          whatHappensNext(shop.confirmsAtOnce, moving !== undefined),
+          !warnings.includes('inside_cutoff') &&
+            t`You can cancel or move it until ${cutoff}.`,
+        ]
+          .filter(Boolean)
+          .join(' ')}
       </Text>
       {children}
     </Column>

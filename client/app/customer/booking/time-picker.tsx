@@ -1,29 +1,33 @@
 import type { CalendarDate } from '@barbershop/core/calendar-date';
 import type { Shop } from '@barbershop/core/contract/shops';
 import type { Slot } from '@barbershop/core/contract/slots';
+import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Globe from 'lucide-react-native/icons/globe';
-import { useState, type ReactElement } from 'react';
-import { Callout } from '@/components/callout';
-import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
-import { MonthPicker } from '@/components/month-picker';
-import { MissingAnswer, QueryState } from '@/components/query-state';
-import { Sheet } from '@/components/sheet';
-import { Section } from '@/components/stack';
-import { Text } from '@/components/text';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { SlotGroups } from '@/components/booking/slot-groups';
+import { MonthPicker } from '@/components/calendar/month-picker';
+import { Callout } from '@/components/ui/callout';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { MissingAnswer, QueryState } from '@/components/ui/query-state';
+import { Sheet } from '@/components/ui/sheet';
+import { Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import type { TimeChoice } from '@/hooks/time-choice';
-import { deviceOffsetAt, formatCalendarDate } from '@/services/format';
-import { callNumber } from '@/services/phone';
+import { callNumber } from '@/services/device/contact';
+import { asLabel, deviceOffsetAt, formatCalendarDate } from '@/services/format';
 import { DayStrip, markOf } from './day-strip';
-import { SlotGroups } from '@/components/slot-groups';
 
 interface Props {
   shop: Shop;
   choice: TimeChoice;
   value: Slot | undefined;
   onChange: () => void;
+  locked: boolean;
+  /** Shown on a day with no free time. */
+  whenFull?: ReactNode;
 }
 
 export function TimePicker({
@@ -31,6 +35,8 @@ export function TimePicker({
   choice,
   value,
   onChange,
+  locked,
+  whenFull,
 }: Props): ReactElement {
   const [monthOpen, setMonthOpen] = useState(false);
   const { phone } = shop;
@@ -41,11 +47,11 @@ export function TimePicker({
     return (
       <EmptyState
         icon={CalendarOff}
-        title={`No free times in the next ${days.length} days`}
-        hint="A new day opens every day, and cancellations free up times."
+        title={t`No free times in the next ${days.length} days`}
+        hint={t`A new day opens every day, and cancellations free up times.`}
         action={
           phone
-            ? { label: 'Call the shop', onPress: () => callNumber(phone) }
+            ? { label: t`Call the shop`, onPress: () => callNumber(phone) }
             : undefined
         }
       />
@@ -54,7 +60,7 @@ export function TimePicker({
 
   function chooseDate(next: CalendarDate): void {
     setMonthOpen(false);
-    if (next === date) return;
+    if (next === date || locked) return;
     choice.chooseDate(next);
     onChange();
   }
@@ -68,11 +74,11 @@ export function TimePicker({
 
   return (
     <Section
-      title={formatCalendarDate(date, 'long')}
+      title={asLabel(formatCalendarDate(date, 'long'))}
       action={
         <IconButton
           icon={CalendarDays}
-          label="Open calendar"
+          label={t`Open calendar`}
           onPress={() => setMonthOpen(true)}
         />
       }
@@ -82,25 +88,29 @@ export function TimePicker({
         <Callout
           tone="neutral"
           icon={Globe}
-          message="This shop is in another time zone. The dates above are the shop's, and the times below are yours."
+          message={t`This shop is in another time zone. The dates above are the shop's, and the times below are yours.`}
         />
       )}
       <QueryState query={choice.slots}>
         {() =>
           offered.length === 0 ? (
-            <Text color="muted">No free times on this day. Try another.</Text>
+            <>
+              <Text color="muted">{t`No free times on this day. Try another.`}</Text>
+              {whenFull}
+            </>
           ) : (
             <SlotGroups
               date={date}
               slots={offered}
               value={value}
               onChange={chooseSlot}
+              disabled={locked}
             />
           )
         }
       </QueryState>
       {monthOpen && (
-        <Sheet title="Choose a date" onClose={() => setMonthOpen(false)}>
+        <Sheet title={t`Choose a date`} onClose={() => setMonthOpen(false)}>
           <MonthPicker
             value={date}
             minDate={days.at(0)?.date}

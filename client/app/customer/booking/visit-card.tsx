@@ -1,12 +1,13 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import { t } from '@lingui/core/macro';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement, ReactNode } from 'react';
-import { RowCard } from '@/components/card';
-import { InfoRow } from '@/components/rows';
-import { Text } from '@/components/text';
-import { TimeLabel } from '@/components/time-label';
+import { TimeLabel } from '@/components/appointments/time-label';
+import { RowCard } from '@/components/ui/card';
+import { InfoRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import { formatDay, formatDuration, formatMoney } from '@/services/format';
 
 type Visit = Pick<
@@ -24,12 +25,13 @@ type Visit = Pick<
 
 interface Props {
   visit: Visit;
+  barber?: string;
   /** Goes under the service. */
   children?: ReactNode;
 }
 
 /** When, what and where, the same before and after booking. */
-export function VisitCard({ visit, children }: Props): ReactElement {
+export function VisitCard({ visit, barber, children }: Props): ReactElement {
   const { startAt, endAt, shopOffsetMin, priceCents, currency } = visit;
   return (
     <RowCard>
@@ -45,6 +47,7 @@ export function VisitCard({ visit, children }: Props): ReactElement {
       >
         <Text color="strong">{visit.serviceName}</Text>
         <Text variant="small">{formatDuration(visit.durationMin)}</Text>
+        {barber && <Text variant="small">{t`With ${barber}`}</Text>}
         {children}
       </InfoRow>
       <InfoRow icon={MapPin}>

@@ -12,4 +12,11 @@ export const useStyles = themedStyles(({ shadow }) => ({
   },
   searchHere: { boxShadow: shadow },
   grow: { flex: 1 },
+  sides: { flex: 1, flexDirection: 'row' },
+  listSide: { width: 420 },
+  mapSide: {
+    gap: space.lg,
+    paddingRight: space.gutter,
+    paddingVertical: space.xs,
+  },
 }));

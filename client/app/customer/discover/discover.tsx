@@ -1,49 +1,63 @@
+import { t } from '@lingui/core/macro';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { Callout } from '@/components/callout';
-import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
-import { Page } from '@/components/page';
-import { PlaceSearch } from '@/components/place-search';
-import { Spinner } from '@/components/query-state';
-import { useSearchArea, type SearchArea } from '@/hooks/search-area';
-import { POSITION_PROBLEMS } from '@/services/location';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { PlaceSearch } from '@/components/places/place-search';
+import { Callout } from '@/components/ui/callout';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { Spinner } from '@/components/ui/query-state';
+import { useSurroundings } from '@/hooks/places';
+import { type SearchArea, useSearchArea } from '@/hooks/search-area';
+import { useWide } from '@/hooks/use-wide';
+import { positionProblems } from '@/services/device/location';
 import { FilterChips } from './filter-chips';
 import type { Filters } from './filters';
 import { Results } from './results';
 
 function originWords({ origin }: SearchArea): string {
-  if (origin === 'position') return 'Near you';
+  if (origin === 'position') return t`Near you`;
   return origin === 'map'
-    ? 'Around the middle of the map'
-    : `Near ${origin.name}`;
+    ? t`Around the middle of the map`
+    : t`Near ${origin.name}`;
 }
 
 export function Discover(): ReactElement {
   const { area, locating, problem, locate, goToPlace, goToView, setRadius } =
     useSearchArea();
   const [typed, setTyped] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
+  const [chosen, setChosen] = useState<Filters & { currency?: string }>({});
+  const currency = useSurroundings(area?.centre ?? null).data?.currency;
+  // A figure means something else in another currency.
+  if (
+    chosen.maxPriceCents !== undefined &&
+    currency &&
+    chosen.currency !== currency
+  )
+    setChosen({ ...chosen, maxPriceCents: undefined });
+  const filters = useMemo(() => ({ ...chosen, currency: undefined }), [chosen]);
+  const setFilters = (next: Filters): void => setChosen({ ...next, currency });
   // The chips answer a tap at once, and the map and list follow.
   const searchedFor = useDeferredValue(filters);
-  const cause = problem && POSITION_PROBLEMS[problem];
+  const cause = problem && positionProblems()[problem];
 
   return (
     <Page
-      title="Discover"
+      title={t`Discover`}
       subtitle={
         locating
-          ? 'Finding your position…'
+          ? t`Finding your position…`
           : area
             ? originWords(area)
-            : 'Barbers near any address'
+            : t`Barbers near any address`
       }
       scroll={!area}
+      fullWidth={useWide()}
       action={
         <IconButton
           icon={LocateFixed}
-          label="Use my position"
+          label={t`Use my position`}
           variant={area?.origin === 'position' ? 'secondary' : 'outline'}
           disabled={locating}
           onPress={() => {
@@ -55,7 +69,7 @@ export function Discover(): ReactElement {
       header={
         <>
           <PlaceSearch
-            label="Search an address or city"
+            label={t`Search an address or city`}
             selectTextOnFocus
             value={typed}
             onChangeText={setTyped}
@@ -68,7 +82,7 @@ export function Discover(): ReactElement {
           {area && cause && (
             <Callout
               tone="warning"
-              message={`${cause} Search by address instead.`}
+              message={t`${cause} Search by address instead.`}
             />
           )}
           {area && (
@@ -96,8 +110,8 @@ export function Discover(): ReactElement {
       ) : cause ? (
         <EmptyState
           icon={MapPinned}
-          title="Where should we look?"
-          hint={`${cause} Type an address or a city above to see its shops.`}
+          title={t`Where should we look?`}
+          hint={t`${cause} Type an address or a city above to see its shops.`}
         />
       ) : (
         <Spinner />

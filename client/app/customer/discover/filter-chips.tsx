@@ -1,12 +1,18 @@
+import { t } from '@lingui/core/macro';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
-import { Chip, ChipRow } from '@/components/chip';
+import { type ReactElement, useState } from 'react';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { useSurroundings } from '@/hooks/places';
 import type { SearchArea } from '@/hooks/search-area';
-import { formatCalendarDate, formatMoney } from '@/services/format';
+import {
+  formatCalendarDate,
+  formatDistance,
+  formatMoney,
+} from '@/services/format';
+import { startRangeWords } from '@/services/format/hours-text';
 import { FilterSheet } from './filter-sheet';
-import { NAMED_DAYS, pickedDate, type Filters } from './filters';
+import { type Filters, namedDays, pickedDate } from './filters';
 
 interface Props {
   area: SearchArea;
@@ -23,15 +29,19 @@ export function FilterChips({
 }: Props): ReactElement {
   const [editing, setEditing] = useState(false);
   const currency = useSurroundings(area.centre).data?.currency;
-  const { q, freeOn, maxPriceCents } = filters;
+  const { q, freeOn, freeFrom, freeTo, maxPriceCents } = filters;
+  const anyTime = { freeFrom: undefined, freeTo: undefined };
   const date = pickedDate(freeOn);
   const inForce = {
     q: q && `“${q}”`,
     maxPriceCents:
       maxPriceCents !== undefined &&
       currency &&
-      `Up to ${formatMoney(maxPriceCents, currency)}`,
+      t`Up to ${formatMoney(maxPriceCents, currency)}`,
     freeOn: date && formatCalendarDate(date),
+    freeFrom:
+      (freeFrom ?? freeTo) &&
+      startRangeWords({ fromTime: freeFrom, toTime: freeTo }),
   };
 
   return (
@@ -39,7 +49,7 @@ export function FilterChips({
       <ChipRow>
         <Chip
           icon={SlidersHorizontal}
-          label="Filters"
+          label={t`Filters`}
           onPress={() => setEditing(true)}
         />
         {Object.entries(inForce).map(([name, label]) =>
@@ -50,25 +60,35 @@ export function FilterChips({
               selected
               icon={X}
               label={label}
-              onPress={() => onFilter({ ...filters, [name]: undefined })}
+              onPress={() =>
+                onFilter({
+                  ...filters,
+                  [name]: undefined,
+                  ...(name.startsWith('free') && anyTime),
+                })
+              }
             />
           ) : null,
         )}
-        {NAMED_DAYS.map(({ day, label }) => (
+        {namedDays().map(({ day, label }) => (
           <Chip
             key={day}
             toggles
             label={label}
-            spokenLabel={`Free ${day}`}
+            spokenLabel={day === 'today' ? t`Free today` : t`Free tomorrow`}
             selected={freeOn === day}
             onPress={() =>
-              onFilter({ ...filters, freeOn: freeOn === day ? undefined : day })
+              onFilter(
+                freeOn === day
+                  ? { ...filters, ...anyTime, freeOn: undefined }
+                  : { ...filters, freeOn: day },
+              )
             }
           />
         ))}
         <Chip
-          label={`${area.radiusKm.toLocaleString()} km`}
-          spokenLabel={`Radius ${area.radiusKm} km`}
+          label={formatDistance(area.radiusKm)}
+          spokenLabel={t`Radius ${formatDistance(area.radiusKm)}`}
           onPress={() => setEditing(true)}
         />
       </ChipRow>

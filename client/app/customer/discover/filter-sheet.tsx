@@ -1,25 +1,27 @@
 import { dateAfter } from '@barbershop/core/calendar-date';
 import { DEFAULT_RADIUS_KM } from '@barbershop/core/contract/discovery';
+import { BOOKING_WINDOW_DAYS } from '@barbershop/core/contract/slots';
 import { LIMITS } from '@barbershop/core/limits';
 import { priceText, readPrice } from '@barbershop/core/money';
-import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
+import { t } from '@lingui/core/macro';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Chip } from '@/components/chip';
-import { Field } from '@/components/field';
-import { MonthPicker } from '@/components/month-picker';
-import { SearchField } from '@/components/search-field';
-import { Sheet } from '@/components/sheet';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { type ReactElement, useState } from 'react';
+import { MonthPicker } from '@/components/calendar/month-picker';
+import { priceReadAs } from '@/components/shops/price-field';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { ChoiceChips } from '@/components/ui/choice-chips';
+import { Field } from '@/components/ui/field';
+import { SearchField } from '@/components/ui/search-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/clock';
-import { formatCalendarDate } from '@/services/format';
+import { formatCalendarDate, formatDistance } from '@/services/format';
+import { PARTS_OF_DAY, startRangeWords } from '@/services/format/hours-text';
 import { useStyles } from './discover-styles';
-import { NAMED_DAYS, pickedDate, type Filters } from './filters';
-
-const RADII_KM = [1, 2, 5, DEFAULT_RADIUS_KM, 25, LIMITS.radiusKm];
+import { type Filters, namedDays, pickedDate, radiiKm } from './filters';
 
 interface DayProps {
   value: string | undefined;
@@ -36,9 +38,9 @@ function DayChoice({ value, onChange }: DayProps): ReactElement {
   }
   return (
     <Column gap="sm">
-      <Text variant="label">Has a free slot</Text>
-      <Row wrap gap="sm" role="radiogroup" aria-label="Has a free slot">
-        {[{ day: undefined, label: 'Any day' }, ...NAMED_DAYS].map(
+      <Text variant="label">{t`Has a free slot`}</Text>
+      <Row wrap gap="sm" role="radiogroup" aria-label={t`Has a free slot`}>
+        {[{ day: undefined, label: t`Any day` }, ...namedDays()].map(
           ({ day, label }) => (
             <Chip
               key={label}
@@ -50,7 +52,7 @@ function DayChoice({ value, onChange }: DayProps): ReactElement {
         )}
         <Chip
           icon={CalendarDays}
-          label={date ? formatCalendarDate(date) : 'Pick a date'}
+          label={date ? formatCalendarDate(date) : t`Pick a date`}
           selected={Boolean(date)}
           onPress={() => setPicking(!picking)}
         />
@@ -86,6 +88,12 @@ export function FilterSheet({
   const styles = useStyles();
   const [q, setQ] = useState(filters.q ?? '');
   const [freeOn, setFreeOn] = useState(filters.freeOn);
+  const [hours, setHours] = useState(
+    PARTS_OF_DAY.find(
+      ({ fromTime, toTime }) =>
+        fromTime === filters.freeFrom && toTime === filters.freeTo,
+    ),
+  );
   const [radiusKm, setRadiusKm] = useState(given.radiusKm);
   const [price, setPrice] = useState(
     currency && filters.maxPriceCents !== undefined
@@ -93,7 +101,7 @@ export function FilterSheet({
       : '',
   );
   const [priceProblem, setPriceProblem] = useState<string>();
-  const radii = [...new Set([...RADII_KM, given.radiusKm])].sort(
+  const radii = [...new Set([...radiiKm(), given.radiusKm])].sort(
     (a, b) => a - b,
   );
 
@@ -103,40 +111,49 @@ export function FilterSheet({
     if (highest && 'problem' in highest)
       return setPriceProblem(highest.problem);
     const maxPriceCents = highest && Math.min(highest.cents, LIMITS.priceCents);
-    onApply({ q: q.trim() || undefined, freeOn, maxPriceCents }, radiusKm);
+    onApply(
+      {
+        q: q.trim() || undefined,
+        freeOn,
+        maxPriceCents,
+        ...(freeOn && { freeFrom: hours?.fromTime, freeTo: hours?.toTime }),
+      },
+      radiusKm,
+    );
   }
 
   return (
     <Sheet
-      title="Filters"
+      title={t`Filters`}
       onClose={onClose}
       footer={
         <Row>
           <Button
             variant="outline"
-            label="Reset"
+            label={t`Reset`}
             onPress={() => onApply({}, DEFAULT_RADIUS_KM)}
           />
-          <Button label="Show shops" onPress={apply} style={styles.grow} />
+          <Button label={t`Show shops`} onPress={apply} style={styles.grow} />
         </Row>
       }
     >
       <SearchField
         hideLabel={false}
-        label="Service, shop or barber"
-        placeholder="Fade, beard, a name…"
+        label={t`Service, shop or barber`}
+        placeholder={t`Fade, beard, a name…`}
         value={q}
         onChangeText={setQ}
         onSubmitEditing={apply}
       />
       {currency && (
         <Field
-          label={`Highest price (${currency})`}
+          label={t`Highest price (${currency})`}
           icon={Banknote}
           inputMode="decimal"
-          placeholder="Any price"
+          placeholder={t`Any price`}
           value={price}
           error={priceProblem}
+          readAs={priceReadAs(price, currency)}
           onChangeText={(text) => {
             setPrice(text);
             setPriceProblem(undefined);
@@ -145,19 +162,23 @@ export function FilterSheet({
         />
       )}
       <DayChoice value={freeOn} onChange={setFreeOn} />
-      <Column gap="sm">
-        <Text variant="label">Radius</Text>
-        <Row wrap gap="sm" role="radiogroup" aria-label="Radius">
-          {radii.map((km) => (
-            <Chip
-              key={km}
-              label={`${km.toLocaleString()} km`}
-              selected={km === radiusKm}
-              onPress={() => setRadiusKm(km)}
-            />
-          ))}
-        </Row>
-      </Column>
+      <ChoiceChips
+        label={t`Time of day`}
+        options={PARTS_OF_DAY}
+        value={freeOn ? hours : PARTS_OF_DAY[0]}
+        nameOf={startRangeWords}
+        onChange={(part) => {
+          setHours(part);
+          if (part !== PARTS_OF_DAY[0]) setFreeOn(freeOn ?? 'today');
+        }}
+      />
+      <ChoiceChips
+        label={t`Radius`}
+        options={radii}
+        value={radiusKm}
+        nameOf={formatDistance}
+        onChange={setRadiusKm}
+      />
     </Sheet>
   );
 }

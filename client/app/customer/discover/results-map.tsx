@@ -4,24 +4,26 @@ import {
   type ShopPin,
 } from '@barbershop/core/contract/discovery';
 import { distanceKm } from '@barbershop/core/distance';
+import { t } from '@lingui/core/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
-import { ListingCard } from '@/components/listing-card';
 import {
   canShowMap,
-  ShopMap,
   type Circle,
   type MapPin,
+  ShopMap,
 } from '@/components/map';
-import { QueryState } from '@/components/query-state';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { ListingCard } from '@/components/places/listing-card';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryState } from '@/components/ui/query-state';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import type { SearchArea } from '@/hooks/search-area';
 import { useCall } from '@/hooks/use-call';
+import { useWide } from '@/hooks/use-wide';
 import { formatMoney } from '@/services/format';
 import { useStyles } from './discover-styles';
 import type { Search } from './filters';
@@ -59,7 +61,7 @@ function mapPinsOf(pins: ShopPin[]): MapPin[] {
       captions.get(price) ??
       formatMoney(fromPriceCents, currency).replace(/[.,]00(?!\d)/, '');
     captions.set(price, caption);
-    return { id, lat, lng, caption, label: `${name}, from ${caption}` };
+    return { id, lat, lng, caption, label: t`${name}, from ${caption}` };
   });
 }
 
@@ -79,14 +81,21 @@ function ChosenShops({ search, ids, onClose }: ChosenProps): ReactElement {
     { background: true },
   );
   const count =
-    shown.length < ids.length ? `${shown.length} of ${ids.length}` : ids.length;
+    shown.length < ids.length
+      ? t`${shown.length} of ${ids.length}`
+      : ids.length;
   return (
-    <Column gap="sm" role="region" aria-label="Chosen on the map">
+    <Column gap="sm" role="region" aria-label={t`Chosen on the map`}>
       <Row>
         <Text variant="strong" style={styles.grow}>
-          {ids.length > 1 ? `${count} shops at this pin` : 'At this pin'}
+          {ids.length > 1 ? t`${count} shops at this pin` : t`At this pin`}
         </Text>
-        <IconButton variant="plain" icon={X} label="Close" onPress={onClose} />
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t`Close`}
+          onPress={onClose}
+        />
       </Row>
       <QueryState query={cards}>
         {({ items }) =>
@@ -113,6 +122,7 @@ export function ResultsMap({
   onSearchView,
 }: Props): ReactElement | null {
   const styles = useStyles();
+  const wide = useWide();
   const { height } = useWindowDimensions();
   // Each is tied to the area that it was made in, and lapses with it.
   const [moved, setMoved] = useState<{ area: SearchArea; view: Circle }>();
@@ -129,14 +139,18 @@ export function ResultsMap({
     <>
       <View>
         <ShopMap
-          label="Map of nearby shops"
+          label={t`Map of nearby shops`}
           focus={{ centre: area.centre, radiusKm: framedKm(area, pins) }}
           ringKm={area.radiusKm}
           pins={mapPinsOf(pins)}
           chosenId={chosenIds.length === 1 ? chosenIds[0] : null}
           onChoose={(ids) => setChoice({ area, ids: new Set(ids) })}
           onViewMove={(view) => setMoved({ area, view })}
-          style={[styles.map, { height: height * MAP_SHARE_OF_WINDOW }]}
+          style={
+            wide
+              ? { height: height * (chosenIds.length > 0 ? 0.4 : 0.72) }
+              : [styles.map, { height: height * MAP_SHARE_OF_WINDOW }]
+          }
         />
         {moved?.area === area && (
           <View style={styles.overMap}>
@@ -144,7 +158,7 @@ export function ResultsMap({
               compact
               variant="outline"
               icon={RotateCw}
-              label="Search this area"
+              label={t`Search this area`}
               onPress={() => onSearchView(moved.view)}
               style={styles.searchHere}
             />

@@ -1,17 +1,20 @@
 import { MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Overview } from '@barbershop/core/contract/discovery';
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { ListingCard } from '@/components/listing-card';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import type { Circle } from '@/components/map';
-import { PagedList } from '@/components/paged-list';
-import { Row } from '@/components/stack';
-import { Text } from '@/components/text';
+import { ListingCard } from '@/components/places/listing-card';
+import { PagedList } from '@/components/ui/paged-list';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useOffline } from '@/hooks/connection';
 import type { SearchArea } from '@/hooks/search-area';
 import { useCall, usePagedCall } from '@/hooks/use-call';
-import { formatCount } from '@/services/format';
+import { useWide } from '@/hooks/use-wide';
+import { formatDistance } from '@/services/format';
+import { counted } from '@/services/format/counts';
 import { useTheme } from '@/theme';
 import { useStyles } from './discover-styles';
 import type { Filters } from './filters';
@@ -27,9 +30,9 @@ interface Props {
 }
 
 function countWords(overview: Overview | undefined): string {
-  if (!overview) return 'Shops';
-  const count = formatCount(overview.pins.length, 'shop');
-  return overview.complete ? count : `Over ${count}`;
+  if (!overview) return t`Shops`;
+  const count = counted.shops(overview.pins.length);
+  return overview.complete ? count : t`Over ${count}`;
 }
 
 export function Results({
@@ -56,9 +59,19 @@ export function Results({
   const overview = survey.isPlaceholderData ? undefined : survey.data;
   const foundNone = !list.isPlaceholderData && list.data?.items.length === 0;
 
-  return (
+  const wide = useWide();
+  const map = (
+    <ResultsMap
+      area={area}
+      search={search}
+      pins={survey.data?.pins ?? []}
+      onSearchView={onSearchView}
+    />
+  );
+  const shops = (
     <PagedList
       query={list}
+      startsOverWith={JSON.stringify(search)}
       row={(listing) => <ListingCard listing={listing} />}
       header={
         <>
@@ -71,21 +84,15 @@ export function Results({
               onClearFilters={onClearFilters}
             />
           )}
-          <ResultsMap
-            area={area}
-            search={search}
-            pins={survey.data?.pins ?? []}
-            onSearchView={onSearchView}
-          />
+          {!wide && map}
           {(list.isPlaceholderData || Boolean(list.data?.items.length)) && (
             <Row aria-live="polite">
               <Text variant="strong" style={styles.grow}>
-                {countWords(overview)} within {area.radiusKm.toLocaleString()}{' '}
-                km
+                {t`${countWords(overview)} within ${formatDistance(area.radiusKm)}`}
               </Text>
               {list.isPlaceholderData && (
                 <ActivityIndicator
-                  aria-label="Updating"
+                  aria-label={t`Updating`}
                   color={colors.accent}
                 />
               )}
@@ -94,5 +101,14 @@ export function Results({
         </>
       }
     />
+  );
+  if (!wide) return shops;
+  return (
+    <View style={styles.sides}>
+      <View style={styles.listSide}>{shops}</View>
+      <ScrollView style={styles.grow} contentContainerStyle={styles.mapSide}>
+        {map}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,12 +1,13 @@
-import { takesBookings, type Shop } from '@barbershop/core/contract/shops';
+import { type Shop, takesBookings } from '@barbershop/core/contract/shops';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { Avatar } from '@/components/photo';
 import { RewardProgress } from '@/components/points/reward-progress';
-import { Column, Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Avatar } from '@/components/ui/photo';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/navigation';
 import { styles } from './home-styles';
 
@@ -28,7 +29,7 @@ export function BarberCard({ shop }: { shop: Shop }): ReactElement {
               {name}
             </Text>
             <Text variant="small" numberOfLines={1}>
-              {bookable ? barberName : 'Not taking bookings'}
+              {bookable ? barberName : t`Not taking bookings`}
             </Text>
             {!shop.following && (
               <Text variant="small" numberOfLines={2}>
@@ -40,8 +41,8 @@ export function BarberCard({ shop }: { shop: Shop }): ReactElement {
         {bookable && (
           <Button
             compact
-            label="Book"
-            spokenLabel={`Book at ${name}`}
+            label={t`Book`}
+            spokenLabel={t`Book at ${name}`}
             onPress={() => navigation.navigate('Booking', { shopId })}
           />
         )}

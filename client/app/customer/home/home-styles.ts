@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   nextTime: { color: ON_GRADIENT.strong, fontSize: 22, lineHeight: 28 },
   bright: { color: ON_GRADIENT.strong },
   soft: { color: ON_GRADIENT.soft },
+  lastVisit: { flexBasis: 140 },
   flush: { paddingHorizontal: 0 },
   shopLink: {
     flex: 1,

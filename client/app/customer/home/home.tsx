@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { InboxBell } from '@/components/inbox-bell';
-import { Page } from '@/components/page';
-import { SearchField } from '@/components/search-field';
+import { InboxBell } from '@/components/notices/inbox-bell';
+import { Page } from '@/components/ui/page';
+import { SearchField } from '@/components/ui/search-field';
 import type { RouteProps } from '@/hooks/navigation';
 import { refresh } from '@/hooks/query-client';
 import { useProfile } from '@/hooks/session';
@@ -10,31 +11,31 @@ import { HomeOverview } from './overview';
 import { SearchResults } from './search-results';
 
 /** After these, Home has something new to show in place of the search. */
-const ENDS_A_SEARCH = ['Booked', 'Invite'];
+const ENDS_A_SEARCH = /^(Booked|Invite)$/;
 
 export function Home({ navigation }: RouteProps<'Home'>): ReactElement {
-  const [firstName] = useProfile().fullName.split(' ');
+  const [firstName = ''] = useProfile().fullName.split(' ');
   const searchField = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const searching = typed.trim() !== '';
   useEffect(
     () =>
       navigation.getParent()?.addListener('state', ({ data: { state } }) => {
-        if (state.routes.some(({ name }) => ENDS_A_SEARCH.includes(name)))
+        if (state.routes.some(({ name }) => ENDS_A_SEARCH.test(name)))
           setTyped('');
       }),
     [navigation],
   );
   return (
     <Page
-      title={`Hi, ${firstName}`}
+      title={t`Hi, ${firstName}`}
       action={<InboxBell />}
       scroll={!searching}
       onRefresh={refresh}
       header={
         <SearchField
           ref={searchField}
-          label="Search shop or barber"
+          label={t`Search shop or barber`}
           value={typed}
           onChangeText={setTyped}
         />

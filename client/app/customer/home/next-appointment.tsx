@@ -1,13 +1,14 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { STATUS_WORDS } from '@barbershop/core/status';
+import { statusWord } from '@barbershop/core/status';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StatusBadge } from '@/components/badge';
-import { SlantedGradient } from '@/components/slanted-gradient';
-import { Row } from '@/components/stack';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useAppNavigation } from '@/hooks/navigation';
+import { StatusBadge } from '@/components/ui/badge';
+import { SlantedGradient } from '@/components/ui/slanted-gradient';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useToday } from '@/hooks/clock';
+import { useAppNavigation } from '@/hooks/navigation';
 import {
   dateOf,
   formatRelativeDate,
@@ -26,18 +27,16 @@ export function NextAppointment({
   const day = formatRelativeDate(dateOf(startAt), useToday());
   const when = `${day} · ${formatTimeOfDay(startAt)}`;
   const shopTime = formatShopTime(startAt, appointment.shopOffsetMin);
-  const what = `${serviceName} at ${shopName}`;
+  const what = t`${serviceName} at ${shopName}`;
   return (
     <Touchable
-      aria-label={`Next appointment: ${when}, ${what}, ${STATUS_WORDS[status]}`}
+      aria-label={t`Next appointment: ${when}, ${what}, ${statusWord(status)}`}
       onPress={() => navigation.navigate('Appointment', { appointmentId: id })}
     >
       <SlantedGradient style={styles.next}>
         <Row wrap gap="xs" style={styles.nextTop}>
-          <Text variant="label" style={styles.soft}>
-            Next appointment
-          </Text>
-          <StatusBadge status={status} />
+          <Text variant="label" style={styles.soft}>{t`Next appointment`}</Text>
+          <StatusBadge visit={appointment} />
         </Row>
         <Text variant="strong" style={styles.nextTime}>
           {when}

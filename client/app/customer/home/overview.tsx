@@ -1,20 +1,26 @@
+import { t } from '@lingui/core/macro';
 import Compass from 'lucide-react-native/icons/compass';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Card, RowCard } from '@/components/card';
-import { QueryState } from '@/components/query-state';
-import { MenuRow } from '@/components/rows';
-import { Column, Row, Section } from '@/components/stack';
-import { Text } from '@/components/text';
+import { EmailConfirmation } from '@/components/notices/email-confirmation';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { Card, RowCard } from '@/components/ui/card';
+import { QueryState } from '@/components/ui/query-state';
+import { MenuRow } from '@/components/ui/rows';
+import { Column, Row, Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/clock';
 import { useMyAppointments } from '@/hooks/my-appointments';
 import { useAppNavigation, useOpenTab } from '@/hooks/navigation';
 import { useCall } from '@/hooks/use-call';
-import { useNow } from '@/hooks/clock';
+import { useStore } from '@/hooks/use-store';
+import { openedToken, rememberedLinks } from '@/services/device/private-links';
 import { formatDay } from '@/services/format';
 import { BookAgainButton } from '../booking/book-again-button';
 import { BarberCard } from './barber-card';
+import { DueBack } from './due-back';
 import { styles } from './home-styles';
 import { NextAppointment } from './next-appointment';
 
@@ -25,7 +31,7 @@ export function HomeOverview({
 }): ReactElement {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const shops = useCall('listMyShops', {});
+  const shops = useCall('listMyShops', {}, { whole: true });
   const { upcoming, past } = useMyAppointments();
   const now = useNow();
   // A list that was saved for offline use may begin with visits that are over.
@@ -34,18 +40,39 @@ export function HomeOverview({
     ({ status, shopClosed }) => status === 'completed' && !shopClosed,
   );
 
+  const cards = useCall('listPointsCards', {}, { background: true }).data
+    ?.items;
+  const dueVisit = past.data?.items.find(
+    ({ status, shopId, shopClosed }) =>
+      status === 'completed' &&
+      !shopClosed &&
+      cards?.some((card) => card.dueBack && card.shopId === shopId),
+  );
+  const [link] = useStore(rememberedLinks);
   const enterCode = (): void => navigation.navigate('Invite');
 
   return (
     <Column gap="lg">
       {next && <NextAppointment appointment={next} />}
-      {lastVisit && (
+      <EmailConfirmation />
+      {link && (
+        <Callout
+          message={t`This device has a guest’s visits at ${link.shopName}.`}
+          action={{
+            label: t`See whose they are`,
+            onPress: () => {
+              openedToken.set(link.token);
+              navigation.navigate('PrivateLink');
+            },
+          }}
+        />
+      )}
+      {dueVisit && <DueBack visit={dueVisit} />}
+      {lastVisit && lastVisit !== dueVisit && (
         <Card>
-          <Row>
-            <Column grow>
-              <Text variant="caption">
-                Last visit, {formatDay(lastVisit.startAt, 'monthDay')}
-              </Text>
+          <Row wrap>
+            <Column grow style={styles.lastVisit}>
+              <Text variant="caption">{t`Last visit, ${formatDay(lastVisit.startAt, 'monthDay')}`}</Text>
               <Text variant="strong" numberOfLines={2}>
                 {lastVisit.serviceName}
               </Text>
@@ -61,12 +88,12 @@ export function HomeOverview({
         {({ items }) =>
           items.length > 0 ? (
             <Section
-              title="My barbers"
+              title={t`My barbers`}
               action={
                 <Button
                   compact
                   variant="plain"
-                  label="Enter invite code"
+                  label={t`Enter invite code`}
                   style={styles.flush}
                   onPress={enterCode}
                 />
@@ -77,27 +104,25 @@ export function HomeOverview({
               ))}
             </Section>
           ) : (
-            <Section title="Find your barber">
-              <Text>
-                Barbers that you book or follow stay here, with your points.
-              </Text>
+            <Section title={t`Find your barber`}>
+              <Text>{t`Barbers that you book or follow stay here, with your points.`}</Text>
               <RowCard>
                 <MenuRow
                   icon={Compass}
-                  label="Discover barbers nearby"
-                  hint="See prices and free times"
+                  label={t`Discover barbers nearby`}
+                  hint={t`See prices and free times`}
                   onPress={() => openTab('Discover')}
                 />
                 <MenuRow
                   icon={Search}
-                  label="Search by name"
-                  hint="For one you already know"
+                  label={t`Search by name`}
+                  hint={t`For one you already know`}
                   onPress={onSearch}
                 />
                 <MenuRow
                   icon={Ticket}
-                  label="Enter invite code"
-                  hint="If your barber gave you one"
+                  label={t`Enter invite code`}
+                  hint={t`If your barber gave you one`}
                   onPress={enterCode}
                 />
               </RowCard>

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/empty-state';
-import { PagedList } from '@/components/paged-list';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
 import { useAppNavigation } from '@/hooks/navigation';
 import { usePagedCall } from '@/hooks/use-call';
 import { useDebounced } from '@/hooks/use-debounced';
@@ -22,10 +23,10 @@ export function SearchResults({ typed }: { typed: string }): ReactElement {
       empty={
         <EmptyState
           icon={SearchX}
-          title="No shop or barber by that name"
-          hint="Check the spelling. Some barbers can only be found by invite."
+          title={t`No shop or barber by that name`}
+          hint={t`Check the spelling. Some barbers can only be found by invite.`}
           action={{
-            label: 'Enter invite code',
+            label: t`Enter invite code`,
             onPress: () => navigation.navigate('Invite'),
           }}
         />

@@ -1,46 +1,44 @@
 import type { Shop } from '@barbershop/core/contract/shops';
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/stack';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
 import { keepAnswer } from '@/hooks/query-client';
-import { useCall } from '@/hooks/use-call';
-import { useWrite } from '@/hooks/use-write';
-import { openDirections } from '@/services/directions';
-import { callNumber } from '@/services/phone';
-import { shareText } from '@/services/share';
+import { useViewerAt } from '@/hooks/session';
+import { useCallMutation } from '@/hooks/use-call-mutation';
+import { callNumber } from '@/services/device/contact';
+import { openDirections } from '@/services/device/directions';
+import { shareText } from '@/services/device/share';
 import { toast } from '@/services/toast';
 import { styles } from './shop-page-styles';
 
 export function ShareButton({ shop }: { shop: Shop }): ReactElement {
-  const server = useCall('checkHealth', {}, { background: true }).data;
   return (
     <IconButton
       icon={Share2}
-      label="Share this shop"
-      disabled={!server}
-      onPress={() =>
-        shareText(`Book at ${shop.name}: ${server?.publicUrl}/shops/${shop.id}`)
-      }
+      label={t`Share this shop`}
+
+      onPress={() => shareText(t`Book at ${shop.name}: ${shop.url}`)}
     />
   );
 }
 
 function FollowButton({ shop }: { shop: Shop }): ReactElement {
   const { id: shopId, following } = shop;
-  const write = useWrite(following ? 'unfollowShop' : 'followShop', {
+  const write = useCallMutation(following ? 'unfollowShop' : 'followShop', {
     onDone() {
       keepAnswer('readShop', { shopId }, { ...shop, following: !following });
       if (following)
-        toast.success('Removed from My barbers', {
-          body: 'Your history and points stay.',
+        toast.success(t`Removed from My barbers`, {
+          body: t`Your history and points stay.`,
         });
-      else toast.success('Added to My barbers');
+      else toast.success(t`Added to My barbers`);
     },
   });
   return (
@@ -48,8 +46,8 @@ function FollowButton({ shop }: { shop: Shop }): ReactElement {
       compact
       variant="secondary"
       icon={following ? Check : Heart}
-      label={following ? 'Following' : 'Follow'}
-      spokenLabel={following ? 'Following. Unfollow' : undefined}
+      label={following ? t`Following` : t`Follow`}
+      spokenLabel={following ? t`Following. Unfollow` : undefined}
       busy={write.busy}
       onPress={() => write.run({ shopId })}
       style={styles.action}
@@ -59,14 +57,15 @@ function FollowButton({ shop }: { shop: Shop }): ReactElement {
 
 export function ShopActions({ shop }: { shop: Shop }): ReactElement {
   const { phone } = shop;
+  const viewer = useViewerAt(shop.id);
   return (
     <Row wrap gap="sm">
-      <FollowButton shop={shop} />
+      {viewer && !viewer.guestOf && <FollowButton shop={shop} />}
       <Button
         compact
         variant="outline"
         icon={Navigation}
-        label="Directions"
+        label={t`Directions`}
         onPress={() => openDirections(shop)}
         style={styles.action}
       />
@@ -75,7 +74,7 @@ export function ShopActions({ shop }: { shop: Shop }): ReactElement {
           compact
           variant="outline"
           icon={Phone}
-          label="Call"
+          label={t`Call`}
           onPress={() => callNumber(phone)}
           style={styles.action}
         />

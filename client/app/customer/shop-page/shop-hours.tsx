@@ -1,21 +1,22 @@
 import { dateAfter, weekdayOf } from '@barbershop/core/calendar-date';
-import { joinRanges, type ClockRange } from '@barbershop/core/clock-time';
+import { type ClockRange, joinRanges } from '@barbershop/core/clock-time';
 import type { Shop } from '@barbershop/core/contract/shops';
+import { BOOKING_WINDOW_DAYS } from '@barbershop/core/contract/slots';
 import { type Hours, specialDatesOf } from '@barbershop/core/hours';
-import { BOOKING_WINDOW_DAYS } from '@barbershop/core/slots';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
-import { QueryState } from '@/components/query-state';
-import { Row, Section } from '@/components/stack';
-import { Text } from '@/components/text';
-import { useCall } from '@/hooks/use-call';
+import { Card } from '@/components/ui/card';
+import { QueryState } from '@/components/ui/query-state';
+import { Row, Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/clock';
+import { useCall } from '@/hooks/use-call';
 import {
   formatCalendarDate,
   formatShopTime,
   formatWeekday,
 } from '@/services/format';
-import { describeRanges, WEEK } from '@/services/hours-text';
+import { describeRanges, WEEK } from '@/services/format/hours-text';
 import { styles } from './shop-page-styles';
 
 interface LineProps {
@@ -53,9 +54,7 @@ function ComingExceptions({
   if (coming.length === 0) return null;
   return (
     <Card>
-      <Text variant="label" color="strong">
-        Special dates
-      </Text>
+      <Text variant="label" color="strong">{t`Special dates`}</Text>
       {coming.map(({ date, until, closed, ranges }) => (
         <HoursLine
           key={date}
@@ -73,9 +72,9 @@ function ComingExceptions({
 export function ShopHours({ shop }: { shop: Shop }): ReactElement {
   const shopTime = formatShopTime(useNow(), shop.shopOffsetMin);
   return (
-    <Section title="Opening hours">
+    <Section title={t`Opening hours`}>
       {shopTime && (
-        <Text variant="small">On the shop’s clock. It is now {shopTime}.</Text>
+        <Text variant="small">{t`On the shop’s clock. It is now ${shopTime}.`}</Text>
       )}
       <QueryState query={useCall('readHours', { shopId: shop.id })}>
         {(hours) => (

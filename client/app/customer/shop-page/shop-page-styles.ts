@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
   hoursLine: { alignItems: 'flex-start', justifyContent: 'space-between' },
   hoursDay: { flexShrink: 1 },
   hoursRanges: { textAlign: 'right' },
+  faces: { alignItems: 'flex-start' },
   map: { height: 160 },
   book: { flex: 1 },
 });

@@ -1,18 +1,26 @@
-import { takesBookings, type Shop } from '@barbershop/core/contract/shops';
-import { useEffect, type ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { Card } from '@/components/card';
-import { Page } from '@/components/page';
-import { Photo } from '@/components/photo';
+import { type Shop, takesBookings } from '@barbershop/core/contract/shops';
+import { t } from '@lingui/core/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { RewardProgress } from '@/components/points/reward-progress';
-import { QueryState } from '@/components/query-state';
-import { Column, Row, Section } from '@/components/stack';
-import { Text } from '@/components/text';
-import { useAppNavigation, type RouteProps } from '@/hooks/navigation';
+import { Gallery } from '@/components/shops/gallery';
+import { BarberFace } from '@/components/team/barber-face';
+import { Button } from '@/components/ui/button';
+import { Callout } from '@/components/ui/callout';
+import { Card } from '@/components/ui/card';
+import { Page } from '@/components/ui/page';
+import { Photo } from '@/components/ui/photo';
+import { MissingAnswer, QueryState } from '@/components/ui/query-state';
+import { Column, Row, Section } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { type RouteProps, useAppNavigation } from '@/hooks/navigation';
 import { refresh } from '@/hooks/query-client';
-import { useProfile } from '@/hooks/session';
+import { useViewerAt } from '@/hooks/session';
+import { useTeam } from '@/hooks/team';
 import { prefetchCall, useCall } from '@/hooks/use-call';
+import { useStore } from '@/hooks/use-store';
+import { dropFirstSight } from '@/services/device/address-bar';
+import { openedToken, rememberedLinks } from '@/services/device/private-links';
 import { formatMoney } from '@/services/format';
 import { ServiceList } from './service-list';
 import { ShareButton, ShopActions } from './shop-actions';
@@ -26,20 +34,20 @@ function BookBar({ shop }: { shop: Shop }): ReactElement {
     return (
       <Callout
         tone="neutral"
-        message="This shop is not taking bookings at the moment."
+        message={t`This shop is not taking bookings at the moment.`}
       />
     );
   }
   return (
     <Row gap="xl">
       <Column>
-        <Text variant="caption">From</Text>
+        <Text variant="caption">{t`From`}</Text>
         <Text variant="strong">
           {formatMoney(shop.fromPriceCents, shop.currency)}
         </Text>
       </Column>
       <Button
-        label="Book"
+        label={t`Book`}
         onPress={() => navigation.navigate('Booking', { shopId: shop.id })}
         style={styles.book}
       />
@@ -49,13 +57,19 @@ function BookBar({ shop }: { shop: Shop }): ReactElement {
 
 function Balance({ shop }: { shop: Shop }): ReactElement {
   const navigation = useAppNavigation();
-  const link = { shopId: shop.id, customerId: useProfile().id };
-  const isKnownHere = shop.following || shop.balance > 0;
+  const viewer = useViewerAt(shop.id);
+  const isKnownHere = viewer && (shop.following || shop.balance > 0);
   return (
-    <Section title="Your points">
+    <Section title={t`Your points`}>
       <Card
         onPress={
-          isKnownHere ? () => navigation.navigate('Ledger', link) : undefined
+          isKnownHere
+            ? () =>
+                navigation.navigate('Ledger', {
+                  shopId: shop.id,
+                  customerId: viewer.id,
+                })
+            : undefined
         }
       >
         <RewardProgress
@@ -68,8 +82,46 @@ function Balance({ shop }: { shop: Shop }): ReactElement {
   );
 }
 
-export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
-  const { shopId } = route.params;
+function TeamFaces({ shopId }: { shopId: string }): ReactElement | null {
+  const { barbers, hasTeam } = useTeam(shopId);
+  if (!hasTeam) return null;
+  return (
+    <Section title={t`Team`}>
+      <Row wrap gap="sm" style={styles.faces}>
+        {barbers.map((barber) => (
+          <BarberFace key={barber.id} barber={barber} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+/** The way back in for someone who has booked here from this device. */
+function OwnVisits({ shopId }: { shopId: string }): ReactElement | null {
+  const { navigate } = useAppNavigation();
+  const link = useStore(rememberedLinks).find((each) => each.shopId === shopId);
+  if (!link) return null;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={CalendarDays}
+      label={t`Your visits`}
+      onPress={() => {
+        openedToken.set(link.token);
+        navigate('PrivateLink');
+      }}
+    />
+  );
+}
+
+export function ShopDetails({
+  shopId,
+  lead,
+}: {
+  shopId: string;
+  lead?: ReactNode;
+}): ReactElement {
   const query = useCall('readShop', { shopId });
   const found = query.error?.status === 404 ? undefined : query.data;
   useEffect(() => {
@@ -79,7 +131,7 @@ export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
 
   return (
     <Page
-      title="Shop"
+      title={t`Shop`}
       action={found?.discoverable && <ShareButton shop={found} />}
       footer={found && <BookBar shop={found} />}
       onRefresh={() => refresh(['readShop', 'listServices', 'readHours'])}
@@ -87,6 +139,7 @@ export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
       <QueryState query={query}>
         {(shop) => (
           <>
+            {lead}
             <Photo
               name={shop.name}
               photoUrl={shop.photoUrl}
@@ -96,15 +149,40 @@ export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
               <Text variant="title">{shop.name}</Text>
               <Text color="muted">{shop.barberName}</Text>
             </Column>
+            {shop.about && <Text>{shop.about}</Text>}
+            <OwnVisits shopId={shopId} />
             <ShopActions shop={shop} />
-            <ShopFacts shop={shop} />
+            <Gallery photos={shop.gallery} />
             {takesBookings(shop) && <ServiceList shop={shop} />}
+            <TeamFaces shopId={shopId} />
+            <ShopFacts shop={shop} />
             <Balance shop={shop} />
             <ShopHours shop={shop} />
             <ShopWhereabouts shop={shop} />
           </>
         )}
       </QueryState>
+    </Page>
+  );
+}
+
+export function ShopPage({ route }: RouteProps<'ShopPage'>): ReactElement {
+  return <ShopDetails shopId={route.params.shopId} />;
+}
+
+export function PublicShop({ route }: RouteProps<'PublicShop'>): ReactElement {
+  const query = useCall('readPublicShop', { slug: route.params.slug });
+  const shopId = query.data?.id;
+  const services = useCall('listServices', shopId ? { shopId } : null);
+  const isSettled = query.isError || services.isFetched;
+  useEffect(() => {
+    if (isSettled) dropFirstSight();
+  }, [isSettled]);
+  return shopId ? (
+    <ShopDetails shopId={shopId} />
+  ) : (
+    <Page title={t`Shop`}>
+      <MissingAnswer query={query} />
     </Page>
   );
 }

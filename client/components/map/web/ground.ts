@@ -33,6 +33,12 @@ function seaAndBorders({ map, base, colors }: Ground): L.Path[] {
       fillColor: colors.water,
       fillOpacity: opacity,
     }),
+    L.polygon(base.lakes.map(latLngsOf), {
+      color: colors.coast,
+      weight: 1,
+      fillColor: colors.water,
+      fillOpacity: 1,
+    }),
     L.polyline(base.borders.map(latLngsOf), {
       color: colors.border,
       weight: 1.2,

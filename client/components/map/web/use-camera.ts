@@ -1,12 +1,13 @@
 import { MAP_ZOOM, type Viewport } from '@barbershop/core/contract/places';
 import L from 'leaflet';
 import {
+  type RefObject,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
-  type RefObject,
 } from 'react';
+import { conventions } from '@/services/format';
 import type { MapProps } from '../map-props';
 import { inView, pointOf, viewOf, viewportOf, zoomToFit } from './geometry';
 
@@ -36,7 +37,12 @@ function mapIn(element: HTMLElement, still: boolean): L.Map {
   map.attributionControl.setPrefix(false).addAttribution(CREDIT);
   if (!still)
     L.control
-      .scale({ imperial: false, position: 'topleft', maxWidth: 70 })
+      .scale({
+        imperial: conventions().usesMiles,
+        metric: !conventions().usesMiles,
+        position: 'topleft',
+        maxWidth: 70,
+      })
       .addTo(map);
   // The wheel scrolls the page until the map has been clicked.
   map.on('focus', () => map.scrollWheelZoom.enable());

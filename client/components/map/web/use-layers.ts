@@ -1,5 +1,6 @@
 import type { BaseMap } from '@barbershop/core/contract/places';
 import type { Point } from '@barbershop/core/distance';
+import { t } from '@lingui/core/macro';
 import L from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import { useTheme } from '@/theme';
@@ -154,7 +155,7 @@ export function usePlacedPin(
     marker.on('dragend', () => drop(pointOf(marker.getLatLng())));
     const remove = show(map, [marker]);
     marker.getElement()?.setAttribute('role', 'img');
-    marker.getElement()?.setAttribute('aria-label', 'Shop pin');
+    marker.getElement()?.setAttribute('aria-label', t`Shop pin`);
     return remove;
   }, [map, side, lat, lng, draggable]);
 }

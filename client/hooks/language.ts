@@ -1,0 +1,7 @@
+import type { Language } from '@barbershop/core/language/languages';
+import { language } from '@/services/device/language';
+import { useStore } from './use-store';
+
+export function useLanguage(): Language {
+  return useStore(language);
+}

@@ -1,6 +1,0 @@
-import { copyText } from './clipboard';
-
-/** Most desktop browsers have no share sheet. */
-export function shareText(message: string): Promise<void> {
-  return copyText(message, 'Copied. Paste it into a message');
-}

@@ -95,7 +95,7 @@ export function readFormRange(
 
 const MINUTES = String.raw`(?:m|mins?\.?|minutes?|minutos?|['’]|分)?`;
 const HOURS = String.raw`(?:h|hs|hrs?|hours?|horas?|時間)`;
-const ONLY_MINUTES = new RegExp(String.raw`^(\d{1,4}) ?${MINUTES}$`);
+const ONLY_MINUTES = new RegExp(String.raw`^(\d{1,4})(?:\.0)? ?${MINUTES}$`);
 const ONLY_HOURS = new RegExp(
   String.raw`^(\d{1,2}(?:[.,](?:5|25|75))?) ?${HOURS}$`,
 );

@@ -10,6 +10,7 @@ export interface City {
   countryCode: string;
   admin1Code: string;
   admin2Code: string;
+  admin3Code: string;
   population: number;
   timezone: string;
 }
@@ -27,6 +28,7 @@ function cityOf(line: string): City {
     countryCode: field(8),
     admin1Code: field(10),
     admin2Code: field(11),
+    admin3Code: field(12),
     population: Number(field(14)),
     timezone: field(17),
   };

@@ -39,12 +39,13 @@ function writePaths(name: string, paths: Position[][]): void {
   );
 }
 
-/** Leaves out ponds, and the countless lakes of the far north, which would treble the size. */
+/** Leaves out ponds, bare triangles, and the countless lakes of the far north, which would treble the size. */
 function isWorthDrawing(ring: Position[]): boolean {
   const [lng = 0, lat = 0] = ring[0] ?? [];
   const least = Math.abs(lat) > 62 ? 0.05 : 0.01;
-  return ring.some(
-    ([x = 0, y = 0]) => Math.abs(x - lng) + Math.abs(y - lat) > least,
+  return (
+    ring.length > 6 &&
+    ring.some(([x = 0, y = 0]) => Math.abs(x - lng) + Math.abs(y - lat) > least)
   );
 }
 

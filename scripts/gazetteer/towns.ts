@@ -22,12 +22,12 @@ const SPELLINGS: [RegExp, string[]][] = [
 ];
 
 /** Everyday names that GeoNames lacks, or lists only as alternates. */
-const NICKNAMES: Record<string, string> = {
-  'Washington DC': 'DC',
-  'Los Angeles CA': 'LA',
-  'Mexico City 09': 'CDMX',
-  'Buenos Aires 07': 'CABA',
-  'New York City NY': 'New York',
+const NICKNAMES: Record<string, string[]> = {
+  'Washington DC': ['DC'],
+  'Los Angeles CA': ['LA'],
+  'Mexico City 09': ['CDMX'],
+  'Buenos Aires 07': ['CABA', 'Capital Federal', 'Bs As'],
+  'New York City NY': ['New York'],
 };
 
 function ownKeys({ name, asciiName, admin1Code }: City): string[] {
@@ -37,6 +37,8 @@ function ownKeys({ name, asciiName, admin1Code }: City): string[] {
   // People leave out the river.
   const short = /^(.{5,}) (?:upon|am|an der|im|de Juárez)\b/.exec(name)?.[1];
   if (short) respelt.push(short);
+  // "Halle (Saale)" and "Biel/Bienne" go by their parts too.
+  respelt.push(...name.replace(/ \(.*/, '').split('/'));
   const nickname = NICKNAMES[`${name} ${admin1Code}`] ?? [];
   return [name, asciiName, ...respelt].concat(nickname).map(nameKey);
 }
@@ -124,9 +126,13 @@ export function writeTowns(): void {
     name: (city) => city.name,
     county: ({ countryCode, admin1Code, admin2Code }) =>
       counties.get(`${countryCode}.${admin1Code}.${admin2Code}`) ?? '',
-    // Italian addresses end in the province's code.
-    'county-code': ({ countryCode, admin2Code }) =>
-      countryCode === 'IT' ? nameKey(admin2Code) : '',
+    // Italian addresses end in the province's code. French and Spanish postcodes open with it.
+    'county-code': ({ countryCode, admin2Code, admin3Code }) =>
+      nameKey(
+        { IT: admin2Code, FR: admin2Code, ES: admin3Code.slice(0, 2) }[
+          countryCode
+        ] ?? '',
+      ),
   };
   for (const [column, read] of Object.entries(numbers)) {
     writeNumbers(`town-${column}`, cities.map(read));

@@ -3,6 +3,7 @@ import { countryOf, openTowns, type Town } from './towns';
 import { nativeKey } from './words';
 
 const LONGEST_NAME = 8;
+const CITY_POPULATION = 100_000;
 const COUNTRY_NAME =
   /^(?:日本国?|中华人民共和国|中国|中國|台灣|台湾|대한민국|한국)/;
 const PROVINCE =
@@ -47,22 +48,24 @@ export async function eastAsianTowns(
   const [province = '', ...stems] = PROVINCE.exec(text) ?? [];
   const seats = province
     ? inCountry(stems.find(Boolean) ?? '').filter(
-        ({ population }) => population > 100_000,
+        ({ population }) => population > CITY_POPULATION,
       )
     : [];
   const rest = text
     .slice(province.length)
     .replace(/^.{1,3}郡(?=.{1,4}[町村])/, '');
-  for (
-    let length = Math.min(LONGEST_NAME, rest.length);
-    length >= 2;
-    length--
-  ) {
-    const towns = inCountry(rest.slice(0, length)).filter(
-      ({ area }) => !seats[0] || area.region === seats[0].area.region,
-    );
-    if (towns.length > 0 && !STREET_ENDING.test(rest.slice(length)))
-      return { towns, whole: rest.length <= length + 1 };
+  // A province is often written with no ending, as in 江苏南京市.
+  for (const start of province ? [0] : [0, 2, 3]) {
+    const longest = Math.min(start + LONGEST_NAME, rest.length);
+    for (let end = longest; end >= start + 2; end--) {
+      const towns = inCountry(rest.slice(start, end)).filter(
+        ({ area, population }) =>
+          (!seats[0] || area.region === seats[0].area.region) &&
+          (start === 0 || population > CITY_POPULATION),
+      );
+      if (towns.length > 0 && !STREET_ENDING.test(rest.slice(end)))
+        return { towns, whole: rest.length <= end + 1 };
+    }
   }
   return { towns: seats.slice(0, 1), whole: rest === '' };
 }

@@ -1,5 +1,6 @@
 import { distanceKm } from '@barbershop/core/distance';
 import type { Postcode, TypedPostcode } from './postcodes';
+import { SUBURB_KM } from './qualifiers';
 import type { Reading } from './reading';
 import { countryOf } from './towns';
 import { STREET_LANGUAGES } from './vocabulary';
@@ -18,9 +19,10 @@ export interface Evidence {
 /** In powers of ten of population, like every score. */
 const WEIGHT = {
   postcodeNearby: 3,
-  postcodeShape: 1.2,
-  rarePostcodeShape: 1.8,
-  language: 1.5,
+  postcodeShape: 1.8,
+  rarePostcodeShape: 1.2,
+  language: 3,
+  suburb: 1,
   deviceCountry: 0.5,
 };
 export const POSTCODE_REACH_KM = 30;
@@ -38,6 +40,7 @@ const SECOND_LANGUAGES: Record<string, string> = {
   FI: 'sv',
   ZA: 'nl',
   AD: 'es',
+  ES: 'ca',
   PY: 'es',
 };
 const locales = new Map<string, Intl.Locale>();
@@ -50,7 +53,7 @@ function localeOf(region: string): Intl.Locale {
 }
 
 /** Whether the query is written as that country writes; undefined if nothing tells. */
-function isWrittenAsIn(
+export function isWrittenAsIn(
   country: string,
   { text, words }: Evidence,
 ): boolean | undefined {
@@ -68,43 +71,78 @@ function isWrittenAsIn(
       );
 }
 
+/** The query's postcodes, if its town is where `reading` finds it. */
+function postcodesOf(
+  { start, end }: Reading,
+  { words, postcodes }: Evidence,
+): TypedPostcode[] {
+  const isNumber = ({ kind }: Word): boolean => kind === 'number';
+  const from =
+    words.slice(0, start).findLastIndex((word) => !isNumber(word)) + 1;
+  // In "Barros Arana 1068, Concepción" the first number is the house's.
+  const isHouse = ({ text }: Word, at: number): boolean =>
+    at > 0 && at < start && at === words.findIndex(isNumber) && text.length < 5;
+  const beside = joined(
+    words.filter(
+      (word, at) =>
+        at >= from && at <= end && isNumber(word) && !isHouse(word, at),
+    ),
+  );
+  return postcodes.filter(
+    ({ text, isCertain }) =>
+      isCertain || beside.includes(text.replace(' ', '')),
+  );
+}
+
+/** Whether an earlier part of the query names a place close by, as "Russafa" does for "València". */
+function followsSuburb(reading: Reading, all: Reading[]): boolean {
+  return all.some(
+    (other) =>
+      other.nameEnd <= reading.start &&
+      !other.misspelt &&
+      other.town.id !== reading.town.id &&
+      distanceKm(other.town, reading.town) < SUBURB_KM,
+  );
+}
+
 /** How much speaks for a reading; null if the evidence contradicts it. */
-function supportFor(reading: Reading, evidence: Evidence): number | null {
-  const { town, start, end, whole, misspelt, unfinished, narrowed } = reading;
+function supportFor(
+  reading: Reading,
+  all: Reading[],
+  evidence: Evidence,
+): number | null {
+  const { town, whole, misspelt, unfinished, narrowed } = reading;
   const country = countryOf(town);
   if (evidence.postcodes.some((code) => code.isCertain && !code.fits(country)))
     return null;
 
-  // A bare number is taken for a postcode only beside the town's name.
-  const beside = joined(
-    evidence.words
-      .slice(Math.max(0, start - 2), end + 1)
-      .filter(({ kind }) => kind === 'number'),
-  );
-  const codes = evidence.postcodes.filter(
-    ({ text, isCertain }) =>
-      isCertain || beside.includes(text.replace(' ', '')),
-  );
-  const hasShape = codes.some((code) => code.fits(country));
-  const isNearby = evidence.located.some(
-    (code) =>
-      code.country === country && distanceKm(code, town) < POSTCODE_REACH_KM,
-  );
+  const codes = postcodesOf(reading, evidence);
+  const fitting = codes.filter((code) => code.fits(country));
   const isLocal = isWrittenAsIn(country, evidence);
   const isGuess = (misspelt || unfinished) && !narrowed;
   if (
     isGuess &&
-    ((isLocal === false && !whole) || (codes.length > 0 && !hasShape))
+    ((isLocal === false && !whole) || codes.length > fitting.length)
   )
     return null;
-  return (
-    WEIGHT.postcodeNearby * Number(isNearby) +
-    WEIGHT.postcodeShape * Number(hasShape) +
-    WEIGHT.rarePostcodeShape *
-      Number(
-        codes.some((code) => code.text.includes('-') && code.fits(country)),
-      ) +
-    WEIGHT.language * Number(isLocal ?? false)
+
+  const holds = {
+    postcodeNearby:
+      evidence.located.some(
+        (code) =>
+          code.country === country &&
+          distanceKm(code, town) < POSTCODE_REACH_KM,
+      ) || fitting.some(({ text }) => text.slice(0, 2) === town.countyCode),
+    postcodeShape: fitting.length > 0,
+    rarePostcodeShape: fitting.some(({ text }) => text.includes('-')),
+    // "Via Roma, Naples, FL": a region that is named outweighs the street's language.
+    language: isLocal !== undefined && (isLocal || reading.firm),
+    suburb: followsSuburb(reading, all),
+  };
+  return Object.entries(holds).reduce(
+    (sum, [kind, isSo]) =>
+      sum + Number(isSo) * WEIGHT[kind as keyof typeof holds],
+    0,
   );
 }
 
@@ -114,7 +152,7 @@ export function weighed(readings: Reading[], evidence: Evidence): Reading[] {
     countryOf(town) === evidence.deviceCountry;
   const ranked = readings
     .flatMap((reading) => {
-      const support = supportFor(reading, evidence);
+      const support = supportFor(reading, readings, evidence);
       return support === null
         ? []
         : {

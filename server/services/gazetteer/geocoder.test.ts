@@ -48,8 +48,8 @@ test('bundled addresses are found as they are written', async () => {
 
 test.each(['tuning', 'held-out'] as const)(
   'the %s addresses find their town, and never a wrong country',
-  async (half) => {
-    const { total, missed, wrongCountry } = await scoreAddresses(half);
+  async (set) => {
+    const { total, missed, wrongCountry } = await scoreAddresses(set);
     expect(wrongCountry).toEqual([]);
     expect(missed.length / total, missed.join('\n')).toBeLessThanOrEqual(0.03);
   },
@@ -66,6 +66,7 @@ test.each([
   ['Richmond, Surrey', 'England'],
   ['Swords, Co. Dublin', 'Swords'],
   ['Milán 44, Juárez, CDMX', 'Mexico City'],
+  ['123 Via Roma, Naples, FL', 'Florida'],
   ['Guayaquil 877, C1424 CABA', 'Buenos Aires'],
 ])('%s is in %s', async (q, where) => {
   expect((await bundledOnly(q))[0]?.label).toContain(where);

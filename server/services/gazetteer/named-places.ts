@@ -2,7 +2,7 @@ import type { Place } from '@barbershop/core/contract/places';
 import { distanceKm, type Point } from '@barbershop/core/distance';
 import { bundledStreetsFor } from './bundled-streets';
 import { eastAsianTowns } from './east-asian';
-import { type Evidence, weighed } from './evidence';
+import { type Evidence, isWrittenAsIn, weighed } from './evidence';
 import type { Postcode } from './postcodes';
 import { openAtlas } from './qualifiers';
 import { nearnessGain, type Reading } from './reading';
@@ -69,13 +69,31 @@ function houseOf({ street, numbers }: StreetMatch): string | undefined {
     .find((number) => Object.hasOwn(street.houses, number));
 }
 
-function streetPlace(match: StreetMatch, { areas }: Towns): Place {
-  const { street, numbers, numberLeads } = match;
-  const house = houseOf(match);
+function countryOfStreet(street: Street, { areas }: Towns): string | null {
   const area = areas.find(
     ({ country }) =>
       street.area === country || street.area.endsWith(`, ${country}`),
   );
+  return area ? countryOf({ area }) : null;
+}
+
+/** A postcode rules a street out. So does a foreign word for its type: a Rua is no Road in Georgia. */
+function fitsCountry(
+  evidence: Evidence,
+  country: string | null,
+  typeDiffers: boolean,
+): boolean {
+  return (
+    evidence.postcodes.every(
+      (code) => !code.isCertain || code.fits(country ?? ''),
+    ) &&
+    (!typeDiffers || !country || isWrittenAsIn(country, evidence) !== false)
+  );
+}
+
+function streetPlace(match: StreetMatch, towns: Towns): Place {
+  const { street, numbers, numberLeads } = match;
+  const house = houseOf(match);
   const [lat, lng] = (house && street.houses[house]) || [
     street.lat,
     street.lng,
@@ -86,7 +104,7 @@ function streetPlace(match: StreetMatch, { areas }: Towns): Place {
     area: [street.town, street.area].filter(Boolean).join(', '),
     lat,
     lng,
-    country: area ? countryOf({ area }) : null,
+    country: countryOfStreet(street, towns),
     precision: house ? 'house' : 'street',
     partial: !house && numbers.length > 0,
   });
@@ -160,7 +178,7 @@ export async function namedPlaces(
   near: Point | undefined,
   imported: PlaceSource,
 ): Promise<Place[]> {
-  const { text, words, postcodes, deviceCountry } = evidence;
+  const { text, words, deviceCountry } = evidence;
   if (words.every((word) => word.kind === 'number')) return [];
   const atlas = await openAtlas();
   // Such names are never matched by their sound, which they share with towns all over the world.
@@ -177,14 +195,16 @@ export async function namedPlaces(
       : weighed(readingsOf(atlas, spelt, near), { ...evidence, words: spelt });
   const matches = (
     await streetMatches(words, native ? [] : readings, near, imported)
-  ).filter(({ street }) => !native || EAST_ASIAN.test(street.name));
+  ).filter(
+    ({ street, differs }) =>
+      (!native || EAST_ASIAN.test(street.name)) &&
+      fitsCountry(evidence, countryOfStreet(street, atlas.towns), differs),
+  );
   const towns = native?.towns.length
     ? placesOfTowns(native.towns, native.whole)
     : townPlaces(readings);
   const streets = withoutRepeats(
     matches.map((match) => streetPlace(match, atlas.towns)),
-  ).filter(({ country }) =>
-    postcodes.every((code) => !code.isCertain || code.fits(country ?? '')),
   );
   const [first, second] =
     matches[0] && streetsLead(matches[0], readings[0])

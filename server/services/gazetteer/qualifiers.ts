@@ -1,19 +1,19 @@
 import { distanceKm } from '@barbershop/core/distance';
 import { onFirstUse, readJson } from './files';
 import { openNameIndex, type NameIndex } from './name-index';
-import { openTowns, type Town, type Towns } from './towns';
+import { countryOf, openTowns, type Town, type Towns } from './towns';
 import { isTypoOf, joined, nameKey, type Word } from './words';
 
 const LONGEST_QUALIFIER = 5;
-const SUBURB_KM = 30;
+export const SUBURB_KM = 30;
 
 export interface Atlas {
   towns: Towns;
   names: NameIndex;
   /** Countries and states, which rule out any town that lies elsewhere. */
   decisiveAreas: Set<string>;
-  /** Local names of regions, which tell only the country. */
-  subdivisions: Set<string>;
+  /** Local names of regions, and the countries that have one of that name. */
+  subdivisions: Map<string, string[]>;
 }
 
 export const openAtlas = onFirstUse(async (): Promise<Atlas> => {
@@ -21,7 +21,7 @@ export const openAtlas = onFirstUse(async (): Promise<Atlas> => {
   return {
     towns,
     names: await openNameIndex(),
-    subdivisions: new Set(await readJson<string[]>('subdivisions')),
+    subdivisions: new Map(await readJson<[string, string[]][]>('subdivisions')),
     decisiveAreas: new Set(await readJson<string[]>('decisive-areas')),
   };
 });
@@ -49,6 +49,9 @@ function fitOf(
   const { names, codes } = town.area;
   if (names.includes(key) || codes.includes(key)) return 'sure';
   if (key === town.countyCode) return 'sure';
+  // "Oder" in "Frankfurt (Oder)".
+  if (key === nameKey(/[ (/]([^ (/]+)$/.exec(town.name)?.[1] ?? ''))
+    return 'sure';
   if (key.length > 2 && namesCityAround(atlas, key, town)) return 'sure';
   if (atlas.decisiveAreas.has(key)) return null;
   const county = nameKey(town.county);
@@ -62,7 +65,7 @@ function fitOf(
           atlas.towns.get(townId).area.codes[0] === codes[0] &&
           atlas.towns.get(townId).area.region !== town.area.region,
       );
-  if (atlas.subdivisions.has(`${codes[0]} ${key}`) && !isCity())
+  if (atlas.subdivisions.get(key)?.includes(countryOf(town)) && !isCity())
     return 'country';
   const resembles = (name: string): boolean =>
     (stillTyping && name.startsWith(key)) ||

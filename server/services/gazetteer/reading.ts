@@ -2,7 +2,7 @@ import { distanceKm, type Point } from '@barbershop/core/distance';
 import type { NameHit } from './name-index';
 import { qualifiersFrom, type Atlas } from './qualifiers';
 import type { Run } from './spans';
-import type { Town } from './towns';
+import { countryOf, type Town } from './towns';
 import { joined, type Word } from './words';
 
 /** One way to find a town in a query. */
@@ -108,12 +108,16 @@ export function readHit(
     const elsewhere = after.some((_, from) =>
       atlas.decisiveAreas.has(joined(after.slice(from))),
     );
+    const regionIsAbroad =
+      atlas.subdivisions.get(joined(after))?.includes(countryOf(town)) ===
+      false;
     const doubtful =
       span.streetLike ||
       (hit.alternate && span.key.length < 4) ||
       (inexact && (raggedEnd || (span.raggedStart && span.key.length < 5))) ||
       (span.raggedStart && prominence < LEAST_AMID_WORDS.raggedStart) ||
-      (raggedEnd && prominence < LEAST_AMID_WORDS.raggedEnd);
+      ((raggedEnd || regionIsAbroad) &&
+        prominence < LEAST_AMID_WORDS.raggedEnd);
     if (elsewhere || (doubtful && !vouchedFor)) return null;
     score -=
       COST.wordsLeft +

@@ -52,12 +52,17 @@ function spanOf(words: Word[], start: number, end: number): Run {
 
 /** Every run of words within one phrase, the last in the query first. */
 export function spansOf(words: Word[]): Run[] {
+  // "Av. San Martín 1143": between a street's type and its house.
+  const isStreet = (start: number, end: number): boolean =>
+    start === 1 &&
+    words.slice(0, 1).some(isStreetType) &&
+    words[end]?.kind === 'number';
   const spans: Run[] = [];
   for (let end = words.length; end > 0; end -= 1) {
     const last = words[end - 1];
     if (last?.kind === 'number') continue;
     for (let start = Math.max(0, end - LONGEST_NAME); start < end; start += 1) {
-      if (words[start]?.phrase === last?.phrase) {
+      if (words[start]?.phrase === last?.phrase && !isStreet(start, end)) {
         spans.push(spanOf(words, start, end));
       }
     }

@@ -69,7 +69,7 @@ export const MEANINGS = new Map([
 /** The languages in which these words for a street are used. English ones are used everywhere. */
 export const STREET_LANGUAGES = new Map(
   groups(`
-  pt rua travessa praca rodovia, es calle carrera cra paseo avda carrer, pt|es avenida,
+  pt rua travessa praca rodovia, es calle carrera cra paseo avda, ca carrer avinguda, pt|es avenida,
   it|es via, it viale corso piazza, fr rue cours chemin impasse quai,
   de str strasse gasse platz, nl straat laan, de|nl weg, sv gatan, da gade vej,
   pl|ru ul ulica ulitsa, tr caddesi cad cd sokak, id|ms jl jalan`).flatMap(

@@ -4,7 +4,7 @@ import { plainText } from '@barbershop/core/typed-text';
 import { geocode } from '../../services/gazetteer/geocoder';
 import type { PlaceSource } from '../../services/gazetteer/named-places';
 
-type Half = 'tuning' | 'held-out';
+type AddressSet = 'tuning' | 'held-out';
 
 const SAME_TOWN_KM = 20;
 export const NOTHING_IMPORTED: PlaceSource = {
@@ -13,8 +13,8 @@ export const NOTHING_IMPORTED: PlaceSource = {
 };
 
 /** Model-labelled: each line has a country, the middle of a town, and an address there. */
-export function addressesOf(half: Half) {
-  return readFileSync(new URL(`${half}.tsv`, import.meta.url), 'utf8')
+export function addressesOf(set: AddressSet) {
+  return readFileSync(new URL(`${set}.tsv`, import.meta.url), 'utf8')
     .trim()
     .split('\n')
     .map((line) => {
@@ -24,8 +24,8 @@ export function addressesOf(half: Half) {
 }
 
 /** With no hint of the device's country or position. */
-export async function scoreAddresses(half: Half) {
-  const addresses = addressesOf(half);
+export async function scoreAddresses(set: AddressSet) {
+  const addresses = addressesOf(set);
   const [missed, wrongCountry]: [string[], string[]] = [[], []];
   for (const address of addresses) {
     const [first] = await geocode(

@@ -8,7 +8,7 @@ import { minuteOfDay } from './clock-time';
 import { BOOKING_WINDOW_DAYS, type Slot } from './contract/slots';
 import { type Hours, hoursOn } from './hours';
 import { LIMITS } from './limits';
-import type { Span } from './spans';
+import { type Span, timesOf } from './spans';
 import type { Role } from './status';
 import { dateIn, instantAt, offsetAt } from './zone';
 
@@ -61,10 +61,7 @@ export function openSpansAround(hours: ZonedHours, span: Span): Span[] {
   );
 }
 
-export function slotOf({ start, end }: Span, timeZone: string): Slot {
-  return {
-    startAt: new Date(start).toISOString(),
-    endAt: new Date(end).toISOString(),
-    shopOffsetMin: offsetAt(timeZone, start),
-  };
+export function slotOf(span: Span, timeZone: string): Slot {
+  const { startAt, endAt } = timesOf(span);
+  return { startAt, endAt, shopOffsetMin: offsetAt(timeZone, span.start) };
 }

@@ -10,12 +10,20 @@ export function spanOf(times: { startAt: string; endAt: string }): Span {
   return { start: Date.parse(times.startAt), end: Date.parse(times.endAt) };
 }
 
-/** A span as the calls that list things take it. */
-export function rangeOf({ start, end }: Span): { from: string; to: string } {
+export function timesOf({ start, end }: Span): {
+  startAt: string;
+  endAt: string;
+} {
   return {
-    from: new Date(start).toISOString(),
-    to: new Date(end).toISOString(),
+    startAt: new Date(start).toISOString(),
+    endAt: new Date(end).toISOString(),
   };
+}
+
+/** A span as the calls that list things take it. */
+export function rangeOf(span: Span): { from: string; to: string } {
+  const { startAt: from, endAt: to } = timesOf(span);
+  return { from, to };
 }
 
 export function lasting(start: number, minutes: number): Span {

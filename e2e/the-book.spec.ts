@@ -82,6 +82,11 @@ test('running late takes 4 taps, and leaves a message for each guest who is push
   await tap(page, 'Push and tell them');
   await expect(button(page, 'WhatsApp to Ben')).toBeVisible();
   await expectAccessible(page);
+  await page.waitForFunction(() =>
+    localStorage['offline-cache']?.includes('"news":"moved"'),
+  );
+  await page.goto('/agenda');
+  await expect(button(page, 'WhatsApp to Ben')).toBeVisible();
   expect((await all()).map(({ startAt }) => startAt)).toEqual(
     ['16:00', '16:45', '18:00'].map((time) => atLocal(time)),
   );

@@ -124,3 +124,23 @@ test("the shop's name and services are in the page before any script, as text", 
   );
   await expect(page.getByText('Haircut')).toBeVisible();
 });
+
+test('a guest copies their link, is forgotten once asked, and comes back by it', async ({
+  page,
+  context,
+  seed,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const { api, shopId } = await seed.shop();
+  const guest = await api.addGuest({ shopId, fullName: 'Gus Guest' });
+  const { url } = await api.makePrivateLink({ shopId, customerId: guest.id });
+  await page.goto(url);
+  await tap(page, /^Copy my link/);
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
+
+  await tap(page, /^Forget me on this device/, 'Forget me');
+  await expect(button(page, 'Create account')).toBeVisible();
+  await page.goto(url);
+  await expect(shown(page, 'Gus Guest')).toBeVisible();
+});

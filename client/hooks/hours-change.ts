@@ -5,7 +5,7 @@ import type {
   StrandedDecision,
 } from '@barbershop/core/contract/availability';
 import { useRef, useState } from 'react';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from './untold-guests';
 import { allWrites } from './all-writes';
 import { useOwnShop } from './own-shop';
 import { refresh } from './query-client';

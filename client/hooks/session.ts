@@ -9,7 +9,6 @@ import { forgetLink, restoreLinks } from '@/services/device/private-links';
 import { tokenStore } from '@/services/device/token-store';
 import { storeOf } from '@/services/store';
 import { clearToasts } from '@/services/toast';
-import { untoldGuests } from '@/services/untold-guests';
 import { queryClient } from './query-client';
 
 export type SignOutReason = 'chosen' | 'deleted' | 'expired' | 'unreachable';
@@ -30,7 +29,6 @@ function closeCache(): void {
   stopKeepingOffline?.();
   queryClient.clear();
   clearToasts();
-  untoldGuests.set([]);
 }
 
 async function enter({ token, profile }: SignedIn): Promise<void> {

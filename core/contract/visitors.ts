@@ -11,6 +11,11 @@ export const visitorDetails = guestDetails.extend({
   phone: phone.pipe(z.string(fault('Enter a phone number'))),
 });
 
+/** On the server of `serverUrl`. The secret is in the fragment, which a browser sends to no server. */
+export function privateLinkOf(serverUrl: string, token: string): string {
+  return `${new URL(serverUrl).origin}/g#${token}`;
+}
+
 export const visitorCalls = {
   bookAsVisitor: {
     method: 'POST',

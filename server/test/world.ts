@@ -37,6 +37,8 @@ export async function startWorld(settings?: Partial<BackendSettings>) {
     settings,
   });
   const server = httpApp(backend).set('trust proxy', 1).listen(0, '127.0.0.1');
+  // A test that keeps the thread busy would otherwise have its idle connection closed under it.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const { db, pool } = backend.database;

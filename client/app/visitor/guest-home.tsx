@@ -1,6 +1,8 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import { privateLinkOf } from '@barbershop/core/contract/visitors';
 import { t } from '@lingui/core/macro';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -19,9 +21,10 @@ import { Section } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/navigation';
 import { refresh } from '@/hooks/query-client';
-import { endSession, useProfile } from '@/hooks/session';
+import { endSession, sessionToken, useProfile } from '@/hooks/session';
 import { useCall, usePagedCall } from '@/hooks/use-call';
 import { useCallMutation } from '@/hooks/use-call-mutation';
+import { copyText } from '@/services/device/clipboard';
 import { holdLink } from '@/services/device/pending-link';
 
 export function GuestHome(): ReactElement {
@@ -55,6 +58,15 @@ export function GuestHome(): ReactElement {
       )}
     </AppointmentCard>
   );
+
+  async function askToForget(): Promise<void> {
+    const sure = await confirm({
+      title: t`Forget you on this device?`,
+      message: t`Your visits stay booked. To see them again you need your link, or a new one from the shop.`,
+      confirmLabel: t`Forget me`,
+    });
+    if (sure) await endSession('chosen');
+  }
 
   async function askToErase(): Promise<void> {
     const sure = await confirm({
@@ -115,6 +127,16 @@ export function GuestHome(): ReactElement {
           label={t`The shop’s page`}
           onPress={() => navigation.navigate('ShopPage', { shopId })}
         />
+        {shop && (
+          <MenuRow
+            icon={Link}
+            label={t`Copy my link`}
+            hint={t`It opens your visits on any device, so keep it private`}
+            onPress={() =>
+              copyText(privateLinkOf(shop.url, sessionToken() ?? ''))
+            }
+          />
+        )}
         <MenuRow
           icon={UserRoundPlus}
           label={t`Make an account`}
@@ -128,7 +150,7 @@ export function GuestHome(): ReactElement {
           tone="neutral"
           label={t`Forget me on this device`}
           hint={t`You will need your link to come back`}
-          onPress={() => endSession('chosen')}
+          onPress={askToForget}
         />
         <MenuRow
           icon={Eraser}

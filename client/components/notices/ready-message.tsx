@@ -14,11 +14,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
+import {
+  dropFromUntold,
+  type UntoldGuest,
+  useUntoldGuests,
+} from '@/hooks/untold-guests';
 import { useCallMutation } from '@/hooks/use-call-mutation';
-import { useStore } from '@/hooks/use-store';
 import { messageNumber, whatsAppNumber } from '@/services/device/contact';
 import { dateOf, formatCalendarDate, formatTimeOfDay } from '@/services/format';
-import { type UntoldGuest, untoldGuests } from '@/services/untold-guests';
 
 export interface Recipient {
   customerId: string;
@@ -145,7 +148,7 @@ export function GuestMessage({
 
 /** The guests whom the barber's changes affect, who get no notice. */
 export function UntoldGuests(): ReactElement | null {
-  const untold = useStore(untoldGuests);
+  const untold = useUntoldGuests();
   if (untold.length === 0) return null;
   return (
     <Card>
@@ -158,18 +161,14 @@ export function UntoldGuests(): ReactElement | null {
           variant="plain"
           icon={X}
           label={t`Dismiss`}
-          onPress={() => untoldGuests.set([])}
+          onPress={() => dropFromUntold(untold.map(({ visit }) => visit))}
         />
       </Row>
       {untold.map((each) => (
         <GuestMessage
           key={each.visit.id + each.visit.customerId}
           {...each}
-          onSent={() =>
-            untoldGuests.set(
-              untoldGuests.get().filter((other) => other !== each),
-            )
-          }
+          onSent={() => dropFromUntold([each.visit])}
         />
       ))}
     </Card>

@@ -12,6 +12,9 @@ import { servicesWithIds } from '@/hooks/service-choice';
 import { formatDuration } from '@/services/format';
 import { LONG_SERVICE_LIST, ServiceFilter } from './service-filter';
 
+/** Of a long list, until a category or a search asks for others. */
+const SHOWN_UNASKED = 3;
+
 interface Props {
   services: Service[];
   value: string[];
@@ -36,10 +39,10 @@ export function ServiceChips({
   return (
     <ServiceFilter services={services}>
       {(matching) => {
-        const shown = matching.slice(
-          0,
-          matching.length < services.length ? undefined : LONG_SERVICE_LIST - 1,
-        );
+        const isWall =
+          matching.length === services.length &&
+          services.length >= LONG_SERVICE_LIST;
+        const shown = isWall ? matching.slice(0, SHOWN_UNASKED) : matching;
         return (
           <>
             <ChoiceChips

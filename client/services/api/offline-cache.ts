@@ -42,9 +42,12 @@ const KEPT_CALLS: CallName[] = [
   'listWaits',
 ];
 
+/** The one key that names no call. */
+export const UNTOLD_GUESTS = 'untoldGuests';
+
 export function isKeptOffline(queryKey: QueryKey): boolean {
   const [name, input] = queryKey as [CallName, { q?: string } | null];
-  return KEPT_CALLS.includes(name) && !input?.q;
+  return [...KEPT_CALLS, UNTOLD_GUESTS].includes(name) && !input?.q;
 }
 
 /** A list that was scrolled far would crowd out the agenda, or not fit at all. */

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@barbershop/core/calendar-date';
+import { privateLinkOf } from '@barbershop/core/contract/visitors';
 import type { Language } from '@barbershop/core/language/languages';
 import type { Role } from '@barbershop/core/status';
 import DataLoader from 'dataloader';
@@ -55,7 +56,6 @@ export async function startSession(
   return token;
 }
 
-/** The secret is in the fragment, which a browser sends to no server. */
 export async function issuePrivateLink(
   db: Db,
   publicUrl: string,
@@ -67,7 +67,7 @@ export async function issuePrivateLink(
     guestOf: guest.shopId,
     madeBy,
   });
-  return { token, url: `${publicUrl}/g#${token}` };
+  return { token, url: privateLinkOf(publicUrl, token) };
 }
 
 const sessionsByToken = prepared('sessions_by_token', (db) =>

@@ -10,7 +10,7 @@ import { useCallMutation } from '@/hooks/use-call-mutation';
 import { formatDayAndTime } from '@/services/format';
 import { dotted } from '@/services/format/counts';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 import type { VisitsSheetProps } from './close-day-sheet';
 
 export function DeclineSheet({

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useWeekAppointments } from '@/hooks/agenda';
 import { useRemembered } from '@/hooks/use-store';
 import { dateOf } from '@/services/format';
-import { hearsNothing } from '@/services/untold-guests';
+import { hearsNothing } from '@/hooks/untold-guests';
 import type { DayPlan } from './day-plan';
 
 const keyOf = ({ id, startAt }: Appointment): string => id + startAt;

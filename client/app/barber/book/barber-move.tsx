@@ -18,7 +18,7 @@ import { useTeam } from '@/hooks/team';
 import { useCallMutation } from '@/hooks/use-call-mutation';
 import { dateOf, formatDayAndTime, formatMoney } from '@/services/format';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 import { BookBar } from './book-bar';
 import { TimeChooser } from './time-chooser';
 

@@ -15,7 +15,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useTeam } from '@/hooks/team';
 import { callNumber } from '@/services/device/contact';
-import { hearsNothing } from '@/services/untold-guests';
+import { hearsNothing } from '@/hooks/untold-guests';
 import { OtherSeat, type Seat } from './other-seat';
 
 export type Action = StrandedDecision['action'];

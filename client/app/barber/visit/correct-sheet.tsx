@@ -9,7 +9,7 @@ import { WriteButton } from '@/components/ui/write-button';
 import { useNow } from '@/hooks/clock';
 import { useCallMutation } from '@/hooks/use-call-mutation';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 import { usePayment } from './payment';
 
 type Right = ReturnType<typeof corrections>[number];

@@ -5,6 +5,7 @@ import {
 } from '@barbershop/core/book/terms';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { pushedBy } from '@barbershop/core/spans';
+import { timesOf } from '@barbershop/core/spans';
 import { isLive } from '@barbershop/core/status';
 import { t } from '@lingui/core/macro';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -31,7 +32,7 @@ import { useCallMutation } from '@/hooks/use-call-mutation';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { dateOf, formatDuration } from '@/services/format';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 
 export function EditSheet({
   appointment,
@@ -82,7 +83,7 @@ export function EditSheet({
         'moved',
         pushedBy(Date.parse(edited.endAt), later).map(({ visit, to }) => ({
           ...visit,
-          startAt: new Date(to.start).toISOString(),
+          ...timesOf(to),
         })),
       );
       toast.success(t`Appointment saved`);

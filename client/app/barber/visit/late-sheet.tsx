@@ -15,7 +15,7 @@ import { useCall } from '@/hooks/use-call';
 import { useCallMutation } from '@/hooks/use-call-mutation';
 import { formatDuration, formatTimeOfDay } from '@/services/format';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 
 const USUAL_MINUTES = [5, 10, 15, 30];
 

@@ -1,6 +1,7 @@
 import { daysBetween } from '@barbershop/core/calendar-date';
 import { BOOK_LIMITS, type Repeats } from '@barbershop/core/contract/book';
 import { LIMITS } from '@barbershop/core/limits';
+import { lasting, timesOf } from '@barbershop/core/spans';
 import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -19,13 +20,13 @@ import { useCallMutation } from '@/hooks/use-call-mutation';
 import { dateOf, formatDayAndTime } from '@/services/format';
 import { counted } from '@/services/format/counts';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 
 const WEEKS = Array.from(
   { length: BOOK_LIMITS.everyWeeks },
   (_, index) => index + 1,
 );
-const USUAL_COUNTS = [2, 4, 6, 12, 26, 52];
+const USUAL_COUNTS = [2, 4, 6, 10, 20];
 
 function Dates({ booked, skipped }: Repeats): ReactElement {
   const reasons = { slot_taken: t`Taken`, slot_unavailable: t`Outside hours` };
@@ -78,9 +79,11 @@ export function RepeatSheet({
       onClose();
       noteForGuests(
         'repeated',
-        booked
-          .slice(0, 1)
-          .map((next) => ({ ...appointment, ...next, id: appointment.id })),
+        booked.slice(0, 1).map(({ startAt, shopOffsetMin }) => ({
+          ...appointment,
+          ...timesOf(lasting(Date.parse(startAt), appointment.durationMin)),
+          shopOffsetMin,
+        })),
       );
       toast.success(t`Booked ${counted.visits(booked.length)} ahead`);
     },
@@ -109,9 +112,7 @@ export function RepeatSheet({
       />
       <ChoiceChips
         label={t`How many more`}
-        options={[
-          ...new Set(USUAL_COUNTS.map((usual) => Math.min(usual, most))),
-        ]}
+        options={[...USUAL_COUNTS.filter((usual) => usual < most), most]}
         value={count}
         nameOf={counted.visits}
         onChange={setWanted}

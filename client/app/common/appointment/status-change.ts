@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { formatPoints } from '@/components/points/points-words';
 import { formatDayAndTime, formatNumber } from '@/services/format';
 import { toast } from '@/services/toast';
-import { noteForGuests } from '@/services/untold-guests';
+import { noteForGuests } from '@/hooks/untold-guests';
 
 export function announceStatus(visit: Appointment): void {
   const { status, customerName, points, balance } = visit;

@@ -60,7 +60,7 @@ function Balance({ shop }: { shop: Shop }): ReactElement {
   const viewer = useViewerAt(shop.id);
   const isKnownHere = viewer && (shop.following || shop.balance > 0);
   return (
-    <Section title={t`Your points`}>
+    <Section title={viewer ? t`Your points` : t`Points`}>
       <Card
         onPress={
           isKnownHere

@@ -34,6 +34,15 @@ export function utcDateOf(instant: number): CalendarDate {
   return dateOfDay(Math.floor(instant / DAY_MS));
 }
 
+const timeOfDay = remembering((ms: number): string =>
+  new Date(ms).toISOString().slice(10),
+);
+
+/** As `toISOString`, and several times as quick for the round times of a book. */
+export function instantText(instant: number): string {
+  return utcDateOf(instant) + timeOfDay(instant % DAY_MS);
+}
+
 export function dateAfter(date: CalendarDate, days: number): CalendarDate {
   return utcDateOf(utcMidnightOf(date) + days * DAY_MS);
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './calendar-date';
+import { instantText, MINUTE_MS } from './calendar-date';
 
 /** From `start` up to but not including `end`, in epoch milliseconds. */
 export interface Span {
@@ -15,8 +15,8 @@ export function timesOf({ start, end }: Span): {
   endAt: string;
 } {
   return {
-    startAt: new Date(start).toISOString(),
-    endAt: new Date(end).toISOString(),
+    startAt: instantText(start),
+    endAt: instantText(end),
   };
 }
 

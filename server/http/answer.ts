@@ -36,13 +36,14 @@ const JSON_TYPE = { 'Content-Type': 'application/json; charset=utf-8' };
 const WORTH_COMPRESSING_CHARS = 16_000;
 const compress = compression();
 
+/** A buffer is JSON already. */
 export function answerJson(
   response: Response,
   status: number,
   body: unknown,
 ): void {
-  const text = JSON.stringify(body);
-  const send = (): void => answerBytes(response, status, text, JSON_TYPE);
-  if (text.length < WORTH_COMPRESSING_CHARS) send();
+  const json = Buffer.isBuffer(body) ? body : JSON.stringify(body);
+  const send = (): void => answerBytes(response, status, json, JSON_TYPE);
+  if (json.length < WORTH_COMPRESSING_CHARS) send();
   else void compress(response.req, response, send);
 }

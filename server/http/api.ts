@@ -3,12 +3,17 @@ import { API_ROOT, file, type Call } from '@barbershop/core/contract/call';
 import type { Express, RequestHandler } from 'express';
 import type * as z from 'zod';
 import type { Backend } from '../backend';
-import { dispatch } from '../routes/dispatch';
+import { dispatch, type Envelope } from '../routes/dispatch';
 import { answerBytes, answerJson, answerNothing, FOR_GOOD } from './answer';
 import { bodyReader } from './body';
 import { languageOf } from './language';
+import { recentAnswers } from './recent-answers';
 
-function answering(backend: Backend, name: CallName): RequestHandler {
+function answering(
+  backend: Backend,
+  name: CallName,
+  reuse: Envelope['reuse'],
+): RequestHandler {
   const call: Call = contract[name];
   const readBody = bodyReader(call);
   return async (request, response) => {
@@ -23,6 +28,7 @@ function answering(backend: Backend, name: CallName): RequestHandler {
               ...body,
               ...request.params,
             })),
+      reuse,
       hangUp() {
         if (response.closed) return AbortSignal.abort();
         const left = new AbortController();
@@ -48,11 +54,12 @@ function answering(backend: Backend, name: CallName): RequestHandler {
 }
 
 export function bindContract(app: Express, backend: Backend): void {
+  const reuse = recentAnswers();
   for (const name of CALL_NAMES) {
     const { method, path } = contract[name];
     app[method.toLowerCase() as Lowercase<typeof method>](
       API_ROOT + path,
-      answering(backend, name),
+      answering(backend, name, reuse),
     );
   }
 }

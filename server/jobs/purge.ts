@@ -9,7 +9,9 @@ import {
 import { dropExpiredCodes } from '../models/accounts/mailed-codes';
 import type { Db } from '../models/database';
 import { profiles } from '../models/schema';
+import { lockShop } from '../models/shops/lock';
 import { replacePhoto } from '../models/shops/photos';
+import { lockShopsOf } from '../operations/accounts/profile';
 import { dropMailOlderThan } from '../services/mail/transport';
 
 /** By then every link in a mail has expired. */
@@ -19,8 +21,9 @@ const OUTBOX_KEPT_MS = 7 * DAY_MS;
 async function purgeOne(tx: Db, { clock }: Backend): Promise<boolean> {
   const account = await claimDeletedAccount(tx);
   if (!account) return false;
+  await lockShopsOf(tx, account.id);
   const shopId = await findOwnedShopId(tx, account.id);
-  if (shopId) await blankShop(tx, shopId);
+  if (shopId) await blankShop(tx, (await lockShop(tx, shopId)).id);
   await replacePhoto(tx, profiles, account.id, null);
   await blankProfiles(tx, [account.id], clock());
 

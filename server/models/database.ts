@@ -67,6 +67,7 @@ export function prepared<Statement>(
 export function preparedRaw<Row extends pg.QueryResultRow>(
   name: string,
   build: (db: Db) => { toSQL(): Query },
+  rowMode?: 'array',
 ): (db: Db) => {
   execute(values: Record<string, unknown>): Promise<pg.QueryResult<Row>>;
 } {
@@ -78,6 +79,7 @@ export function preparedRaw<Row extends pg.QueryResultRow>(
           name,
           text,
           values: fillPlaceholders(params, values),
+          ...(rowMode && { rowMode }),
         }),
     };
   });

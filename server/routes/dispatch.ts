@@ -13,6 +13,7 @@ import { assertRoom, constraintRefusal } from '../models/database-errors';
 import { inLanguage } from '../services/speakers';
 import { wordStandIns } from '../services/stand-ins';
 import { assertRoleFits, assertShopFits } from './admission';
+import { answerKeyOf } from './answer-keys';
 import { routes } from './index';
 import type { Context } from './route';
 
@@ -25,6 +26,8 @@ export interface Envelope {
   /** Called only once the caller is let in, so that a stranger's upload is never read. */
   readInput(): unknown;
   hangUp?: () => AbortSignal;
+  /** Gives what an earlier call with this key was answered, if that is still at hand. */
+  reuse?: (key: string, answer: () => Promise<unknown>) => Promise<unknown>;
 }
 
 async function admit(
@@ -69,7 +72,7 @@ export async function dispatch(
   const call: Call = contract[callName];
   const now = backend.clock();
   const caller = await admit(backend, call, envelope, now);
-  const { address, language, hangUp } = envelope;
+  const { address, language, hangUp, reuse } = envelope;
   if (call.method !== 'GET') assertRoom(backend.database);
   const raw = await envelope.readInput();
   const input = inLanguage(language, () => clean(call, raw));
@@ -81,22 +84,27 @@ export async function dispatch(
     input: unknown,
     context: Context<Caller | null>,
   ) => Promise<unknown>;
-  try {
-    const answer = await route(input, {
-      backend,
-      db,
-      transaction,
-      callName,
-      caller,
-      address,
-      language,
-      now,
-      hangUp,
-    });
-    if (language !== SOURCE_LANGUAGE)
-      inLanguage(language, () => wordStandIns(answer));
-    return answer;
-  } catch (error) {
-    throw constraintRefusal(error) ?? error;
+  const context = {
+    backend,
+    db,
+    transaction,
+    callName,
+    caller,
+    address,
+    language,
+    now,
+    hangUp,
+  };
+  async function answer(): Promise<unknown> {
+    try {
+      const output = await route(input, context);
+      if (language !== SOURCE_LANGUAGE)
+        inLanguage(language, () => wordStandIns(output));
+      return output;
+    } catch (error) {
+      throw constraintRefusal(error) ?? error;
+    }
   }
+  const key = answerKeyOf(input, context);
+  return key && reuse ? reuse(key, answer) : answer();
 }

@@ -3,9 +3,10 @@ import type { Language } from '@barbershop/core/language/languages';
 import { invalid } from '@barbershop/core/refusal';
 import { readAccount } from '../models/accounts/credentials';
 import { readCode } from '../models/accounts/mailed-codes';
-import { changeProfile, findAccount } from '../models/accounts/profiles';
+import { findAccount } from '../models/accounts/profiles';
 import type { Db } from '../models/database';
 import { confirmAddress } from '../operations/accounts/addresses';
+import { editProfile } from '../operations/accounts/profile';
 import { redeemSignInLink } from '../operations/accounts/signing-in';
 import { hurryMail, mailNow } from '../services/mail/queue';
 import { inLanguage } from '../services/speakers';
@@ -76,8 +77,11 @@ export const mailedLinkRoutes = {
     );
   },
 
-  async stopMail({ code }, { db, now }) {
+  async stopMail({ code }, { db, transaction, now }) {
     const { profileId } = await readCode(db, 'unsubscribe', code, now);
-    if (profileId) await changeProfile(db, profileId, { notifyByEmail: false });
+    if (profileId)
+      await transaction((tx) =>
+        editProfile(tx, profileId, { notifyByEmail: false }),
+      );
   },
 } satisfies Partial<Routes>;

@@ -1,5 +1,5 @@
 import { notFound } from '@barbershop/core/refusal';
-import { lockAccount, readProfile } from '../models/accounts/profiles';
+import { readProfile } from '../models/accounts/profiles';
 import type { Caller } from '../models/accounts/sessions';
 import { once } from '../models/receipts';
 import { profiles, shops, staff } from '../models/schema';
@@ -12,6 +12,7 @@ import {
 } from '../models/shops/photos';
 import { readShop } from '../models/shops/shops';
 import { memberOf, readStaff } from '../models/team/staff';
+import { lockWithShops } from '../operations/accounts/profile';
 import { takeTurn } from '../operations/turn';
 import { preparePhoto } from '../services/photos';
 import type { Context, Routes } from './route';
@@ -29,9 +30,10 @@ export const photoRoutes = {
     const { db, transaction, caller } = context;
     const photo =
       base64 === null ? null : await preparedUpload(context, base64);
-    await transaction(async (tx) =>
-      replacePhoto(tx, profiles, (await lockAccount(tx, caller.id)).id, photo),
-    );
+    await transaction(async (tx) => {
+      await lockWithShops(tx, caller.id);
+      await replacePhoto(tx, profiles, caller.id, photo);
+    });
     return readProfile(db, caller);
   },
 

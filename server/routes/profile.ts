@@ -1,13 +1,10 @@
 import { phrase } from '@barbershop/core/language/phrase';
 import { conflict, invalid } from '@barbershop/core/refusal';
 import { readAccount } from '../models/accounts/credentials';
-import {
-  changeProfile,
-  claimRole,
-  readProfile,
-} from '../models/accounts/profiles';
+import { claimRole, readProfile } from '../models/accounts/profiles';
 import { deleteAccount } from '../operations/accounts/deletion';
 import { gatherOwnData } from '../operations/accounts/own-data';
+import { editProfile } from '../operations/accounts/profile';
 import { eraseGuest } from '../operations/customers/guests';
 import { takeTurn } from '../operations/turn';
 import { dropMailTo } from '../services/mail/transport';
@@ -18,19 +15,19 @@ export const profileRoutes = {
 
   editProfile: (changes, { transaction, caller }) =>
     transaction(async (tx) => {
-      await changeProfile(tx, caller.id, changes);
+      await editProfile(tx, caller.id, changes);
       return readProfile(tx, caller);
     }),
 
   chooseRole: ({ role, fullName }, { transaction, caller }) =>
     transaction(async (tx) => {
+      await editProfile(tx, caller.id, { fullName });
       if ((await claimRole(tx, caller.id, role)) !== role) {
         throw conflict(
           'role_already_chosen',
           phrase('Your role is already chosen. Only support can change it'),
         );
       }
-      await changeProfile(tx, caller.id, { fullName });
       const profile = await readProfile(tx, caller);
       if (!profile.fullName)
         throw invalid({

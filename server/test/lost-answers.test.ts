@@ -242,7 +242,13 @@ test.each(CALL_NAMES.filter((name) => contract[name].method !== 'GET'))(
         ...more,
       });
 
+    await scene.api.listAppointments({});
     await send();
+    // The agenda that was kept in memory must not outlive what the call changed.
+    if (!END_THE_SIGN_IN.includes(name))
+      expect(await scene.api.listAppointments({})).toEqual(
+        await scene.api.listAppointments({ limit: 199 }),
+      );
     const once = await saved();
     if (END_THE_SIGN_IN.includes(name))
       await expect(send()).rejects.toMatchObject({ status: 401 });

@@ -12,7 +12,9 @@ import type { StaffRow } from '../team/staff';
 import { type Caller, digest } from './sessions';
 
 export type ProfileRow = typeof profiles.$inferSelect;
-type ProfileChanges = Partial<Omit<typeof profiles.$inferInsert, 'searchName'>>;
+export type ProfileChanges = Partial<
+  Omit<typeof profiles.$inferInsert, 'searchName'>
+>;
 
 /** A deleted customer is anonymous at once, well before the purge erases the name. */
 export const customerName = sql<string>`case when ${profiles.deletionRequestedAt} is null

@@ -22,6 +22,8 @@ export interface Caller {
   shopId: string | null;
   staffId: string | null;
   isOwner: boolean;
+  /** That shop's, as this call began. */
+  revision: number | null;
   /** The one shop that a guest's private link opens. */
   guestOf: string | null;
   /** As chosen for notices and mail. */
@@ -79,6 +81,9 @@ const sessionsByToken = prepared('sessions_by_token', (db) =>
       language: profiles.language,
       shopId: staff.shopId,
       staffId: staff.id,
+      revision: sql<
+        number | null
+      >`(select revision::float8 from shops where id = staff.shop_id)`,
       guestOf: sessions.guestOf,
       lastUsedAt: sessions.lastUsedAt,
       deletedAt: profiles.deletionRequestedAt,
@@ -119,7 +124,8 @@ export async function findCaller(
   const idle = now.getTime() - session.lastUsedAt.getTime();
   if (idle > (session.guestOf ? LINK_IDLE_LIMIT_MS : IDLE_LIMIT_MS))
     return null;
-  if (Math.abs(idle) > TOUCH_AFTER_MS) {
+  // A last use that lies days ahead was recorded by a clock that was wrong.
+  if (idle > TOUCH_AFTER_MS || idle < -2 * DAY_MS) {
     await db
       .update(sessions)
       .set({ lastUsedAt: now })
@@ -131,6 +137,7 @@ export async function findCaller(
     shopId: session.shopId,
     staffId: session.staffId,
     isOwner: session.staffId !== null && session.staffId === session.shopId,
+    revision: session.revision,
     guestOf: session.guestOf,
     language: session.language,
     tokenHash,

@@ -1,14 +1,15 @@
-import { MINUTE_MS } from '@barbershop/core/calendar-date';
+import { instantText } from '@barbershop/core/calendar-date';
 import type { Appointment } from '@barbershop/core/contract/appointments';
+import { minutesOf } from '@barbershop/core/spans';
 import { offsetAt } from '@barbershop/core/zone';
-import { and, asc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { asc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { customerName } from '../accounts/profiles';
 import { customerPhone, IS_MAILED_GUEST } from '../customers/conditions';
-import { type Db, epochMs, preparedRaw } from '../database';
-import { appointments, profiles, shopCustomers, shops, staff } from '../schema';
+import { type Db, epochMs, preparedRaw, rawQuery } from '../database';
+import { appointments, profiles, shopCustomers, shops } from '../schema';
 import { photoUrlOf } from '../shops/photos';
 import { shopName } from '../shops/shops';
-import { staffName } from '../team/staff';
+import { FORMER_BARBER } from '../team/staff';
 
 const ifPresent = (column: SQLWrapper): SQL =>
   sql`case when ${profiles.deletionRequestedAt} is null then ${column} end`;
@@ -52,9 +53,10 @@ const columns = {
   customerVisits: shopCustomers.visits,
   customerNoShows: shopCustomers.noShows,
   balance: shopCustomers.balance,
-  staffName,
-  staffGone: sql`${staff.name} = ''`,
-  shopHasTeam: sql`(${shops.hasTeam} or ${staff.id} <> ${shops.id})`,
+} satisfies Partial<Record<keyof Appointment, SQLWrapper>>;
+
+const shopColumns = {
+  shopHasTeam: shops.hasTeam,
   pointsRewardThreshold: shops.pointsRewardThreshold,
   rewardDescription: shops.rewardDescription,
   rewardValueCents: shops.rewardValueCents,
@@ -66,35 +68,78 @@ const columns = {
   shopPhone: ifOpen(shops.phone),
   shopPhotoUrl: ifOpen(shops.photoId),
   shopClosed: sql`${shops.closedAt} is not null`,
-  // Filled in by `finish`. A field that is added to a row later makes V8 store the whole row the slow way.
-  durationMin: sql`0`,
-  shopOffsetMin: sql`0`,
-} satisfies Record<keyof Appointment, SQLWrapper>;
+} satisfies Partial<Record<keyof Appointment, SQLWrapper>>;
 
-const namedColumns = Object.fromEntries(
-  Object.entries(columns).map(([name, column]) => [
-    name,
-    sql`${column}`.as(name),
+/** Filled in by `finish`. */
+const derived = {
+  staffName: null,
+  staffGone: null,
+  durationMin: null,
+  shopOffsetMin: null,
+} satisfies Record<
+  Exclude<keyof Appointment, keyof typeof columns | keyof typeof shopColumns>,
+  null
+>;
+
+const FIELDS = Object.keys(columns);
+const SHOP_FIELDS = Object.keys(shopColumns);
+/** Has every field from the start: one that is added later makes V8 store the whole row the slow way. */
+const BLANK = Object.fromEntries(
+  [...FIELDS, ...SHOP_FIELDS, ...Object.keys(derived)].map((field) => [
+    field,
+    null,
   ]),
 );
 
+type Names = Record<string, string>;
+type ShopCell = [values: unknown[], barbers: Names];
+
+const shopCell = sql`(select json_build_array(
+    json_build_array(${sql.join(Object.values(shopColumns), sql`, `)}),
+    (select json_object_agg(id, name) from staff where shop_id = shops.id))
+  from shops where id = "shopId")`;
+
+function filled(base: object, fields: string[], values: unknown[]): object {
+  const row: Record<string, unknown> = { ...base };
+  fields.forEach((field, at) => {
+    if (values[at] !== null) row[field] = values[at];
+  });
+  return row;
+}
+
 /** Puts a row in its API form; in place, which a long list notices. */
-function finish(row: Appointment): Appointment {
-  const [start, end] = [new Date(row.startAt), new Date(row.endAt)];
+function finish(row: Appointment, barbers: Names): Appointment {
+  const span = { start: Number(row.startAt), end: Number(row.endAt) };
   const { serviceId, serviceName: name, priceCents, points } = row;
-  row.durationMin = (end.getTime() - start.getTime()) / MINUTE_MS;
+  row.durationMin = minutesOf(span);
   row.services ??= [
     { serviceId, name, durationMin: row.durationMin, priceCents, points },
   ];
-  row.startAt = start.toISOString();
-  row.endAt = end.toISOString();
+  row.startAt = instantText(span.start);
+  row.endAt = instantText(span.end);
   row.createdAt = new Date(row.createdAt).toISOString();
   row.remindAt &&= new Date(row.remindAt).toISOString();
   row.closedAt &&= new Date(row.closedAt).toISOString();
-  row.shopOffsetMin = offsetAt(row.timeZone, start.getTime());
+  row.shopOffsetMin = offsetAt(row.timeZone, span.start);
   row.customerPhotoUrl = photoUrlOf(row.customerPhotoUrl);
   row.shopPhotoUrl = photoUrlOf(row.shopPhotoUrl);
+  row.staffName = barbers[row.staffId] || FORMER_BARBER;
+  row.staffGone = !barbers[row.staffId];
+  row.shopHasTeam ||= row.staffId !== row.shopId;
   return row;
+}
+
+function appointmentsIn(rows: unknown[][]): Appointment[] {
+  let shop = { base: BLANK as object, barbers: {} as Names };
+  return rows.map((values) => {
+    const cell = values[FIELDS.length] as ShopCell | null;
+    if (cell)
+      shop = { base: filled(BLANK, SHOP_FIELDS, cell[0]), barbers: cell[1] };
+    return finish(
+      filled(shop.base, FIELDS, values) as Appointment,
+      shop.barbers,
+    );
+  });
 }
 
 export type ViewQuery = (
@@ -108,24 +153,25 @@ export function viewQuery(
   where: SQL | undefined,
   order: typeof asc = asc,
 ): ViewQuery {
-  const statement = preparedRaw<Appointment>(name, (db) =>
-    db
-      .select(namedColumns)
-      .from(appointments)
-      .innerJoin(shops, eq(shops.id, appointments.shopId))
-      .innerJoin(staff, eq(staff.id, appointments.staffId))
-      .innerJoin(profiles, eq(profiles.id, appointments.customerId))
-      .innerJoin(
-        shopCustomers,
-        and(
-          eq(shopCustomers.shopId, appointments.shopId),
-          eq(shopCustomers.customerId, appointments.customerId),
-        ),
-      )
-      .where(where)
-      .orderBy(order(appointments.startAt), order(appointments.id))
-      .limit(sql.placeholder('limit')),
+  const named = Object.entries(columns).map(
+    ([field, column]) => sql`${column} as ${sql.identifier(field)}`,
+  );
+  // A shop comes once for each run of its appointments, which is a third less to read.
+  const statement = preparedRaw<unknown[]>(
+    name,
+    () =>
+      rawQuery(sql`
+      select *, case when "shopId" is distinct from lag("shopId") over () then ${shopCell} end
+      from (
+        select ${sql.join(named, sql`, `)}
+        from appointments
+        join profiles on profiles.id = appointments.customer_id
+        join shop_customers on (shop_customers.shop_id, shop_customers.customer_id) = (appointments.shop_id, appointments.customer_id)
+        where ${where}
+        order by ${order(appointments.startAt)}, ${order(appointments.id)}
+        limit ${sql.placeholder('limit')}) found`),
+    'array',
   );
   return async (db, values) =>
-    (await statement(db).execute(values)).rows.map(finish);
+    appointmentsIn((await statement(db).execute(values)).rows);
 }

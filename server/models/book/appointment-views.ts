@@ -50,21 +50,27 @@ const isUpcoming = sql`(${IS_LIVE} and ${endsAfter('now')})`;
 
 const VIEWS: Record<
   AppointmentView | 'all',
-  { filter?: SQL; latestFirst?: true }
+  { filter?: SQL; latestFirst?: true; timeless?: true }
 > = {
-  all: {},
+  all: { timeless: true },
   history: { latestFirst: true },
   upcoming: { filter: isUpcoming },
   past: { filter: sql`not ${isUpcoming}`, latestFirst: true },
   completed: { filter: sql`status = 'completed'`, latestFirst: true },
   live: { filter: IS_LIVE },
-  uncancelled: { filter: sql`status <> 'cancelled'` },
-  cancelled: { filter: sql`status = 'cancelled'` },
+  uncancelled: { filter: sql`status <> 'cancelled'`, timeless: true },
+  cancelled: { filter: sql`status = 'cancelled'`, timeless: true },
   needs_answer: { filter: sql`${isUpcoming} and status = 'requested'` },
   needs_closing: {
     filter: sql`${IS_LIVE} and start_at < ${param('now')} and end_at <= ${param('now')}`,
   },
 };
+
+/** Whether the clock alone never changes what a view holds. */
+export function isTimeless(view: AppointmentView | undefined): boolean {
+  return VIEWS[view ?? 'all'].timeless ?? false;
+}
+
 const SCOPES = {
   shop: ofShop,
   customer: ofCustomer,

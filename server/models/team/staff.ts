@@ -9,10 +9,9 @@ import { photoUrlOf } from '../shops/photos';
 export type StaffRow = typeof staff.$inferSelect;
 type StaffValues = Omit<typeof staff.$inferInsert, 'searchName'>;
 
-const FORMER_BARBER = 'Former barber';
+export const FORMER_BARBER = 'Former barber';
 
 /** A chair's name is blanked when its barber deletes their account. */
-export const staffName = sql<string>`coalesce(nullif(${staff.name}, ''), ${sql.raw(`'${FORMER_BARBER}'`)})`;
 
 /** What anyone may know of a barber. */
 export function publicMemberOf(row: StaffRow): StaffMember {

@@ -1,19 +1,15 @@
 import { eq } from 'drizzle-orm';
-import {
-  blankChairs,
-  closeShop,
-  findShopIdsOf,
-} from '../../models/accounts/erasure';
-import { changeProfile, lockAccount } from '../../models/accounts/profiles';
+import { blankChairs, closeShop } from '../../models/accounts/erasure';
+import { changeProfile } from '../../models/accounts/profiles';
 import type { Db } from '../../models/database';
 import { staff } from '../../models/schema';
-import { lockShop } from '../../models/shops/lock';
 import { replacePhoto } from '../../models/shops/photos';
 import { listStaff } from '../../models/team/staff';
 import { dropWaits } from '../../models/waitlist/entries';
 import { cancelUpcoming } from '../book/changes';
 import { unseat } from '../team/seats';
 import { endMailedLinks } from './addresses';
+import { lockWithShops } from './profile';
 
 /** What others see changes at once. The purge job erases the data. */
 export async function deleteAccount(
@@ -21,21 +17,15 @@ export async function deleteAccount(
   accountId: string,
   now: Date,
 ): Promise<void> {
-  // Every write locks its shop before its customer, so this does too. Once the account is
-  // locked it can join no other shop, and the second look is final.
-  for (const shopId of await findShopIdsOf(tx, accountId))
-    await lockShop(tx, shopId);
-  const { email } = await lockAccount(tx, accountId);
-
-  for (const shopId of await findShopIdsOf(tx, accountId)) {
-    const shop = await lockShop(tx, shopId);
+  const { account, shops } = await lockWithShops(tx, accountId);
+  for (const shop of shops) {
     await cancelUpcoming({ tx, shop, role: 'customer', now }, accountId);
-    const chair = (await listStaff(tx, shopId)).find(
+    const chair = (await listStaff(tx, shop.id)).find(
       ({ profileId }) => profileId === accountId,
     );
-    if (chair?.id === shopId) {
+    if (chair?.id === shop.id) {
       await cancelUpcoming({ tx, shop, role: 'barber', now });
-      await closeShop(tx, shopId, now);
+      await closeShop(tx, shop.id, now);
     } else if (chair) {
       await unseat({ tx, now }, chair);
       await replacePhoto(tx, staff, chair.id, null);
@@ -43,7 +33,7 @@ export async function deleteAccount(
     }
   }
   await dropWaits(tx, { customerId: accountId });
-  await endMailedLinks(tx, email);
+  await endMailedLinks(tx, account.email);
   await changeProfile(tx, accountId, {
     deletionRequestedAt: now,
     email: null,

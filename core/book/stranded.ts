@@ -3,7 +3,7 @@ import { minuteOfDay } from '../clock-time';
 import type { Absence, HoursChange } from '../contract/availability';
 import { datesChangedBy, type Hours } from '../hours';
 import { reachOf } from '../slots';
-import { freeGaps, minutesOf, overlaps, type Span } from '../spans';
+import { freeGaps, lasting, minutesOf, overlaps, type Span } from '../spans';
 import { dateIn, instantAt, spanOfDates } from '../zone';
 import {
   holding,
@@ -111,13 +111,15 @@ export function proposeSeats(
   const soonest = reachOf('customer', after.timeZone, now).earliest;
   let schedule = after;
   // Times only fill up, so a search for the same kind of visit goes on from where the last ended.
-  const searchedUntil = new Map<string, number>();
+  const lastFound = new Map<string, number>();
+  const exhausted = new Set<string>();
 
   function seatAt(visit: StrandedVisit, span: Span): Seat | null {
-    const free = narrowedTo(schedule, visit.serviceIds).chairs.filter(
-      (chair) => !isTaken(chair, span) && worksThrough(schedule, chair, span),
+    const { chairs } = narrowedTo(schedule, visit.serviceIds);
+    const own = chairs.filter(({ id }) => id === visit.staffId);
+    const chair = [...own, ...chairs].find(
+      (each) => !isTaken(each, span) && worksThrough(schedule, each, span),
     );
-    const chair = free.find(({ id }) => id === visit.staffId) ?? free[0];
     return chair
       ? { start: span.start, end: span.end, staffId: chair.id }
       : null;
@@ -130,12 +132,18 @@ export function proposeSeats(
       visit.cancelCutoffHours,
       ...able.chairs.map(({ id }) => id),
     ].join();
+    if (exhausted.has(kind)) return null;
     const earliest = Math.max(
       visit.start,
       soonest,
       now.getTime() + visit.cancelCutoffHours * HOUR_MS,
-      searchedUntil.get(kind) ?? 0,
+      lastFound.get(kind) ?? 0,
     );
+    // Another chair is most often free at the time that was found last.
+    const beside =
+      earliest === lastFound.get(kind) &&
+      seatAt(visit, lasting(earliest, minutesOf(visit)));
+    if (beside) return beside;
     for (
       let date = dateIn(able.timeZone, earliest);
       date <= reach.lastDate;
@@ -145,9 +153,11 @@ export function proposeSeats(
         ...reach,
         earliest,
       });
-      searchedUntil.set(kind, slot?.start ?? instantAt(able.timeZone, date, 0));
-      if (slot) return seatAt(visit, slot);
+      if (!slot) continue;
+      lastFound.set(kind, slot.start);
+      return seatAt(visit, slot);
     }
+    exhausted.add(kind);
     return null;
   }
 

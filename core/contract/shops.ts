@@ -181,7 +181,10 @@ export const shopCalls = {
     access: 'anyone',
     guests: true,
     summary: 'Read a shop by the last part of its public address',
-    input: z.object({ slug: searchText }),
+    input: z.object({
+      // A link that ends a sentence takes the full stop along.
+      slug: searchText.overwrite((slug) => slug.replace(/\p{P}+$/u, '')),
+    }),
     output: shop,
   },
   editShop: {

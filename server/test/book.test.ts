@@ -337,3 +337,26 @@ test('a calendar file keeps its UID and raises its SEQUENCE', async () => {
     ),
   );
 });
+
+test('repeats keep a length that the barber set, but not the minutes that it ran late', async () => {
+  const { api, book } = await teamShop(world);
+  const { id: appointmentId } = await book(at(12, '10:00'), {
+    durationMin: 40,
+  });
+  for (const minutes of [10, 5])
+    await api.overrunAppointment({ appointmentId, minutes });
+  await api.repeatAppointment({ appointmentId, everyWeeks: 1, count: 1 });
+  expect((await api.listAppointments({})).items).toMatchObject([
+    { durationMin: 55 },
+    { durationMin: 40 },
+  ]);
+});
+
+test('a correction that stays completed keeps the amount that was taken', async () => {
+  const { api, book, complete, takings } = await teamShop(world);
+  const { id } = await complete(await book(at(10, '10:00')), {
+    paidCents: 1500,
+  });
+  await api.correctAppointment({ appointmentId: id, status: 'completed' });
+  expect((await takings()).takenCents).toBe(1500);
+});

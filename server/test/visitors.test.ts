@@ -176,3 +176,10 @@ test('a feed gives instants to an independent parser, keeps yesterday, holds no 
   await shop.api.endCalendarFeed({});
   expect((await fetch(url)).status).toBe(404);
 });
+
+test('a public address opens with a full stop after it', async () => {
+  const { shopId } = await world.shop({ name: 'Full Stop' });
+  expect((await world.nobody.readPublicShop({ slug: 'full-stop.' })).id).toBe(
+    shopId,
+  );
+});

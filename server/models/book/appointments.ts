@@ -115,6 +115,14 @@ export async function changeAppointment(
     .where(eq(appointments.id, id));
 }
 
+export async function readLateMinutes(db: Db, id: string): Promise<number> {
+  const rows = await db
+    .select({ lateMin: appointments.lateMin })
+    .from(appointments)
+    .where(eq(appointments.id, id));
+  return onlyRow(rows).lateMin;
+}
+
 const lockByAppointment = shopLock(
   'appointment_shop_lock',
   sql`id = (select shop_id from appointments where id = ${param('id')} and ${isCallersOwn})`,

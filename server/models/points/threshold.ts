@@ -10,7 +10,6 @@ export type ThresholdChange = typeof thresholdChanges.$inferSelect;
 export type Holder = {
   customerId: string;
   listed: boolean;
-  guest: boolean;
   balance: number;
   /** By the change that is being undone, if one is. */
   given: number;
@@ -23,8 +22,7 @@ export async function readHolders(
   undoingId: string | null,
 ): Promise<Holder[]> {
   const { rows } = await db.execute<Holder>(sql`
-    select customer_id as "customerId", listed, balance, coalesce(given, 0)::int as given,
-      (select guest from profiles where id = customer_id)
+    select customer_id as "customerId", listed, balance, coalesce(given, 0)::int as given
     from shop_customers left join (
       select customer_id, sum(delta) as given from points_transactions where cause_id = ${undoingId} group by 1) gains using (customer_id)
     where shop_id = ${shopId} and balance > 0 and ${IS_NOT_DELETED}`);

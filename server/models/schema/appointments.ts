@@ -43,6 +43,8 @@ export const appointments = pgTable(
     services: jsonb().$type<BookedService[]>(),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
+    /** How much of its length came from running late, which its repeats do not inherit. */
+    lateMin: integer().notNull().default(0),
     serviceName: text().notNull(),
     priceCents: integer().notNull(),
     points: integer().notNull(),

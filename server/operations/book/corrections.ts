@@ -52,10 +52,14 @@ export async function correctVisit(
   await changeAppointment(tx, wrong.id, { correctedById: id });
   const staysCompleted =
     wrong.status === 'completed' && right.status === 'completed';
+  const hadReward = staysCompleted && wrong.rewardCents !== null;
+  const useReward = right.useReward ?? hadReward;
+  const keptAmount =
+    staysCompleted && useReward === hadReward ? wrong.paidCents : null;
   const closing = {
     ...right,
-    useReward:
-      right.useReward ?? (staysCompleted && wrong.rewardCents !== null),
+    useReward,
+    paidCents: right.paidCents ?? keptAmount ?? undefined,
   };
   await (staysCompleted ? recordStatus : applyStatus)(
     turn,

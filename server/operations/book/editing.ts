@@ -23,6 +23,7 @@ import { listAll } from '../../models/book/appointment-views';
 import {
   type AppointmentRow,
   changeAppointment,
+  readLateMinutes,
   termColumns,
   timeColumns,
 } from '../../models/book/appointments';
@@ -83,6 +84,7 @@ function saveTerms(
   return changeAppointment(tx, visit.id, {
     ...termColumns(terms),
     endAt: new Date(end),
+    ...(terms.durationMin !== visit.durationMin && { lateMin: 0 }),
     ...others,
   });
 }
@@ -101,7 +103,9 @@ export async function overrun(
 ): Promise<Pushed[]> {
   const terms = overrunTerms(visit, minutes);
   const pushed = await makeRoom(turn, visit, terms.durationMin);
-  await saveTerms(turn, visit, terms);
+  await saveTerms(turn, visit, terms, {
+    lateMin: minutes + (await readLateMinutes(turn.tx, visit.id)),
+  });
   return pushed;
 }
 

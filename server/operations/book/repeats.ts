@@ -18,6 +18,7 @@ import {
   changeAppointment,
   type FreshRow,
   insertAppointments,
+  readLateMinutes,
 } from '../../models/book/appointments';
 import { windowOfDates } from '../../models/book/schedules';
 import { onlyRow } from '../../models/database';
@@ -58,12 +59,13 @@ export async function repeatVisit(
   const chair = onlyRow([...narrowedTo(schedule, [], visit.staffId).chairs]);
 
   const seriesId = visit.seriesId ?? visit.id;
+  const durationMin = visit.durationMin - (await readLateMinutes(tx, visit.id));
   const rows: FreshRow[] = [];
   const repeats: Repeats = { booked: [], skipped: [] };
   for (let index = 1; index <= count; index++) {
     const span = lasting(
       sameTimeOn(timeZone, start, dateOf(index)),
-      visit.durationMin,
+      durationMin,
     );
     const { startAt, shopOffsetMin } = slotOf(span, timeZone);
     const code = isTaken(chair, span)
@@ -75,7 +77,10 @@ export async function repeatVisit(
       repeats.skipped.push({ startAt, shopOffsetMin, code });
       continue;
     }
-    const row = { ...freshRow(turn, visit, span.start), seriesId };
+    const row = {
+      ...freshRow(turn, { ...visit, durationMin }, span.start),
+      seriesId,
+    };
     rows.push(row);
     repeats.booked.push({ id: dryRun ? null : row.id, startAt, shopOffsetMin });
   }

@@ -156,7 +156,7 @@ export async function changeThreshold(
   const after = await readShopRow(tx, shop.id);
   await storedNotifier(turn).send(
     outcomes.flatMap((outcome) =>
-      outcome.guest ? [] : newsOf(after, shop.pointsRewardThreshold, outcome),
+      newsOf(after, shop.pointsRewardThreshold, outcome),
     ),
   );
 }

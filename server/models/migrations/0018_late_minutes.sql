@@ -1,0 +1,1 @@
+ALTER TABLE "appointments" ADD COLUMN "late_min" integer DEFAULT 0 NOT NULL;

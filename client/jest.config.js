@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 process.env.TZ = 'UTC';
 
 function project(platform) {
@@ -34,6 +36,6 @@ function project(platform) {
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: availableParallelism() > 3 ? 3 : 2,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -60,18 +60,22 @@ test('a customer with no shop is pointed to Discover', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the barber redeems straight from the agenda', async () => {
+test('the agenda redeems beside a visit only once it is closed, so that a free cut is not counted as paid', async () => {
   const { barber, link, deltas } = await regularWith(100);
-  await barber.api.requestAppointment({
+  const { id: appointmentId } = await barber.api.requestAppointment({
     ...link,
     serviceId: barber.serviceId,
-    startAt: at(11, '09:00'),
+    startAt: at(11, '07:45'),
   });
   await openApp(barber);
+  await screen.findByText('Reward ready');
+  expect(screen.queryByText('Redeem reward')).not.toBeOnTheScreen();
+
+  await barber.api.setAppointmentStatus({ appointmentId, status: 'completed' });
   await tap('Redeem reward for Ana Souza');
   await tap('Redeem 100 points');
   await screen.findByText('Reward redeemed');
-  expect(await deltas()).toEqual([-100, 100]);
+  expect(await deltas()).toEqual([-100, 10, 100]);
 });
 
 test('the barber redeems once although the answer is lost, and undoes it', async () => {

@@ -142,7 +142,8 @@ export function Entry(props: EntryProps): ReactElement {
   return (
     <>
       {card}
-      {rewarded && (
+      {/* Until then, Complete offers it, and so takes it off what is paid. */}
+      {rewarded && !isLive(status) && (
         <RedeemButton
           compact
           {...rewardOf(appointment)}

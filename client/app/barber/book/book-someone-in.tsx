@@ -190,9 +190,10 @@ export function BookSomeoneIn({
   route,
   navigation,
 }: RouteProps<'BookSomeoneIn'>): ReactElement {
-  const query = useCall('listServices', { shopId: useOwnShop().id });
+  const { id: shopId, isOwner } = useOwnShop();
+  const query = useCall('listServices', { shopId });
   const services = query.data?.items.filter(({ active }) => active) ?? [];
-  const barber = useTeam(useOwnShop().id).barbers.find(
+  const barber = useTeam(shopId).barbers.find(
     ({ id }) => id === route.params?.staffId,
   );
   const usual =
@@ -207,10 +208,14 @@ export function BookSomeoneIn({
             icon={Scissors}
             title={t`No service to book`}
             hint={t`Add a service, or switch one back on.`}
-            action={{
-              label: t`Open services`,
-              onPress: () => navigation.navigate('Services'),
-            }}
+            action={
+              isOwner
+                ? {
+                    label: t`Open services`,
+                    onPress: () => navigation.navigate('Services'),
+                  }
+                : undefined
+            }
           />
         )}
       </QueryState>

@@ -214,11 +214,12 @@ function Details({
       <CustomerParty appointment={appointment} />
       <BriefCard appointment={appointment} />
       <VisitPoints appointment={appointment}>
-        {isLive(status) && appointment.wantsReward ? (
-          <Text
-            variant="small"
-            style={styles.reward}
-          >{t`They ask to use it on this visit.`}</Text>
+        {isLive(status) ? (
+          <Text variant="small" style={styles.reward}>
+            {appointment.wantsReward
+              ? t`They ask to use it on this visit.`
+              : t`You can give it when you complete this visit.`}
+          </Text>
         ) : (
           <RedeemButton
             compact

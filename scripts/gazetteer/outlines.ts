@@ -44,7 +44,7 @@ function isWorthDrawing(ring: Position[]): boolean {
   const [lng = 0, lat = 0] = ring[0] ?? [];
   const least = Math.abs(lat) > 62 ? 0.05 : 0.01;
   return (
-    ring.length > 6 &&
+    ring.length > 4 &&
     ring.some(([x = 0, y = 0]) => Math.abs(x - lng) + Math.abs(y - lat) > least)
   );
 }

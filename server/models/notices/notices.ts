@@ -69,7 +69,7 @@ export type StoredNotice = typeof notices.$inferSelect & {
 };
 
 /** The notices that match `where`, with the current names of those whom they are about. */
-export function readNotices(
+function readNotices(
   db: Db,
   where: SQL | undefined,
   order: typeof asc,

@@ -70,12 +70,16 @@ export async function readRecentSchedule(
   if (known?.revision === revision && liesWithin(window, [known]))
     return known.schedule;
 
+  // A shop that changes between every two calls should not have its month read for one day's slots.
+  const isFirstGlance =
+    known?.revision !== revision && window.end - window.start < 7 * DAY_MS;
+  const { start, end } = isFirstGlance ? window : bookable;
   // Read after its revision, so it is never older than that says.
   const schedule = await readSchedule(
     db,
     { ...wanted, serviceIds: null },
-    bookable,
+    { start, end },
   );
-  kept.set(wanted.shopId, { ...bookable, revision, schedule });
+  kept.set(wanted.shopId, { start, end, revision, schedule });
   return schedule;
 }

@@ -15,7 +15,7 @@ import { LIMITS } from '@barbershop/core/limits';
 import { notFound } from '@barbershop/core/refusal';
 import type { Span } from '@barbershop/core/spans';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { type Db, epochMs, prepared } from '../database';
+import { type Db, prepared } from '../database';
 import {
   availabilityBlocks,
   availabilityExceptions,
@@ -23,6 +23,7 @@ import {
   shops,
 } from '../schema';
 import { isOpenTo } from '../shops/shops';
+import { packedSpans, type PackedSpans, spansOfChair } from './packed-spans';
 
 /** Which part of a schedule to read. */
 export interface ScheduleWindow extends Span {
@@ -32,9 +33,6 @@ export interface ScheduleWindow extends Span {
 
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 const clockRange = sql`'startTime', left(start_time::text, 5), 'endTime', left(end_time::text, 5)`;
-const seatSpan = sql`json_build_array(staff_id, ${epochMs(sql`start_at`)}::bigint, ${epochMs(sql`end_at`)}::bigint)`;
-
-type SeatSpan = [staffId: string, start: number, end: number];
 
 /** Select these from `shops`, execute with `windowParameters`, and pass each row to `withChairs`. */
 export const scheduleColumns = {
@@ -56,36 +54,30 @@ export const scheduleColumns = {
   team: sql<Pick<Chair, 'id' | 'serviceIds' | 'blocks'>[]>`to_json(array(
     select json_build_object('id', id, 'serviceIds', case when active then service_ids else '{}' end, 'blocks', blocks)
     from staff where shop_id = shops.id order by position))`,
-  away: sql<SeatSpan[]>`to_json(array(select ${seatSpan} from time_off
-    where shop_id = shops.id and end_at > ${from} and start_at < ${to}))`,
-  busy: sql<SeatSpan[]>`to_json(array(select ${seatSpan} from appointments
+  away: packedSpans(sql`time_off
+    where shop_id = shops.id and end_at > ${from} and start_at < ${to}`),
+  busy: packedSpans(sql`appointments
     where shop_id = shops.id and ${IS_LIVE}
       and start_at < ${to} and start_at > ${from}::timestamptz - interval '8 hours'
-      and id is distinct from ${sql.placeholder('ignoring')}
-    order by start_at))`,
+      and id is distinct from ${sql.placeholder('ignoring')}`),
 };
 
 interface ChairColumns {
   team: Pick<Chair, 'id' | 'serviceIds' | 'blocks'>[];
-  away: SeatSpan[];
-  busy: SeatSpan[];
+  away: PackedSpans;
+  busy: PackedSpans;
 }
 
 export function withChairs<Row extends ChairColumns>(
   row: Row,
 ): Row & { chairs: Chair[] } {
-  const chairs = new Map(
-    row.team.map((barber) => [
-      barber.id,
-      { ...barber, timeOff: [] as Span[], busy: [] as Span[] },
-    ]),
-  );
-  for (const [id, start, end] of row.away)
-    chairs.get(id)?.timeOff.push({ start, end });
-  for (const [id, start, end] of row.busy)
-    chairs.get(id)?.busy.push({ start, end });
+  const chairs = row.team.map((barber) => ({
+    ...barber,
+    timeOff: spansOfChair(row.away, barber.id),
+    busy: spansOfChair(row.busy, barber.id),
+  }));
   // Emptied, since a schedule may be kept in memory.
-  return Object.assign(row, { chairs: [...chairs.values()], busy: [] });
+  return Object.assign(row, { chairs, busy: null });
 }
 
 export function windowParameters({

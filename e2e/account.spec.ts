@@ -86,29 +86,44 @@ test('a photo is resized and saved to the profile', async ({ page, seed }) => {
   });
 });
 
-test('a notice shows a toast that opens its appointment, and waits in the inbox', async ({
-  page,
-  seed,
-}) => {
-  const barber = await seed.shop();
-  const listening = page.waitForRequest(/me\/notices/);
-  await openApp(page, barber, '/profile');
-  await listening;
-  const { id } = await (
-    await seed.customer()
-  ).api.requestAppointment({
-    serviceId: barber.serviceId,
-    startAt: inDays(2, '10:00'),
-  });
-  await page.getByRole('alert').getByRole('button', { name: 'Open' }).click();
-  await expect(page).toHaveURL(`/appointments/${id}`);
+for (const when of ['after', 'before'])
+  test(`a notice's toast opens its appointment when tapped ${when} the screens are ready, and it waits in the inbox`, async ({
+    page,
+    seed,
+  }) => {
+    const barber = await seed.shop();
+    let loadShop = () => {};
+    const mayLoad = new Promise<void>((resolve) => (loadShop = resolve));
+    await page.route(/me\/shops/, (route) =>
+      mayLoad.then(() => route.continue()),
+    );
+    const listening = page.waitForRequest(/me\/notices/);
+    await openApp(page, barber, '/profile');
+    await listening;
+    if (when === 'after') {
+      loadShop();
+      await expect(
+        page.getByRole('heading', { name: 'Profile' }),
+      ).toBeVisible();
+    }
+    const { id } = await (
+      await seed.customer()
+    ).api.requestAppointment({
+      serviceId: barber.serviceId,
+      startAt: inDays(2, '10:00'),
+    });
+    await page.getByRole('alert').getByRole('button', { name: 'Open' }).click();
+    loadShop();
+    await expect(page).toHaveURL(`/appointments/${id}`);
 
-  await page.goto('/inbox');
-  await expect(
-    page.getByRole('button', { name: /Cam Customer requested an appointment/ }),
-  ).toBeVisible();
-  await expectAccessible(page);
-});
+    await page.goto('/inbox');
+    await expect(
+      page.getByRole('button', {
+        name: /Cam Customer requested an appointment/,
+      }),
+    ).toBeVisible();
+    await expectAccessible(page);
+  });
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the profile's screens are accessible in ${colorScheme}`, async ({

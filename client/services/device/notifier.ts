@@ -14,15 +14,22 @@ function reminderWords(): Pick<Message, 'title' | 'body'> {
   };
 }
 
-let onToastTap: ((subject: NoticeSubject) => void) | undefined;
+/** A toast can come, and be tapped, while the screens are still loading. */
+let earlyTap: NoticeSubject | undefined;
+function holdTap(subject: NoticeSubject): void {
+  earlyTap = subject;
+}
+let onToastTap = holdTap;
 
 export function watchNoticeTaps(
   onTap: (subject: NoticeSubject) => void,
 ): () => void {
   onToastTap = onTap;
+  if (earlyTap) onTap(earlyTap);
+  earlyTap = undefined;
   const stop = deviceNotifications?.watchTaps(onTap);
   return () => {
-    onToastTap = undefined;
+    onToastTap = holdTap;
     stop?.();
   };
 }
@@ -56,7 +63,7 @@ class LocalNotifier implements Notifier {
     else
       toast.info(title, {
         body,
-        action: { label: t`Open`, onPress: () => onToastTap?.(subject) },
+        action: { label: t`Open`, onPress: () => onToastTap(subject) },
       });
   }
 
@@ -69,6 +76,7 @@ class LocalNotifier implements Notifier {
 
   async forget(): Promise<void> {
     this.messages = [];
+    earlyTap = undefined;
     this.token = '';
     await deviceNotifications?.clear();
   }

@@ -182,8 +182,10 @@ export const shopCalls = {
     guests: true,
     summary: 'Read a shop by the last part of its public address',
     input: z.object({
-      // A link that ends a sentence takes the full stop along.
-      slug: searchText.overwrite((slug) => slug.replace(/\p{P}+$/u, '')),
+      // A link that ends a sentence takes the full stop along. The lookbehind keeps this linear.
+      slug: searchText.overwrite((slug) =>
+        slug.replace(/(?<!\p{P})\p{P}+$/u, ''),
+      ),
     }),
     output: shop,
   },

@@ -9,9 +9,8 @@ import { photoUrlOf } from '../shops/photos';
 export type StaffRow = typeof staff.$inferSelect;
 type StaffValues = Omit<typeof staff.$inferInsert, 'searchName'>;
 
-export const FORMER_BARBER = 'Former barber';
-
 /** A chair's name is blanked when its barber deletes their account. */
+export const FORMER_BARBER = 'Former barber';
 
 /** What anyone may know of a barber. */
 export function publicMemberOf(row: StaffRow): StaffMember {

@@ -1,8 +1,7 @@
-import type { ShopPin, ShopSearch } from '@barbershop/core/contract/discovery';
-import { distanceKm } from '@barbershop/core/distance';
+import type { ShopSearch } from '@barbershop/core/contract/discovery';
 import { LIMITS } from '@barbershop/core/limits';
-import { readPins } from '../models/discovery/discovery';
-import { nearbyKey } from '../models/discovery/nearby';
+import { type PlacedPin, readPins } from '../models/discovery/discovery';
+import { edgeOf, nearbyKey } from '../models/discovery/nearby';
 import { pageOf, readCursor } from '../models/paging';
 import { findShops, keyOf, listingOf, pinOf } from '../services/listings';
 import type { Context, Routes } from './route';
@@ -15,9 +14,12 @@ async function nearestPins(
   { db, now }: Context<unknown>,
   search: ShopSearch,
   limit: number,
-): Promise<ShopPin[]> {
+): Promise<PlacedPin[]> {
   if (!search.freeOn) return readPins(db, search, limit);
-  return (await findShops(db, search, null, limit, now)).map(pinOf);
+  return (await findShops(db, search, null, limit, now)).map((found) => ({
+    pin: pinOf(found),
+    distanceKm: found.shop.distanceKm,
+  }));
 }
 
 export const discoveryRoutes = {
@@ -29,15 +31,17 @@ export const discoveryRoutes = {
   },
 
   async surveyShops(search, context) {
-    const widest = { ...search, radiusKm: LIMITS.radiusKm };
-    const [nearest] = await nearestPins(context, widest, 1);
-    if (!nearest) return { pins: [], complete: true, nearestKm: null };
     const most = search.freeOn ? MOST_PINS.oneDay : MOST_PINS.anyDay;
-    const pins = await nearestPins(context, search, most + 1);
+    // The widest search also says how far the nearest shop is, where the radius holds none.
+    const widest = { ...search, radiusKm: LIMITS.radiusKm };
+    const nearest = await nearestPins(context, widest, most + 1);
+    const within = nearest.filter(
+      ({ distanceKm }) => distanceKm <= edgeOf(search),
+    );
     return {
-      pins: pins.slice(0, most),
-      complete: pins.length <= most,
-      nearestKm: pins.length > 0 ? null : distanceKm(search, nearest),
+      pins: within.slice(0, most).map(({ pin }) => pin),
+      complete: within.length <= most,
+      nearestKm: within.length > 0 ? null : (nearest[0]?.distanceKm ?? null),
     };
   },
 } satisfies Partial<Routes>;

@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   dateAfter,
   datesThrough,
+  instantText,
 } from '@barbershop/core/calendar-date';
 import type { CleanInputOf } from '@barbershop/core/contract';
 import type { Takings } from '@barbershop/core/contract/book';
@@ -91,7 +92,7 @@ export async function readTakings(
   const rows = await sumVisits(
     db,
     shopId,
-    edges.map((date) => new Date(instantAt(schedule.timeZone, date, 0))),
+    edges.map((date) => instantText(instantAt(schedule.timeZone, date, 0))),
     staffId,
   );
 
@@ -105,12 +106,15 @@ export async function readTakings(
   ];
   for (const row of rows) {
     const date = row.day && dates[row.day - 1];
+    if (row.staffId) {
+      addTo(barbers, row.staffId, row);
+      continue;
+    }
     if (!date) {
       for (const [name, share] of sharesOf(row)) addTo(services, name, share);
       continue;
     }
     addTo(days, date, row);
-    addTo(barbers, row.staffId, row);
     for (const field of [
       'takenCents',
       'visits',

@@ -15,7 +15,7 @@ import { LIMITS } from '@barbershop/core/limits';
 import { notFound } from '@barbershop/core/refusal';
 import type { Span } from '@barbershop/core/spans';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { type Db, prepared } from '../database';
+import { type Db, epochMs, prepared } from '../database';
 import {
   availabilityBlocks,
   availabilityExceptions,
@@ -30,6 +30,8 @@ export interface ScheduleWindow extends Span {
   /** An appointment that is being moved, and so is in nobody's way. */
   ignoring?: string | undefined;
 }
+
+type Absence = [staffId: string, start: number, end: number];
 
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 const clockRange = sql`'startTime', left(start_time::text, 5), 'endTime', left(end_time::text, 5)`;
@@ -54,8 +56,9 @@ export const scheduleColumns = {
   team: sql<Pick<Chair, 'id' | 'serviceIds' | 'blocks'>[]>`to_json(array(
     select json_build_object('id', id, 'serviceIds', case when active then service_ids else '{}' end, 'blocks', blocks)
     from staff where shop_id = shops.id order by position))`,
-  away: packedSpans(sql`time_off
-    where shop_id = shops.id and end_at > ${from} and start_at < ${to}`),
+  away: sql<Absence[]>`to_json(array(
+    select json_build_array(staff_id, ${epochMs(sql`start_at`)}, ${epochMs(sql`end_at`)})
+    from time_off where shop_id = shops.id and end_at > ${from} and start_at < ${to}))`,
   busy: packedSpans(sql`appointments
     where shop_id = shops.id and ${IS_LIVE}
       and start_at < ${to} and start_at > ${from}::timestamptz - interval '8 hours'
@@ -64,7 +67,7 @@ export const scheduleColumns = {
 
 interface ChairColumns {
   team: Pick<Chair, 'id' | 'serviceIds' | 'blocks'>[];
-  away: PackedSpans;
+  away: Absence[];
   busy: PackedSpans;
 }
 
@@ -73,7 +76,10 @@ export function withChairs<Row extends ChairColumns>(
 ): Row & { chairs: Chair[] } {
   const chairs = row.team.map((barber) => ({
     ...barber,
-    timeOff: spansOfChair(row.away, barber.id),
+    timeOff: row.away
+      .filter(([staffId]) => staffId === barber.id)
+      .map(([, start, end]) => ({ start, end }))
+      .sort((a, b) => a.start - b.start),
     busy: spansOfChair(row.busy, barber.id),
   }));
   // Emptied, since a schedule may be kept in memory.

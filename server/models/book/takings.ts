@@ -3,10 +3,11 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import { type Db, onlyRow } from '../database';
 import { appointments, STANDS } from '../schema';
 
+/** The sums of one day, one chair or one set of services, whichever is set. */
 export type TakingsRow = {
-  /** Counted from 1. Set on the sums of one day and chair; null on those of one set of services. */
+  /** Counted from 1. */
   day: number | null;
-  staffId: string;
+  staffId: string | null;
   serviceName: string;
   services: BookedService[] | null;
   takenCents: number;
@@ -19,7 +20,7 @@ export type TakingsRow = {
 export async function sumVisits(
   db: Db,
   shopId: string,
-  edges: Date[],
+  edges: string[],
   staffId: string | undefined,
 ): Promise<TakingsRow[]> {
   const completed = sql`filter (where status = 'completed')`;
@@ -36,7 +37,7 @@ export async function sumVisits(
       where shop_id = ${shopId} and start_at >= ${edges[0]} and start_at < ${edges.at(-1)}
         and status in ('completed', 'no_show') and ${STANDS} ${staffId ? sql`and staff_id = ${staffId}` : sql``}
       group by 1, 2, 3, 4, 5) alike
-    group by grouping sets ((day, staff_id), (service_name, services))`);
+    group by grouping sets (day, staff_id, (service_name, services))`);
   return rows;
 }
 

@@ -57,9 +57,19 @@ const pinColumns = {
   currency: sql<string>`shops.currency`,
 };
 
+const distanceKm = sql<number>`shops.distance_km`;
+
+export interface PlacedPin {
+  pin: ShopPin;
+  distanceKm: number;
+}
+
 const pinsNear = prepared('pins_near', (db) =>
   db
-    .select({ ...pinColumns, fromPriceCents: offeredFromPrice })
+    .select({
+      pin: { ...pinColumns, fromPriceCents: offeredFromPrice },
+      distanceKm,
+    })
     .from(filteredListings),
 );
 
@@ -67,7 +77,7 @@ export function readPins(
   db: Db,
   wanted: Wanted,
   limit: number,
-): Promise<ShopPin[]> {
+): Promise<PlacedPin[]> {
   return pinsNear(db).execute({
     ...nearbyParameters(wanted, null, limit),
     ...filterParameters(wanted),
@@ -76,7 +86,7 @@ export function readPins(
 
 const candidateColumns = {
   ...pinColumns,
-  distanceKm: sql<number>`shops.distance_km`,
+  distanceKm,
   searchName: sql<string>`shops.search_name`,
   timeZone: sql<string>`shops.time_zone`,
   card: sql<Card>`shops.card`,

@@ -45,7 +45,7 @@ const fromMinute = sql`(${sql.placeholder('fromMinutes')}::int[])${ofZone}`;
 const closingMinute = sql`coalesce(
   (select max(case when closed then 0 else date_part('epoch', end_time) / 60 end)
     from availability_exceptions where shop_id = shops.id and date = ${date}),
-  closing_minutes[${weekday} + 1])`;
+  closing_minutes[${weekday} + 1], 0)`;
 const shortestMin = sql`case when ${words} is null and ${maxPrice} is null then shortest_min
   else (select min(duration_min) ${offered}) end`;
 
@@ -58,8 +58,8 @@ export const filteredListings = nearestListings(
   sql`(${shopIds} is null or id = any(${shopIds}))
     and (${maxPrice} is null or from_price_cents <= ${maxPrice})
     and (${words} is null or all_words like all(${words}))`,
-  sql`(${zones} is null or ${mayHaveSlot})
-    and (${words} is null or (select true ${offered} limit 1))`,
+  sql`case when ${zones} is not null then ${mayHaveSlot}
+    else ${words} is null or (select true ${offered} limit 1) end`,
 );
 
 export function filterParameters({

@@ -60,13 +60,18 @@ export function boxesAround(centre: Point, radiusKm: number): string[] {
   );
 }
 
+/** The radius is inclusive, and distances are rounded. */
+export function edgeOf({ radiusKm }: Area): number {
+  return radiusKm + MILLIMETRE / 2;
+}
+
 export function nearbyParameters(
   area: Area,
   after: NearbyKey | null,
   limit: number,
 ): Record<string, unknown> {
   const [afterKm, afterName, afterId] = after ?? BEFORE_ALL;
-  const edge = area.radiusKm + MILLIMETRE / 2;
+  const edge = edgeOf(area);
   const edges = RING_WIDTHS_KM.map(
     (width) => Math.max(0, afterKm) + width,
   ).filter((within) => within < edge);

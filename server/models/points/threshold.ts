@@ -21,12 +21,18 @@ export async function readHolders(
   shopId: string,
   undoingId: string | null,
 ): Promise<Holder[]> {
-  const { rows } = await db.execute<Holder>(sql`
-    select customer_id as "customerId", listed, balance, coalesce(given, 0)::int as given
+  // Thousands of holders share a few hundred balances, and a row costs far more to read than an id.
+  const { rows } = await db.execute<
+    Omit<Holder, 'customerId'> & { ids: string[] }
+  >(sql`
+    select json_agg(customer_id) as ids, listed, balance, coalesce(given, 0)::int as given
     from shop_customers left join (
       select customer_id, sum(delta) as given from points_transactions where cause_id = ${undoingId} group by 1) gains using (customer_id)
-    where shop_id = ${shopId} and balance > 0 and ${IS_NOT_DELETED}`);
-  return rows;
+    where shop_id = ${shopId} and balance > 0 and ${IS_NOT_DELETED}
+    group by 2, 3, 4`);
+  return rows.flatMap(({ ids, listed, balance, given }) =>
+    ids.map((customerId) => ({ customerId, listed, balance, given })),
+  );
 }
 
 export async function recordThresholdChange(

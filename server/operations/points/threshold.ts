@@ -60,14 +60,11 @@ export async function planThreshold(
   const from = undone?.from ?? shop.pointsRewardThreshold;
   const to = edit.to ?? from;
   const holders = (await readHolders(tx, shop.id, undone?.id ?? null)).map(
-    (holder) => {
-      const loss = Math.min(holder.given, holder.balance);
-      const left = holder.balance - loss;
-      return {
-        ...holder,
-        loss,
-        gain: Math.max(0, keptProgress(left, from, to) - left),
-      };
+    ({ customerId, listed, balance, given }) => {
+      const loss = Math.min(given, balance);
+      const left = balance - loss;
+      const gain = Math.max(0, keptProgress(left, from, to) - left);
+      return { customerId, listed, balance, given, loss, gain };
     },
   );
   return { undone, from, to, holders };

@@ -6,6 +6,7 @@ await build({
   entryPoints: {
     cli: 'server/cli/main.ts',
     demo: 'server/cli/demo.ts',
+    'engine-worker': 'server/models/connection/engine-worker.ts',
     'file-worker': 'server/services/files/worker.ts',
   },
   outdir: 'dist',

@@ -100,8 +100,8 @@ async function transact<Result>(
       try {
         client.query(BEGIN).catch(giveUp);
         const result = await Promise.race([work(dbOn(client)), lost]);
-        await client.query('commit');
-        return result;
+        // Not awaited here, so that the connection takes its next statements while the disk works.
+        return client.query('commit').then(() => result);
       } catch (error) {
         await client.query('rollback');
         if (sqlStateOf(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
@@ -162,4 +162,13 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 /** For `preparedRaw`, a statement that the query builder cannot express. */
 export function rawQuery(statement: SQL): { toSQL(): Query } {
   return { toSQL: () => dialect.sqlToQuery(statement) };
+}
+
+/** Awaits work whose statements were sent at once. None outlives a failure, and the first in order is thrown. */
+export async function together<Work extends readonly unknown[] | []>(
+  work: Work,
+): Promise<{ -readonly [Nth in keyof Work]: Awaited<Work[Nth]> }> {
+  await Promise.allSettled(work);
+  for (const each of work) await each;
+  return Promise.all(work);
 }

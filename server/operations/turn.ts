@@ -32,19 +32,25 @@ export interface Actor {
   now: Date;
 }
 
+export async function beginTurn(
+  tx: Db,
+  { caller, now }: Pick<Actor, 'caller' | 'now'>,
+  locking: Promise<ShopRow>,
+): Promise<Turn> {
+  const shop = await locking;
+  // It may have closed while this call waited for the lock.
+  if (shop.closedAt) throw notFound('Shop');
+  return { tx, shop, role: caller?.role ?? 'customer', now };
+}
+
 export function takeTurn<Result>(
-  { transaction, caller, now }: Actor,
-  shop: string | ((tx: Db) => Promise<ShopRow>),
+  actor: Actor,
+  shopId: string,
   work: (turn: Turn) => Promise<Result>,
 ): Promise<Result> {
-  return transaction(async (tx) => {
-    const locked = await (typeof shop === 'string'
-      ? lockShop(tx, shop)
-      : shop(tx));
-    // It may have closed while this call waited for the lock.
-    if (locked.closedAt) throw notFound('Shop');
-    return work({ tx, shop: locked, role: caller?.role ?? 'customer', now });
-  });
+  return actor.transaction(async (tx) =>
+    work(await beginTurn(tx, actor, lockShop(tx, shopId))),
+  );
 }
 
 /** The barber's turn with no lock and no transaction, for work that only reads. */
@@ -80,12 +86,12 @@ export function amend<Result>(
   appointmentId: string,
   work: (turn: Turn, current: Appointment) => Promise<Result>,
 ): Promise<Result> {
-  return takeTurn(
-    actor,
-    (tx) => lockShopOfAppointment(tx, actor.caller, appointmentId),
-    async (turn) =>
-      work(turn, await readAppointment(turn.tx, actor.caller, appointmentId)),
-  );
+  const { transaction, caller } = actor;
+  return transaction(async (tx) => {
+    const locking = lockShopOfAppointment(tx, caller, appointmentId);
+    const turn = await beginTurn(tx, actor, locking);
+    return work(turn, await readAppointment(tx, caller, appointmentId));
+  });
 }
 
 /** The barber's turn at one of their customers. */

@@ -19,13 +19,14 @@ import {
   readAppointment,
 } from '../models/book/appointment-views';
 import { changeAppointment } from '../models/book/appointments';
+import { together } from '../models/database';
 import { wholeList } from '../models/paging';
 import { findRepeat } from '../models/receipts';
 import { lockShopOfService } from '../models/shops/services';
 import { bookVisit } from '../operations/book/booking';
 import { applyMove, changeStatus } from '../operations/book/changes';
 import { listChosenCustomer } from '../operations/book/seating';
-import { amend, readFromBook, takeTurn } from '../operations/turn';
+import { amend, beginTurn, readFromBook } from '../operations/turn';
 import { calendarFileOf } from '../services/calendar-file';
 import type { Routes } from './route';
 
@@ -41,24 +42,21 @@ export const appointmentRoutes = {
     if (!isBarber && (booking.durationMin ?? booking.priceCents) !== undefined)
       throw barberOnly();
     const [serviceId] = chosenServiceIds(booking);
-    return takeTurn(
-      context,
-      (tx) => lockShopOfService(tx, serviceId, caller.id),
-      async (turn) => {
-        const { tx, shop } = turn;
-        if (
-          shop.id !== (isBarber ? caller.shopId : (caller.guestOf ?? shop.id))
-        )
-          throw notFound('Service');
-        const repeat = await findRepeat(tx, context, booking);
-        if (repeat) return readAppointment(tx, caller, repeat.id);
-        return bookVisit(
-          turn,
-          isBarber ? await listChosenCustomer(turn, booking) : caller.id,
-          booking,
-        );
-      },
-    );
+    return context.transaction(async (tx) => {
+      const [turn, repeat] = await together([
+        beginTurn(tx, context, lockShopOfService(tx, serviceId, caller.id)),
+        findRepeat(tx, context, booking),
+      ]);
+      const { id } = turn.shop;
+      if (id !== (isBarber ? caller.shopId : (caller.guestOf ?? id)))
+        throw notFound('Service');
+      if (repeat) return readAppointment(tx, caller, repeat.id);
+      return bookVisit(
+        turn,
+        isBarber ? await listChosenCustomer(turn, booking) : caller.id,
+        booking,
+      );
+    });
   },
 
   async listAppointments(query, { db, caller, now }) {

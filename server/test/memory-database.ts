@@ -2,7 +2,8 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { embeddedDatabase, startPglite } from '../models/connection/embedded';
+import { embeddedDatabase } from '../models/connection/embedded';
+import { engineOver, startPglite } from '../models/connection/engine';
 import { migrateDatabase } from '../models/connection/migrate';
 import type { Patience } from '../models/database';
 import { packageRoot } from '../paths';
@@ -27,12 +28,16 @@ export async function memoryDatabase(patience?: Patience) {
   const template = await templatePath();
   if (existsSync(template)) {
     return embeddedDatabase(
-      await startPglite({ loadDataDir: new Blob([await readFile(template)]) }),
+      engineOver(
+        await startPglite({
+          loadDataDir: new Blob([await readFile(template)]),
+        }),
+      ),
       patience,
     );
   }
   const pglite = await startPglite();
-  const database = embeddedDatabase(pglite, patience);
+  const database = embeddedDatabase(engineOver(pglite), patience);
   await migrateDatabase(database);
   await database.pool.query('checkpoint');
   const draft = `${template}.${randomUUID()}`;

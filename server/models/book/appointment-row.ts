@@ -2,7 +2,7 @@ import { instantText } from '@barbershop/core/calendar-date';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { minutesOf } from '@barbershop/core/spans';
 import { offsetAt } from '@barbershop/core/zone';
-import { asc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { customerName } from '../accounts/profiles';
 import { customerPhone, IS_MAILED_GUEST } from '../customers/conditions';
 import { type Db, epochMs, preparedRaw, rawQuery } from '../database';
@@ -107,6 +107,14 @@ function filled(base: object, fields: string[], values: unknown[]): object {
   return row;
 }
 
+/** A visit in another chair than the owner's names its barber even after the team has gone. */
+export function namesItsBarber(
+  { shopId, staffId }: Pick<Appointment, 'shopId' | 'staffId'>,
+  hasTeam: boolean,
+): boolean {
+  return hasTeam || staffId !== shopId;
+}
+
 /** Puts a row in its API form; in place, which a long list notices. */
 function finish(row: Appointment, barbers: Names): Appointment {
   const span = { start: Number(row.startAt), end: Number(row.endAt) };
@@ -125,7 +133,7 @@ function finish(row: Appointment, barbers: Names): Appointment {
   row.shopPhotoUrl = photoUrlOf(row.shopPhotoUrl);
   row.staffName = barbers[row.staffId] || FORMER_BARBER;
   row.staffGone = !barbers[row.staffId];
-  row.shopHasTeam ||= row.staffId !== row.shopId;
+  row.shopHasTeam = namesItsBarber(row, row.shopHasTeam);
   return row;
 }
 
@@ -147,12 +155,8 @@ export type ViewQuery = (
   values: Record<string, unknown>,
 ) => Promise<Appointment[]>;
 
-/** Appointments as the API shows them, in order of start. It takes a `limit`. */
-export function viewQuery(
-  name: string,
-  where: SQL | undefined,
-  order: typeof asc = asc,
-): ViewQuery {
+/** `choice` follows the joins. `first` may be a `with` whose `appointments` stands in for the table. */
+export function viewQuery(name: string, choice: SQL, first = sql``): ViewQuery {
   const named = Object.entries(columns).map(
     ([field, column]) => sql`${column} as ${sql.identifier(field)}`,
   );
@@ -160,16 +164,14 @@ export function viewQuery(
   const statement = preparedRaw<unknown[]>(
     name,
     () =>
-      rawQuery(sql`
+      rawQuery(sql`${first}
       select *, case when "shopId" is distinct from lag("shopId") over () then ${shopCell} end
       from (
         select ${sql.join(named, sql`, `)}
         from appointments
         join profiles on profiles.id = appointments.customer_id
         join shop_customers on (shop_customers.shop_id, shop_customers.customer_id) = (appointments.shop_id, appointments.customer_id)
-        where ${where}
-        order by ${order(appointments.startAt)}, ${order(appointments.id)}
-        limit ${sql.placeholder('limit')}) found`),
+        ${choice}) found`),
     'array',
   );
   return async (db, values) =>

@@ -25,7 +25,7 @@ export const isCallersOwn = sql`coalesce(${ofShop}, ${ofCustomer})`;
 
 const oneAppointment = viewQuery(
   'one_appointment',
-  and(eq(appointments.id, param('id')), isCallersOwn),
+  sql`where appointments.id = ${param('id')} and ${isCallersOwn}`,
 );
 
 export async function readAppointment(
@@ -37,7 +37,6 @@ export async function readAppointment(
     id,
     shopId: caller.shopId,
     customerId: caller.id,
-    limit: 1,
   });
   if (!found) throw notFound('Appointment');
   return found;
@@ -87,22 +86,23 @@ function listQuery(
   scope: keyof typeof SCOPES,
 ): ViewQuery {
   const name = `appointments_${view}_${scope}`;
+  const known = listQueries.get(name);
+  if (known) return known;
   const { filter, latestFirst } = VIEWS[view];
-  const query =
-    listQueries.get(name) ??
-    viewQuery(
-      name,
-      and(
-        SCOPES[scope],
-        filter,
-        STANDS,
-        sql`coalesce(staff_id = ${param('staffId')}, true)`,
-        sql`coalesce(series_id = ${param('seriesId')}, ${param('seriesId')}::uuid is null)`,
-        sql`${endsAfter('from')} and start_at < ${param('to')}`,
-        sql`(start_at, ${appointments.id}) ${sql.raw(latestFirst ? '<' : '>')} (${param('lastStart')}, ${param('lastId')})`,
-      ),
-      latestFirst ? desc : asc,
-    );
+  const where = and(
+    SCOPES[scope],
+    filter,
+    STANDS,
+    sql`coalesce(staff_id = ${param('staffId')}, true)`,
+    sql`coalesce(series_id = ${param('seriesId')}, ${param('seriesId')}::uuid is null)`,
+    sql`${endsAfter('from')} and start_at < ${param('to')}`,
+    sql`(start_at, ${appointments.id}) ${sql.raw(latestFirst ? '<' : '>')} (${param('lastStart')}, ${param('lastId')})`,
+  );
+  const order = latestFirst ? desc : asc;
+  const query = viewQuery(
+    name,
+    sql`where ${where} order by ${order(appointments.startAt)}, ${order(appointments.id)} limit ${param('limit')}`,
+  );
   listQueries.set(name, query);
   return query;
 }

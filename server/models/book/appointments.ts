@@ -1,21 +1,18 @@
 import { type Terms, visitName } from '@barbershop/core/book/terms';
 import { DAY_MS } from '@barbershop/core/calendar-date';
+import type { Appointment } from '@barbershop/core/contract/appointments';
 import { notFound } from '@barbershop/core/refusal';
 import { reminderTime } from '@barbershop/core/reminders';
 import type { Span } from '@barbershop/core/spans';
 import { and, eq, gt, lt, lte, ne, not, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Caller } from '../accounts/sessions';
 import type { Link } from '../customers/customers';
-import {
-  type Db,
-  insertRows,
-  onlyRow,
-  placeholders,
-  prepared,
-} from '../database';
+import { type Db, insertRows, onlyRow, prepared } from '../database';
 import { appointments, IS_LIVE, staff, STANDS } from '../schema';
 import { shopLock } from '../shops/lock';
 import type { ShopRow } from '../shops/shops';
+import { viewQuery } from './appointment-row';
 import { isCallersOwn } from './appointment-views';
 import { windowParameters } from './schedules';
 
@@ -83,18 +80,24 @@ export function timeColumns(
   };
 }
 
-const appointmentInsert = prepared('new_appointment', (db) =>
-  db.insert(appointments).values(placeholders(FRESH_FIELDS)),
+const appointmentInsert = viewQuery(
+  'new_appointment',
+  sql``,
+  sql`with appointments as (
+    insert into appointments (${sql.raw(FRESH_FIELDS.map(toSnakeCase).join())})
+    values ${FRESH_FIELDS.map((field) => param(field))} returning *)`,
 );
 
 export async function insertAppointment(
   tx: Db,
   values: FreshRow,
-): Promise<void> {
-  await appointmentInsert(tx).execute({
-    ...values,
-    services: values.services && JSON.stringify(values.services),
-  });
+): Promise<Appointment> {
+  return onlyRow(
+    await appointmentInsert(tx, {
+      ...values,
+      services: values.services && JSON.stringify(values.services),
+    }),
+  );
 }
 
 export async function insertAppointments(

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { chairsMeant } from '@barbershop/core/book/chairs';
 import {
   chosenServiceIds,
@@ -18,10 +17,11 @@ import { conflict, notFound } from '@barbershop/core/refusal';
 import { lasting } from '@barbershop/core/spans';
 import type { Status } from '@barbershop/core/status';
 import { insertAppointment } from '../../models/book/appointments';
-import { readFromBook, scheduleIn, type Turn } from '../turn';
+import { together } from '../../models/database';
+import { scheduleIn, type Turn } from '../turn';
 import { admitCustomer } from './admission';
 import { claimChair, freshRow, startOf } from './seating';
-import { tellOtherSide } from './telling';
+import { tellOfBooking } from './telling';
 
 function assertTermsHold(services: BookedService[], booking: Booking): void {
   const { priceCents, durationMin } = totalsOf(services);
@@ -64,16 +64,12 @@ export async function bookVisit(
   const { tx, role } = turn;
   const serviceIds = chosenServiceIds(booking);
   const start = startOf(turn, booking.startAt);
-  const status =
+  const [status, schedule] = await together([
     role === 'barber'
-      ? 'confirmed'
-      : await admitOwnBooking(turn, customerId, booking);
-
-  const schedule = await scheduleIn(
-    turn,
-    lasting(start, LIMITS.durationMin.max),
-    serviceIds,
-  );
+      ? ('confirmed' as const)
+      : admitOwnBooking(turn, customerId, booking),
+    scheduleIn(turn, lasting(start, LIMITS.durationMin.max), serviceIds),
+  ]);
   const services = snapshotsOf(serviceIds, schedule.offered);
   if (!services) throw notFound('Service');
   assertTermsHold(services, booking);
@@ -85,20 +81,17 @@ export async function bookVisit(
     customerId,
   );
 
-  const id = booking.id ?? randomUUID();
-  await insertAppointment(tx, {
+  const row = {
     ...freshRow(turn, { ...terms, customerId, staffId }, start),
-    id,
+    ...(booking.id && { id: booking.id }),
     status,
     bookedBy: role,
     note: booking.note ?? null,
     wantsReward: booking.wantsReward ?? false,
-  });
-  const booked = await readFromBook(turn, id);
-  await tellOtherSide(
-    turn,
-    status === 'requested' ? 'requested' : 'booked',
-    booked,
-  );
+  };
+  const [booked] = await together([
+    insertAppointment(tx, row),
+    tellOfBooking(turn, row),
+  ]);
   return booked;
 }

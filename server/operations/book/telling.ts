@@ -1,13 +1,29 @@
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { NoticeKind } from '@barbershop/core/notifier';
 import { FINAL_STATUSES } from '@barbershop/core/status';
+import { namesItsBarber } from '../../models/book/appointment-row';
+import type { FreshRow } from '../../models/book/appointments';
 import type { VisitFacts } from '../../models/notices/facts';
 import { type News, storedNotifier } from '../../services/notices/notifier';
 import type { Turn } from '../turn';
 
+type Told = Pick<
+  Appointment,
+  | 'id'
+  | 'shopId'
+  | 'customerId'
+  | 'staffId'
+  | 'serviceName'
+  | 'startAt'
+  | 'endAt'
+  | 'timeZone'
+  | 'status'
+  | 'shopHasTeam'
+>;
+
 export function newsOfVisit(
   kind: NoticeKind,
-  visit: Appointment,
+  visit: Told,
   more: Partial<VisitFacts> = {},
 ): News {
   const { id, shopId, customerId, serviceName, startAt, timeZone, status } =
@@ -34,7 +50,7 @@ export function newsOfVisit(
 export async function tellOtherSide(
   turn: Turn,
   kind: NoticeKind,
-  visit: Appointment,
+  visit: Told,
   more: Partial<VisitFacts> = {},
 ): Promise<void> {
   const news = newsOfVisit(kind, visit, more);
@@ -55,4 +71,20 @@ export async function tellOtherSide(
       ? [{ ...newsOfVisit('confirmed', visit), read: true }]
       : []),
   ]);
+}
+
+/** Goes by the row alone, so that its notices are sent to the database along with it. */
+export function tellOfBooking(turn: Turn, row: FreshRow): Promise<void> {
+  const { timeZone, hasTeam } = turn.shop;
+  return tellOtherSide(
+    turn,
+    row.status === 'requested' ? 'requested' : 'booked',
+    {
+      ...row,
+      startAt: row.startAt.toISOString(),
+      endAt: row.endAt.toISOString(),
+      timeZone,
+      shopHasTeam: namesItsBarber(row, hasTeam),
+    },
+  );
 }

@@ -4,7 +4,12 @@ import { clientOver } from '@barbershop/core/contract/client';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { purgeDeletedAccounts } from '../../jobs/purge';
 import { scrubErasedData } from '../../jobs/scrub';
-import { openDatabase } from '../../models/connection/open';
+import { writeBlankDatabase } from '../../models/connection/blank';
+import { startDurable } from '../../models/connection/durable-fs';
+import { embeddedFolderIn } from '../../models/connection/disk';
+import { embeddedDatabase } from '../../models/connection/embedded';
+import { engineOver } from '../../models/connection/engine';
+import { migrateDatabase } from '../../models/connection/migrate';
 import {
   checkpoint,
   vacuumChangedTables,
@@ -14,7 +19,12 @@ import { morningIn, scratchPath } from '../program';
 import { seeding } from '../seeding';
 
 const dataDir = scratchPath('data');
-const database = await openDatabase({ dataDir });
+const folder = embeddedFolderIn(dataDir);
+fs.mkdirSync(folder, { recursive: true });
+await writeBlankDatabase(folder);
+// On this thread, where its calls to the file system can be watched.
+const database = embeddedDatabase(engineOver(await startDurable(folder)));
+await migrateDatabase(database);
 afterAll(() => database.close());
 const { pool } = database;
 const value = async (query: string) =>
@@ -33,8 +43,7 @@ async function flushedDuring(work: () => Promise<unknown>) {
   return inodes;
 }
 
-const inodeOf = (path: unknown) =>
-  fs.statSync(join(dataDir, 'database', String(path))).ino;
+const inodeOf = (path: unknown) => fs.statSync(join(folder, String(path))).ino;
 
 test('a commit flushes the write-ahead log before it returns', async () => {
   const flushed = await flushedDuring(() =>

@@ -44,13 +44,31 @@ interface SharedOptions {
   placeholderData?: typeof keepPreviousData;
 }
 
-/** Sends in a task of its own, so that the tap that asked is answered first. */
+/** An answer that is merely old is checked once the screen that shows it has been drawn. */
+const RECHECK_DELAY_MS = 300;
+
+/** Waits at least for a task of its own, so that the tap that asked is answered first. */
+function turnOf(context: {
+  queryKey: QueryKey;
+  signal: AbortSignal;
+}): Promise<void> {
+  const state = queryClient.getQueryState(context.queryKey);
+  const isRecheck = state?.data !== undefined && !state.isInvalidated;
+  // Taking the signal is what lets leaving the screen, or signing out, call a read off.
+  const signal = isRecheck ? context.signal : null;
+  return new Promise((resume) =>
+    setTimeout(
+      () => signal?.aborted || resume(),
+      isRecheck ? RECHECK_DELAY_MS : 0,
+    ),
+  );
+}
+
 async function read<Name extends CallName>(
   name: Name,
   input: InputOf<Name>,
   whole = false,
 ): Promise<OutputOf<Name>> {
-  await new Promise((resume) => setTimeout(resume));
   const answer = await callServer(name, input);
   const { items, next: cursor } = answer as List<unknown>;
   if (!whole || !cursor) return answer;
@@ -109,7 +127,10 @@ export function useCall<Name extends CallName>(
 ): UseQueryResult<OutputOf<Name>> {
   return useQuery<unknown>({
     ...useSharedOptions([name, input], options),
-    queryFn: () => read(name, input as InputOf<Name>, options.whole),
+    queryFn: (context) =>
+      turnOf(context).then(() =>
+        read(name, input as InputOf<Name>, options.whole),
+      ),
   }) as UseQueryResult<OutputOf<Name>>;
 }
 
@@ -122,7 +143,7 @@ export function prefetchCall<Name extends CallName>(
   const queryKey = [name, input];
   void queryClient.prefetchQuery({
     queryKey,
-    queryFn: () => read(name, input, whole),
+    queryFn: (context) => turnOf(context).then(() => read(name, input, whole)),
     staleTime: MINUTE_MS,
     gcTime: keptFor(queryKey),
   });
@@ -144,11 +165,12 @@ export function usePagedCall<Name extends ListCall>(
 ): UseInfiniteQueryResult<OutputOf<Name>> {
   return useInfiniteQuery({
     ...useSharedOptions([name, input, 'paged'], options),
-    queryFn: ({ pageParam }) =>
-      read(name, {
-        ...input,
-        cursor: pageParam ?? undefined,
-      } as InputOf<Name>) as Promise<List<unknown>>,
+    queryFn: async (context) => {
+      const { pageParam } = context;
+      if (!pageParam) await turnOf(context);
+      const page = { ...input, cursor: pageParam ?? undefined };
+      return read(name, page as InputOf<Name>) as Promise<List<unknown>>;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     select: joinPages,

@@ -24,7 +24,8 @@ export function SlotGrid<
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t`Free times`} style={styles.grid}>
-      {slots.map((slot) => {
+      {/* Keyed by place, so that another day rewords the cells and need not make new ones. */}
+      {slots.map((slot, place) => {
         const { startAt, shopOffsetMin } = slot;
         const selected = Date.parse(startAt) === Date.parse(value ?? '');
         const shopTime = formatShopTime(startAt, shopOffsetMin);
@@ -32,7 +33,7 @@ export function SlotGrid<
         const color = selected ? 'onAccent' : undefined;
         return (
           <View
-            key={startAt}
+            key={place}
             style={[styles.cell, shopTime !== null && styles.wideCell]}
           >
             <Touchable

@@ -1,16 +1,19 @@
 import {
   datesFrom,
+  daysBetween,
   MINUTE_MS,
   type CalendarDate,
 } from '@barbershop/core/calendar-date';
 import type { Span } from '@barbershop/core/spans';
-import { type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { TimelineEventProps } from 'react-native-calendars';
 import library from 'react-native-calendars/src/commons/constants';
 import Timeline from 'react-native-calendars/src/timeline/Timeline';
+import { useHasBeenSeen } from '@/components/ui/after-paint';
+import { useToday } from '@/hooks/clock';
 import { dateOf, conventions } from '@/services/format';
-import { spanOfDates } from '@/services/format/week';
+import { firstOfWeek, spanOfDates } from '@/services/format/week';
 import { fonts, size, useTheme } from '@/theme';
 import { HOURS_WIDTH, useStyles } from './week-styles';
 
@@ -28,6 +31,8 @@ interface Props {
 type BlockEvent = TimelineEventProps & { block: GridBlock };
 
 const HOUR_HEIGHT = 100;
+/** At least this much of the window is above and below the grid. */
+const CHROME_HEIGHT = 320;
 
 function minutesOnClock(instant: number): number {
   const date = new Date(instant);
@@ -35,10 +40,8 @@ function minutesOnClock(instant: number): number {
 }
 
 /** The library counts time elapsed since midnight, which is an hour off the clock on the day it changes. */
-function eventOf(block: GridBlock): BlockEvent {
-  const start =
-    spanOfDates(dateOf(block.start)).start +
-    minutesOnClock(block.start) * MINUTE_MS;
+function eventOf(block: GridBlock, midnight: number): BlockEvent {
+  const start = midnight + minutesOnClock(block.start) * MINUTE_MS;
   return {
     block,
     title: '',
@@ -53,14 +56,25 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   // The library always draws as wide as the window was at first, so the excess is slid out of sight.
-  const width = Math.min(useWindowDimensions().width, size.column);
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, size.column);
   const excess = library.screenWidth - width;
-  const dates = datesFrom(first, 7);
-  const events = blocks.map(eventOf);
+  // Every week is drawn on this one's dates, since the library redraws all its hours for new ones.
+  const thisWeek = firstOfWeek(useToday());
+  const dates = useMemo(() => datesFrom(thisWeek, 7), [thisWeek]);
+  const midnights = dates.map((date) => spanOfDates(date).start);
   const earliest =
     blocks.length > 0
       ? Math.min(...blocks.map(({ start }) => minutesOnClock(start)))
       : 9 * 60;
+  const drawnUntil = useHasBeenSeen()
+    ? Infinity
+    : earliest + ((window.height - CHROME_HEIGHT) / HOUR_HEIGHT) * 60;
+  const events = blocks
+    .filter(({ start }) => minutesOnClock(start) < drawnUntil)
+    .map((block) =>
+      eventOf(block, midnights[daysBetween(first, dateOf(block.start))] ?? 0),
+    );
   const line = { backgroundColor: colors.divider };
   const theme = {
     calendarBackground: colors.card,
@@ -77,7 +91,12 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
       left: 0,
       minWidth: HOURS_WIDTH + excess - 6,
     },
-    event: { borderWidth: 0, paddingLeft: 0, paddingTop: 0 },
+    event: {
+      borderColor: colors.card,
+      borderRadius: 5,
+      paddingLeft: 0,
+      paddingTop: 0,
+    },
   } as const;
 
   return (
@@ -93,7 +112,7 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
         timelineLeftInset={HOURS_WIDTH + excess}
         scrollOffset={Math.max(0, (earliest / 60 - 0.25) * HOUR_HEIGHT)}
         format24h={conventions().uses24Hours}
-        showNowIndicator
+        showNowIndicator={first === thisWeek}
         theme={theme}
       />
     </View>

@@ -82,28 +82,26 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     columnGap: space.xs,
   },
   swatch: { width: 8, height: 8, borderRadius: radius.round },
-  block: {
-    flex: 1,
-    alignSelf: 'stretch',
-    margin: 1,
+  block: { display: 'flex', flex: 1, paddingTop: 2 },
+  // Wider than its place, so that a long name is cut off and does not wrap.
+  bookedBlock: {
+    width: 200,
     paddingLeft: 2,
-    paddingTop: 2,
-    borderRadius: 4,
     borderLeftWidth: 3,
-    overflow: 'hidden',
+    fontSize: 10,
+    lineHeight: 13,
   },
   freeBlock: {
-    alignItems: 'center',
-    paddingLeft: 0,
-    paddingTop: space.xs,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    textAlign: 'center',
+    borderRadius: 4,
     borderWidth: 1,
-    borderLeftWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,
+    fontSize: 16,
+    lineHeight: 18,
   },
-  // Wider than its block, so that a long name is cut off and does not wrap.
-  blockText: { width: 200, fontSize: 10, lineHeight: 13 },
-  plus: { fontSize: 16, lineHeight: 16 },
 }));
 
 export const useToneFills = themedStyles(({ tones }) =>

@@ -23,6 +23,7 @@ import {
 import { HOUR_HEIGHT, useStyles } from './team-day-styles';
 
 const PIECE_MS = HOUR_MS;
+const MINUTES_A_LINE = 10;
 
 export function heightOf({ start, end }: Span): number {
   return ((end - start) / HOUR_MS) * HOUR_HEIGHT;
@@ -37,6 +38,19 @@ function piecesOf(gap: Span, axis: Span): Span[] {
         { start: gap.start, end: cut },
         ...piecesOf({ start: cut, end: gap.end }, axis),
       ];
+}
+
+/** As many lines as its height holds, in one text: a day of ten barbers has hundreds of blocks. */
+function wordsOn(booking: Booking): string {
+  const { customerName, serviceName, status } = booking.appointment;
+  const state = asksForReward(booking.appointment)
+    ? t`Wants their reward`
+    : status === 'confirmed'
+      ? formatTimeOfDay(booking.start)
+      : statusWord(status);
+  return [customerName, serviceName, state]
+    .slice(0, Math.max(1, Math.floor(minutesOf(booking) / MINUTES_A_LINE)))
+    .join('\n');
 }
 
 interface Props {
@@ -64,11 +78,6 @@ export function ChairColumn({
   const { openVisit, bookAt } = useAgendaTaps();
   const askToRemove = useTimeOffRemoval();
   const waiters = useWaiters(day);
-  const line = {
-    variant: 'caption',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: 1.2,
-  } as const;
 
   function placed(span: Span): ViewStyle {
     const part = partWithin(span, axis);
@@ -80,7 +89,7 @@ export function ChairColumn({
 
   // Keyed by place in the day, so that another day rewords the blocks and need not make new ones.
   function blockOf(booking: Booking, nth: number): ReactElement {
-    const { id, status, customerName, serviceName } = booking.appointment;
+    const { id, status } = booking.appointment;
     const tone = STATUS_TONES[status];
     return (
       <Touchable
@@ -89,23 +98,14 @@ export function ChairColumn({
         onPress={() => openVisit(id)}
         style={[styles.block, styles.visit, fills[tone], placed(booking)]}
       >
-        <Text {...line} color="strong">
-          {customerName}
+        <Text
+          variant="caption"
+          color="strong"
+          maxFontSizeMultiplier={1.2}
+          style={styles.words}
+        >
+          {wordsOn(booking)}
         </Text>
-        {minutesOf(booking) >= 20 && (
-          <Text {...line} color="body">
-            {serviceName}
-          </Text>
-        )}
-        {minutesOf(booking) >= 30 && (
-          <Text {...line} color={tone}>
-            {asksForReward(booking.appointment)
-              ? t`Wants their reward`
-              : status === 'confirmed'
-                ? formatTimeOfDay(booking.start)
-                : statusWord(status)}
-          </Text>
-        )}
       </Touchable>
     );
   }

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
+import { BelowFold } from '@/components/ui/after-paint';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/stack';
 import { useNow } from '@/hooks/clock';
@@ -15,6 +16,8 @@ import { Fold } from './fold';
 
 /** More finished visits than this are folded, so that today opens near the line for now. */
 const MOST_EARLIER_SHOWN = 2;
+/** More lines than a phone shows at once. */
+const FIRST_DRAWN = 8;
 
 /** Keyed by place, so that another day fills the same rows in, which costs far less than new ones. */
 function entryOf(
@@ -66,7 +69,9 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
         />
       ),
     })),
-  ].sort((a, b) => a.at - b.at);
+  ]
+    .sort((a, b) => a.at - b.at)
+    .map(({ line }) => line);
 
   return (
     <Column gap="sm">
@@ -78,7 +83,8 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
           {folded.map(entryOf)}
         </Fold>
       )}
-      {lines.map(({ line }) => line)}
+      {lines.slice(0, FIRST_DRAWN)}
+      <BelowFold>{lines.slice(FIRST_DRAWN)}</BelowFold>
     </Column>
   );
 }

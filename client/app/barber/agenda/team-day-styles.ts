@@ -47,6 +47,8 @@ export const useStyles = themedStyles(({ colors, tones }) => ({
     overflow: 'hidden',
   },
   visit: { borderLeftWidth: 3 },
+  // Wider than any block, so that a long name is cut off and does not wrap.
+  words: { width: 1000 },
   free: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -144,7 +144,7 @@ export function TeamDay({
             horizontal
             data={chairs}
             initialNumToRender={Math.ceil(pageWidth / width)}
-            windowSize={1.5}
+            windowSize={1.4}
             getItemLayout={(_, index) => ({
               index,
               length: width,

@@ -22,6 +22,9 @@ const WeekGrid = lazy(async () => ({
 /** A shorter gap would be drawn over the booking after it. */
 const SHORTEST_BLOCK_MS = 15 * MINUTE_MS;
 
+/** For browsers alone, which is why a text's type lacks it. */
+const OUT_OF_TAB_ORDER = { tabIndex: -1 };
+
 interface FaceProps {
   label: string;
   /** Both are left out for a free gap. */
@@ -34,22 +37,20 @@ function BlockFace({ label, words, tone }: FaceProps): ReactElement {
   const styles = useStyles();
   const fills = useToneFills();
   return (
-    <View
-      accessible
+    <Text
       role="button"
       aria-label={label}
-      tabIndex={-1}
-      style={[styles.block, tone ? fills[tone] : styles.freeBlock]}
+      {...OUT_OF_TAB_ORDER}
+      variant="caption"
+      color={tone ? 'strong' : 'accent'}
+      maxFontSizeMultiplier={1.2}
+      style={[
+        styles.block,
+        tone ? [styles.bookedBlock, fills[tone]] : styles.freeBlock,
+      ]}
     >
-      <Text
-        variant="caption"
-        color={tone ? 'strong' : 'accent'}
-        maxFontSizeMultiplier={1.2}
-        style={tone ? styles.blockText : styles.plus}
-      >
-        {words ?? '+'}
-      </Text>
-    </View>
+      {words ?? '+'}
+    </Text>
   );
 }
 

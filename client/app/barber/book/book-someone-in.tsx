@@ -12,6 +12,7 @@ import { priceReadAs, typedLength } from '@/components/shops/price-field';
 import { ServiceChips } from '@/components/shops/service-chips';
 import { priceWords } from '@/components/shops/service-filter';
 import { BarberRow, barbersFor } from '@/components/team/barber-row';
+import { BelowFold } from '@/components/ui/after-paint';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
@@ -174,14 +175,16 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
         />
       )}
       <TimeChooser fit={fit} time={time} />
-      <FormField
-        control={form.control}
-        name="note"
-        label={t`Note (optional)`}
-        hint={t`The customer sees it too.`}
-        icon={StickyNote}
-        multiline
-      />
+      <BelowFold>
+        <FormField
+          control={form.control}
+          name="note"
+          label={t`Note (optional)`}
+          hint={t`The customer sees it too.`}
+          icon={StickyNote}
+          multiline
+        />
+      </BelowFold>
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { SlotGroups } from '@/components/booking/slot-groups';
 import { WeekPicker } from '@/components/calendar/week-picker';
 import type { TileMark } from '@/components/calendar/week-tiles';
+import { BelowFold } from '@/components/ui/after-paint';
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { QueryState } from '@/components/ui/query-state';
@@ -107,28 +108,30 @@ export function TimeChooser({
         onBlur={() => typed && time.demand()}
         error={typed ? time.problem : undefined}
       />
-      <QueryState query={slots}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <SlotGroups
-              date={date}
-              slots={items}
-              value={
-                isNow
-                  ? undefined
-                  : items.find((slot) => slot.startAt === startAt)
-              }
-              onChange={(slot) => time.pick(slot.startAt)}
-            />
-          ) : (
-            <Text variant="small">
-              {date < today
-                ? t`This day is over. Type the time at which the visit began.`
-                : t`Nothing is free in this day’s hours. Choose another day, or type a time.`}
-            </Text>
-          )
-        }
-      </QueryState>
+      <BelowFold>
+        <QueryState query={slots}>
+          {({ items }) =>
+            items.length > 0 ? (
+              <SlotGroups
+                date={date}
+                slots={items}
+                value={
+                  isNow
+                    ? undefined
+                    : items.find((slot) => slot.startAt === startAt)
+                }
+                onChange={(slot) => time.pick(slot.startAt)}
+              />
+            ) : (
+              <Text variant="small">
+                {date < today
+                  ? t`This day is over. Type the time at which the visit began.`
+                  : t`Nothing is free in this day’s hours. Choose another day, or type a time.`}
+              </Text>
+            )
+          }
+        </QueryState>
+      </BelowFold>
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { DayMark } from '@/components/calendar/month-grid';
+import { BelowFold } from '@/components/ui/after-paint';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useSteadyCallback } from '@/hooks/use-steady-callback';
@@ -11,6 +12,9 @@ import { asLabel, formatCalendarDate } from '@/services/format';
 import { counted } from '@/services/format/counts';
 import { space } from '@/theme';
 import { TILE_WIDTH, useStyles } from './day-strip-styles';
+
+/** More than a phone shows at once. */
+const FIRST_DRAWN = 7;
 
 interface Props {
   days: Day[];
@@ -72,12 +76,21 @@ export function DayStrip({ days, value, onChange }: Props): ReactElement {
   const choose = useSteadyCallback(onChange);
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
+  const [length, setLength] = useState(0);
   const index = days.findIndex(({ date }) => date === value);
   useEffect(() => {
     const centre =
       space.gutter + index * (TILE_WIDTH + space.sm) + TILE_WIDTH / 2;
     if (width) strip.current?.scrollTo({ x: Math.max(0, centre - width / 2) });
-  }, [index, width]);
+  }, [index, width, length]);
+  const tiles = days.map((day) => (
+    <DayTile
+      key={day.date}
+      day={day}
+      selected={day.date === value}
+      onChange={choose}
+    />
+  ));
 
   return (
     <ScrollView
@@ -86,17 +99,12 @@ export function DayStrip({ days, value, onChange }: Props): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setLength}
       style={styles.strip}
     >
       <View role="radiogroup" aria-label={t`Dates`} style={styles.tiles}>
-        {days.map((day) => (
-          <DayTile
-            key={day.date}
-            day={day}
-            selected={day.date === value}
-            onChange={choose}
-          />
-        ))}
+        {tiles.slice(0, FIRST_DRAWN)}
+        <BelowFold>{tiles.slice(FIRST_DRAWN)}</BelowFold>
       </View>
     </ScrollView>
   );

@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { RewardProgress } from '@/components/points/reward-progress';
 import { Gallery } from '@/components/shops/gallery';
 import { BarberFace } from '@/components/team/barber-face';
+import { BelowFold } from '@/components/ui/after-paint';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
 import { Card } from '@/components/ui/card';
@@ -154,11 +155,13 @@ export function ShopDetails({
             <ShopActions shop={shop} />
             <Gallery photos={shop.gallery} />
             {takesBookings(shop) && <ServiceList shop={shop} />}
-            <TeamFaces shopId={shopId} />
-            <ShopFacts shop={shop} />
-            <Balance shop={shop} />
-            <ShopHours shop={shop} />
-            <ShopWhereabouts shop={shop} />
+            <BelowFold>
+              <TeamFaces shopId={shopId} />
+              <ShopFacts shop={shop} />
+              <Balance shop={shop} />
+              <ShopHours shop={shop} />
+              <ShopWhereabouts shop={shop} />
+            </BelowFold>
           </>
         )}
       </QueryState>

@@ -81,23 +81,27 @@ export function spanOfDates(
   };
 }
 
-const DATE = { weekday: 'short', month: 'short', day: 'numeric' } as const;
-const TIME = { hour: 'numeric', minute: '2-digit' } as const;
-const STYLES = { date: DATE, time: TIME, dateTime: { ...DATE, ...TIME } };
+const DAY_AND_TIME = {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+} as const;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** "Tue, Jan 12, 9:00 AM" on the shop's clock, in the language that is spoken now. */
+/** "Tue, Jan 12, 9:00 AM" on the shop's clock, in the language that is spoken now, as the shop's country writes it. */
 export function wordShopTime(
   zone: string,
   instant: number,
-  style: keyof typeof STYLES = 'dateTime',
+  country: string,
 ): string {
   const language = spokenLanguage();
-  const key = `${language} ${style}`;
+  const locale = language.includes('-') ? language : `${language}-${country}`;
   const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(language, { ...STYLES[style], timeZone: 'UTC' });
-  formatters.set(key, formatter);
+    formatters.get(locale) ?? new Intl.DateTimeFormat(locale, DAY_AND_TIME);
+  formatters.set(locale, formatter);
   return formatter.format(wallClock(zone, instant));
 }
 

@@ -80,7 +80,7 @@ async function runImport(
         .slice(0, FIRST_ROWS)
         .map(({ person, start, service }) => [
           person.fullName,
-          wordShopTime(timeZone, start),
+          wordShopTime(timeZone, start, country),
           service,
         ]),
     ].map((cells) => cells.flatMap((cell) => cell || [])),

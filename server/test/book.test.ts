@@ -352,6 +352,26 @@ test('repeats keep a length that the barber set, but not the minutes that it ran
   ]);
 });
 
+test('nor do they inherit those minutes after a correction, or once a service is added', async () => {
+  const { api, book, serviceId } = await teamShop(world);
+  const { id: appointmentId } = await book(at(10, '10:00'));
+  await api.overrunAppointment({ appointmentId, minutes: 10 });
+  await api.editAppointment({
+    appointmentId,
+    serviceIds: [serviceId, serviceId],
+  });
+  await api.setAppointmentStatus({ appointmentId, status: 'no_show' });
+  const { id } = await api.correctAppointment({
+    appointmentId,
+    status: 'completed',
+  });
+  await api.repeatAppointment({ appointmentId: id, everyWeeks: 1, count: 1 });
+  expect((await api.listAppointments({})).items).toMatchObject([
+    { durationMin: 70 },
+    { durationMin: 60 },
+  ]);
+});
+
 test('a correction that stays completed keeps the amount that was taken', async () => {
   const { api, book, complete, takings } = await teamShop(world);
   const { id } = await complete(await book(at(10, '10:00')), {

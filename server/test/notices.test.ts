@@ -186,3 +186,18 @@ describe('the reminder', () => {
     expect(await noticesAt(at(12, '18:00'), barber, 'summary')).toHaveLength(1);
   });
 });
+
+test.each([
+  ['US', /Tue, Jan 12, 3:00.PM UTC/],
+  ['GB', /Tue,? 12 Jan, 15:00 UTC/],
+])('a notice writes its time as shops in %s do', async (country, time) => {
+  const { api, serviceId } = await world.shop({ country });
+  const customer = await world.customer();
+  await customer.api.requestAppointment({
+    serviceId,
+    startAt: at(12, '15:00'),
+  });
+  expect((await api.collectNotices({})).items).toMatchObject([
+    { body: expect.stringMatching(time) },
+  ]);
+});

@@ -31,6 +31,7 @@ const FRESH_FIELDS = [
   'points',
   'startAt',
   'endAt',
+  'lateMin',
   'cancelCutoffHours',
   'status',
   'bookedBy',

@@ -63,7 +63,12 @@ export async function insertNotices(
 }
 
 export type StoredNotice = typeof notices.$inferSelect & {
-  names: { shop: string; customer: string; barber: string | null };
+  names: {
+    shop: string;
+    customer: string;
+    barber: string | null;
+    country: string;
+  };
   shopClosed: boolean;
   customerGone: boolean;
 };
@@ -80,6 +85,7 @@ function readNotices(
       ...getTableColumns(notices),
       names: {
         shop: shopName,
+        country: sql<string>`${shops.country}`,
         customer: customerName,
         barber: sql<
           string | null

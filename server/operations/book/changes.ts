@@ -33,7 +33,7 @@ export function assertUnmoved(
     throw conflict(
       'appointment_moved',
       phrase('This appointment was moved to {time}', {
-        time: () => shopTimeOf(appointment),
+        time: () => shopTimeOf(appointment, appointment.shopCountry),
       }),
     );
 }
@@ -194,7 +194,7 @@ export async function applyMove(
           error.code,
           phrase(
             '{time} is not free, so nothing was moved. Choose another time, or move only this visit',
-            { time: () => wordShopTime(timeZone, to) },
+            { time: () => wordShopTime(timeZone, to, visit.shopCountry) },
           ),
         );
       },

@@ -9,9 +9,10 @@ import { correctionRefusal } from '@barbershop/core/status';
 import {
   changeAppointment,
   insertAppointment,
+  readLateMinutes,
 } from '../../models/book/appointments';
 import { readStaff } from '../../models/team/staff';
-import { readFromBook, scheduleIn, type Turn } from '../turn';
+import { scheduleIn, type Turn } from '../turn';
 import { applyStatus, recordStatus } from './changes';
 import { freshRow } from './seating';
 
@@ -39,13 +40,14 @@ export async function correctVisit(
   const { note, wantsReward, seriesId, cancelCutoffHours } = wrong;
   const id = right.id ?? randomUUID();
   // It starts out holding no time, since only a live replacement needs its time to be free.
-  await insertAppointment(tx, {
+  const replacement = await insertAppointment(tx, {
     ...freshRow(turn, wrong, span.start),
     id,
     note,
     wantsReward,
     seriesId,
     cancelCutoffHours,
+    lateMin: await readLateMinutes(tx, wrong.id),
     status: 'cancelled',
     correctsId: wrong.id,
   });
@@ -63,7 +65,7 @@ export async function correctVisit(
   };
   await (staysCompleted ? recordStatus : applyStatus)(
     turn,
-    await readFromBook(turn, id),
+    replacement,
     right.status,
     closing,
   );

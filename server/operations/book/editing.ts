@@ -78,13 +78,12 @@ function saveTerms(
   { tx }: Turn,
   visit: Appointment,
   terms: Terms,
-  others: Partial<AppointmentRow> = {},
+  others: Partial<AppointmentRow>,
 ): Promise<void> {
   const { end } = lasting(Date.parse(visit.startAt), terms.durationMin);
   return changeAppointment(tx, visit.id, {
     ...termColumns(terms),
     endAt: new Date(end),
-    ...(terms.durationMin !== visit.durationMin && { lateMin: 0 }),
     ...others,
   });
 }
@@ -188,22 +187,22 @@ export async function editVisit(
   const isHandedOver =
     edit.guest !== undefined ||
     (edit.customerId ?? visit.customerId) !== visit.customerId;
-  await saveTerms(
-    turn,
-    visit,
-    terms,
-    isHandedOver
-      ? {
-          customerId: await listChosenCustomer(turn, edit),
-          note: edit.note ?? null,
-          status: 'confirmed',
-          bookedBy: 'barber',
-          wantsReward: false,
-          seriesId: null,
-          remindAt: reminderTime(Date.parse(visit.startAt), turn.now),
-          reminded: false,
-        }
-      : { note: edit.note },
-  );
+  // A length that the barber types is the one that they mean, for repeats too.
+  const isResized =
+    (edit.durationMin ?? visit.durationMin) !== visit.durationMin;
+  await saveTerms(turn, visit, terms, {
+    note: edit.note,
+    ...(isResized && { lateMin: 0 }),
+    ...(isHandedOver && {
+      customerId: await listChosenCustomer(turn, edit),
+      note: edit.note ?? null,
+      status: 'confirmed',
+      bookedBy: 'barber',
+      wantsReward: false,
+      seriesId: null,
+      remindAt: reminderTime(Date.parse(visit.startAt), turn.now),
+      reminded: false,
+    }),
+  });
   await tellOfEdit(turn, visit, await readFromBook(turn, visit.id));
 }

@@ -9,6 +9,7 @@ import type { CleanInputOf } from '@barbershop/core/contract';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import type { Repeats } from '@barbershop/core/contract/book';
 import { phrase } from '@barbershop/core/language/phrase';
+import { LIMITS } from '@barbershop/core/limits';
 import { invalid, notFound } from '@barbershop/core/refusal';
 import { reachOf, slotOf } from '@barbershop/core/slots';
 import { lasting } from '@barbershop/core/spans';
@@ -59,7 +60,10 @@ export async function repeatVisit(
   const chair = onlyRow([...narrowedTo(schedule, [], visit.staffId).chairs]);
 
   const seriesId = visit.seriesId ?? visit.id;
-  const durationMin = visit.durationMin - (await readLateMinutes(tx, visit.id));
+  const durationMin = Math.max(
+    LIMITS.durationMin.min,
+    visit.durationMin - (await readLateMinutes(tx, visit.id)),
+  );
   const rows: FreshRow[] = [];
   const repeats: Repeats = { booked: [], skipped: [] };
   for (let index = 1; index <= count; index++) {

@@ -57,6 +57,7 @@ export function freshRow(
     shopId: shop.id,
     customerId: visit.customerId,
     staffId: visit.staffId,
+    lateMin: 0,
     cancelCutoffHours: shop.cancelCutoffHours,
     status: 'confirmed',
     bookedBy: 'barber',

@@ -9,6 +9,8 @@ export interface Names {
   shop: string;
   customer: string;
   barber: string | null;
+  /** The shop's, which decides how a time is written. */
+  country: string;
 }
 
 /** The sentences of the body are joined with full stops. */
@@ -18,15 +20,18 @@ export interface NoticeWords {
 }
 
 /** The server does not know the reader's zone, so it gives the shop's time and names its zone. */
-export function shopTimeOf({
-  startAt,
-  timeZone,
-}: {
-  startAt: string;
-  timeZone: string;
-}): string {
+export function shopTimeOf(
+  {
+    startAt,
+    timeZone,
+  }: {
+    startAt: string;
+    timeZone: string;
+  },
+  country: string,
+): string {
   const start = Date.parse(startAt);
-  return `${wordShopTime(timeZone, start)} ${zoneLabel(timeZone, start)}`;
+  return `${wordShopTime(timeZone, start, country)} ${zoneLabel(timeZone, start)}`;
 }
 
 function titlesForCustomer(
@@ -84,7 +89,7 @@ export function visitWords(
     reader === 'customer'
       ? titlesForCustomer(names, facts)
       : titlesForBarber(names);
-  const to = shopTimeOf(facts);
+  const to = shopTimeOf(facts, names.country);
   const details = [
     names.barber
       ? phrase('{service} with {barber}', { service, barber: names.barber })
@@ -93,7 +98,7 @@ export function visitWords(
     price && formatMoney(price.cents, price.currency),
     fromStartAt && fromStartAt !== facts.startAt
       ? phrase('from {from} to {to}', {
-          from: shopTimeOf({ startAt: fromStartAt, timeZone }),
+          from: shopTimeOf({ startAt: fromStartAt, timeZone }, names.country),
           to,
         })
       : to,

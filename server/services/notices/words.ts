@@ -12,7 +12,7 @@ import {
 
 function wordsOf(notice: StoredNotice, names: Names): NoticeWords {
   const { kind, facts } = notice;
-  const { shop, customer } = names;
+  const { shop, customer, country } = names;
   switch (facts?.about) {
     case 'visit':
       return visitWords(
@@ -29,13 +29,17 @@ function wordsOf(notice: StoredNotice, names: Names): NoticeWords {
           '{count, plural, one {# appointment} other {# appointments}} tomorrow',
           { count: facts.count },
         ),
-        body: [phrase('The first is on {time}', { time: shopTimeOf(facts) })],
+        body: [
+          phrase('The first is on {time}', {
+            time: shopTimeOf(facts, country),
+          }),
+        ],
       };
     case 'opening':
       return {
         title: phrase('A time came free at {shop}', { shop }),
         body: [
-          `${facts.service}, ${shopTimeOf(facts)}`,
+          `${facts.service}, ${shopTimeOf(facts, country)}`,
           phrase('The first to book has it'),
         ],
       };
@@ -78,7 +82,7 @@ export function wordedNotice(notice: StoredNotice): Notice {
     names,
   } = notice;
   const { title, body } = wordsOf(notice, {
-    barber: names.barber,
+    ...names,
     shop: notice.shopClosed ? worded(STAND_INS.shop) : names.shop,
     customer: notice.customerGone ? worded(STAND_INS.customer) : names.customer,
   });

@@ -14,9 +14,13 @@ export type GuestNews =
   | 'repeated'
   | 'reminder';
 
-export interface UntoldGuest {
+export interface GuestNote {
   news: GuestNews;
   visit: Appointment;
+}
+
+export interface UntoldGuest extends GuestNote {
+  notedAt: number;
 }
 
 // Kept with the saved answers, since a phone may close the app while its barber is in WhatsApp.
@@ -64,5 +68,8 @@ export function noteForGuests(news: GuestNews, visits: Appointment[]): void {
       Date.parse(visit.startAt) > Date.now() - (news === 'moved' ? HOUR_MS : 0),
   );
   dropFromUntold(visits);
-  keep((untold) => [...untold, ...affected.map((visit) => ({ news, visit }))]);
+  keep((untold) => [
+    ...untold,
+    ...affected.map((visit) => ({ news, visit, notedAt: Date.now() })),
+  ]);
 }

@@ -37,6 +37,62 @@ async function withRequest() {
   return barber;
 }
 
+test("a team's week shows one barber at a time, the viewer first", async () => {
+  const barber = await seed.shop();
+  const { api, shopId, serviceId } = barber;
+  const bea = await api.addStaff({ shopId, name: 'Bea' });
+  for (const [staffId, fullName] of [
+    [shopId, 'Ann'],
+    [bea.id, 'Ben'],
+  ])
+    await api.requestAppointment({
+      serviceId,
+      staffId,
+      startAt: at(12, '10:00'),
+      guest: { fullName },
+    });
+  await openApp(barber);
+  await screen.findByText('Everyone');
+  await tap('Week');
+  await button(/10:00.AM, Ann/);
+  expect(screen.queryByLabelText(/10:00.AM, Ben/)).not.toBeOnTheScreen();
+  await tap('Bea');
+  await button(/10:00.AM, Ben/);
+});
+
+test('a day off is marked on its tile and lasts "All day"', async () => {
+  const barber = await seed.shop();
+  await barber.api.takeTimeOff({
+    staffId: barber.shopId,
+    startAt: at(12, '00:00'),
+    endAt: at(13, '00:00'),
+  });
+  await openApp(barber);
+  await tap('Tuesday, January 12, Time off');
+  expect(await screen.findByText('All day')).toBeOnTheScreen();
+});
+
+test("a guest's message stays off other appointments, and folds away after five minutes", async () => {
+  const barber = await seed.shop();
+  await walkIn(barber, 'Ann', at(11, '10:00'));
+  await walkIn(barber, 'Ben', at(11, '10:30'));
+  await walkIn(barber, 'Cal', at(11, '15:00'));
+  await openApp(barber);
+  for (const name of [/^10:00.AM, Ann/, 'Running late', 'Push and tell them'])
+    await tap(name);
+  await button('WhatsApp to Ben');
+  await tap('Back');
+  await setClock(at(11, '08:06'));
+  await tap(/^3:00.PM, Cal/);
+  await button('Repeat');
+  expect(screen.queryByText(/^Let them know/)).not.toBeOnTheScreen();
+  await tap('Back');
+  await screen.findByRole('button', {
+    name: 'Let them know (1)',
+    expanded: false,
+  });
+});
+
 describe('the day', () => {
   test.each(['cancelled', 'no_show'])(
     'three live visits show behind 600 %s ones of the same week',

@@ -28,3 +28,6 @@ export const type = {
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
+
+/** How far the device's large text enlarges words that have only a narrow place. */
+export const NARROW_TEXT_SCALE = 1.3;

@@ -65,11 +65,7 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
         selected && styles.selected,
       ]}
     >
-      <Text
-        variant={disabled ? 'body' : 'strong'}
-        color={ink}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant={disabled ? 'body' : 'strong'} color={ink} narrow>
         {date.day}
       </Text>
       {Boolean(note) && (

@@ -86,6 +86,8 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
     timeLabel: {
       color: colors.muted,
       fontFamily: fonts.medium,
+      // Its column cannot grow with large text.
+      fontSize: 10 / window.fontScale,
       textAlign: 'right',
       paddingLeft: 0,
       left: 0,

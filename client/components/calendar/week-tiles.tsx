@@ -68,7 +68,7 @@ function Tile({ date }: { date?: DateData }): ReactElement | null {
       <Text
         variant="strong"
         color={selected ? 'onAccent' : closed ? 'muted' : 'strong'}
-        maxFontSizeMultiplier={1.3}
+        narrow
       >
         {date.day}
       </Text>

@@ -40,11 +40,7 @@ export function ClusterMarker({
           ]}
         >
           {cluster.caption ? (
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={1.3}
-              style={{ color }}
-            >
+            <Text variant="caption" narrow style={{ color }}>
               {cluster.caption}
             </Text>
           ) : (

@@ -4,21 +4,14 @@ import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useOwnShop } from '@/hooks/own-shop';
-import {
-  dropFromUntold,
-  type UntoldGuest,
-  useUntoldGuests,
-} from '@/hooks/untold-guests';
+import type { GuestNote } from '@/hooks/untold-guests';
 import { useCallMutation } from '@/hooks/use-call-mutation';
 import { messageNumber, whatsAppNumber } from '@/services/device/contact';
 import { dateOf, formatCalendarDate, formatTimeOfDay } from '@/services/format';
@@ -104,7 +97,7 @@ export function MessageButtons({ to, text, onSent }: Props): ReactElement {
   );
 }
 
-function textOf({ news, visit }: UntoldGuest): string {
+function textOf({ news, visit }: GuestNote): string {
   const { serviceName: service, shopName: shop } = visit;
   const day = formatCalendarDate(dateOf(visit.startAt, visit.shopOffsetMin));
   const time = formatTimeOfDay(visit.startAt, visit.shopOffsetMin);
@@ -126,7 +119,7 @@ export function GuestMessage({
   isSent,
   onSent,
   ...untold
-}: UntoldGuest & { isSent?: boolean; onSent: () => unknown }): ReactElement {
+}: GuestNote & { isSent?: boolean; onSent: () => unknown }): ReactElement {
   const text = textOf(untold);
   return (
     <Column gap="xs">
@@ -143,35 +136,6 @@ export function GuestMessage({
         onSent={onSent}
       />
     </Column>
-  );
-}
-
-/** The guests whom the barber's changes affect, who get no notice. */
-export function UntoldGuests(): ReactElement | null {
-  const untold = useUntoldGuests();
-  if (untold.length === 0) return null;
-  return (
-    <Card>
-      <Row>
-        <Column grow>
-          <Text variant="label" color="warning">{t`Let them know`}</Text>
-          <Text variant="caption">{t`Guests get no notice from the app`}</Text>
-        </Column>
-        <IconButton
-          variant="plain"
-          icon={X}
-          label={t`Dismiss`}
-          onPress={() => dropFromUntold(untold.map(({ visit }) => visit))}
-        />
-      </Row>
-      {untold.map((each) => (
-        <GuestMessage
-          key={each.visit.id + each.visit.customerId}
-          {...each}
-          onSent={() => dropFromUntold([each.visit])}
-        />
-      ))}
-    </Card>
   );
 }
 

@@ -41,6 +41,7 @@ export function BarberFace({
         )}
       </View>
       <Text
+        narrow
         variant="caption"
         color={selected ? 'accent' : 'body'}
         numberOfLines={2}

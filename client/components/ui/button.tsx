@@ -96,6 +96,7 @@ export function Button({
       <Text
         variant="strong"
         centered
+        narrow={compact}
         style={[styles.label, compact && styles.compactLabel, { color: text }]}
       >
         {label}

@@ -23,7 +23,12 @@ function initialsOf(name: string): string {
   const letters = name
     .split(/\s+/)
     .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
-  return letters.slice(0, 2).join('').toUpperCase();
+  // Leaves out the "de" of "Navalha de Ouro".
+  const capitals = letters.filter((letter) => !/\p{Ll}/u.test(letter));
+  return (capitals.length > 1 ? capitals : letters)
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
 }
 
 /** A photo of any shape, over initials on a gradient that show while it is missing. */

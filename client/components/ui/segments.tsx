@@ -28,7 +28,12 @@ export function Segments<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <Text variant="label" centered color={selected ? 'accent' : 'body'}>
+            <Text
+              narrow
+              variant="label"
+              centered
+              color={selected ? 'accent' : 'body'}
+            >
               {count === undefined ? label : `${label} (${count})`}
             </Text>
           </Touchable>

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { byTone, themedStyles, type, type Tone } from '@/theme';
+import {
+  byTone,
+  NARROW_TEXT_SCALE,
+  themedStyles,
+  type,
+  type Tone,
+} from '@/theme';
 
 type Variant = keyof typeof type;
 type Ink = 'strong' | 'body' | 'muted' | 'onAccent';
@@ -9,6 +15,8 @@ interface Props extends TextProps {
   variant?: Variant;
   color?: Ink | Tone;
   centered?: boolean;
+  /** In a place that cannot grow, where large text would break its words apart. */
+  narrow?: boolean;
 }
 
 const USUAL_INK: Record<Variant, Ink> = {
@@ -31,6 +39,7 @@ export function Text({
   variant = 'body',
   color = USUAL_INK[variant],
   centered,
+  narrow,
   style,
   ...rest
 }: Props): ReactElement {
@@ -39,7 +48,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={level ? 1.5 : 2}
+      maxFontSizeMultiplier={narrow ? NARROW_TEXT_SCALE : level ? 1.5 : 2}
       style={[styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />

@@ -1,6 +1,14 @@
-import { byTone, radius, size, space, themedStyles } from '@/theme';
+import { PixelRatio } from 'react-native';
+import {
+  byTone,
+  NARROW_TEXT_SCALE,
+  radius,
+  size,
+  space,
+  themedStyles,
+} from '@/theme';
 
-const TIME_WIDTH = 68;
+const TIME_WIDTH = 68 * Math.min(PixelRatio.getFontScale(), NARROW_TEXT_SCALE);
 
 export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
   desk: { flex: 1, flexDirection: 'row' },

@@ -42,6 +42,12 @@ function tileMarkOf(day: DayPlan | undefined): TileMark {
       note: t({ message: 'Closed', context: 'narrow tile' }),
       spokenNote: t`Closed`,
     };
+  if (count === 0 && day.isOff)
+    return {
+      closed: true,
+      note: t({ message: 'Off', context: 'narrow tile' }),
+      spokenNote: t`Time off`,
+    };
   return {
     closed,
     note: count || undefined,
@@ -62,9 +68,12 @@ function AgendaPage({ route, navigation }: RouteProps<'Agenda'>): ReactElement {
     'agenda-barber',
     shop.isOwner ? null : shop.staffId,
   );
-  const staffId = hasTeam
-    ? barbers.find(({ id }) => id === wantedId)?.id
-    : undefined;
+  const barberWith = (wanted: string | null): string | undefined =>
+    barbers.find(({ id }) => id === wanted)?.id;
+  // A week's grid has room for one barber, so it opens on the viewer's own chair.
+  const inWeek =
+    view === 'week' ? (barberWith(shop.staffId) ?? barbers[0]?.id) : undefined;
+  const staffId = hasTeam ? (barberWith(wantedId) ?? inWeek) : undefined;
 
   const soonest = useClock(soonestStart);
   const plan = useMemo(
@@ -147,11 +156,13 @@ function AgendaPage({ route, navigation }: RouteProps<'Agenda'>): ReactElement {
           {hasTeam && (
             <View role="radiogroup" aria-label={t`Whose agenda`}>
               <ChipRow>
-                <Chip
-                  label={t`Everyone`}
-                  selected={!staffId}
-                  onPress={() => setWantedId(null)}
-                />
+                {view === 'day' && (
+                  <Chip
+                    label={t`Everyone`}
+                    selected={!staffId}
+                    onPress={() => setWantedId(null)}
+                  />
+                )}
                 {barbers.map(({ id, name }) => (
                   <Chip
                     key={id}

@@ -129,6 +129,7 @@ export function ChairColumn({
             {piecesOf(partWithin(span, axis), axis).map((piece) => (
               <Text
                 key={piece.start}
+                narrow
                 variant="caption"
                 color="body"
                 style={{ height: heightOf(piece) }}
@@ -150,7 +151,7 @@ export function ChairColumn({
             onPress={() => bookAt(piece.start, staffId)}
             style={[styles.block, styles.free, placed(piece)]}
           >
-            <Text variant="caption">
+            <Text narrow variant="caption">
               {[
                 `+ ${formatTimeOfDay(piece.start)}`,
                 waitersInWords(piece, waiters, shopOffsetMin),

@@ -35,6 +35,8 @@ export interface DayPlan {
   /** Closed between two open stretches, and not yet over. */
   breaks: Span[];
   timeOff: (Span & { absence: TimeOff })[];
+  /** Time off leaves its one barber no hours at all. */
+  isOff: boolean;
 }
 
 export interface DaySums {
@@ -102,7 +104,13 @@ export function plannerOf(
     const open = hours ? commonSpans(hours, [span]) : null;
     const [chair, ...otherChairs] = [...working].filter(([id]) => isTheirs(id));
     const worked =
-      chair && otherChairs.length === 0 ? commonSpans(chair[1], [span]) : [];
+      chair && otherChairs.length === 0 ? commonSpans(chair[1], [span]) : null;
+    const timeOff = (openings?.timeOff ?? [])
+      .filter(
+        (absence) =>
+          isTheirs(absence.staffId) && overlaps(spanOf(absence), span),
+      )
+      .map((absence) => ({ ...partWithin(spanOf(absence), span), absence }));
     const busy = bookings.filter(({ appointment }) =>
       isLive(appointment.status),
     );
@@ -113,16 +121,12 @@ export function plannerOf(
       open,
       bookings,
       breaks: breaksIn(open ?? []).filter(({ end }) => end > soonest),
-      gaps: freeGaps(worked, [
+      gaps: freeGaps(worked ?? [], [
         { start: -Infinity, end: soonest },
         ...busy,
       ]).filter(({ start, end }) => end - start >= SHORTEST_GAP_MS),
-      timeOff: (openings?.timeOff ?? [])
-        .filter(
-          (absence) =>
-            isTheirs(absence.staffId) && overlaps(spanOf(absence), span),
-        )
-        .map((absence) => ({ ...partWithin(spanOf(absence), span), absence })),
+      timeOff,
+      isOff: timeOff.length > 0 && worked?.length === 0,
     };
   };
 }

@@ -1,3 +1,4 @@
+import { liesWithin } from '@barbershop/core/spans';
 import { isLive } from '@barbershop/core/status';
 import { t } from '@lingui/core/macro';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -55,7 +56,13 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
     })),
     ...day.timeOff.map((off) => ({
       at: off.start,
-      line: <TimeOffLine key={off.absence.id} {...off} />,
+      line: (
+        <TimeOffLine
+          key={off.absence.id}
+          {...off}
+          allDay={liesWithin(day.span, [off])}
+        />
+      ),
     })),
     // A gap starts no earlier than now, though the plan's clock may be a tick behind this one.
     ...day.gaps.map((gap, place) => ({
@@ -92,7 +99,7 @@ function Timeline({ day }: { day: DayPlan }): ReactElement {
 export function DayView({ day, today }: DayProps): ReactElement {
   const navigation = useAppNavigation();
   const { date, open, staffId } = day;
-  const closed = open?.length === 0;
+  const closed = open?.length === 0 || day.isOff;
   const ahead = date >= today;
   const bookIt = {
     label: t`Book someone in`,

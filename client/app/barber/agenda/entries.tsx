@@ -95,10 +95,12 @@ export function Entry(props: EntryProps): ReactElement {
       style={styles.line}
     >
       <View style={styles.time}>
-        <Text variant="label" color="strong">
+        <Text narrow variant="label" color="strong">
           {formatTimeOfDay(startAt)}
         </Text>
-        <Text variant="caption">{formatDuration(appointment.durationMin)}</Text>
+        <Text narrow variant="caption">
+          {formatDuration(appointment.durationMin)}
+        </Text>
       </View>
       <View style={[styles.entry, { borderColor: tones[tone].text }]}>
         <View style={styles.entryHead}>
@@ -194,7 +196,7 @@ export function Gap({
       onPress={() => bookAt(start, staffId)}
       style={[styles.line, styles.gapLine]}
     >
-      <Text variant="small" style={[styles.time, styles.gapTime]}>
+      <Text variant="small" narrow style={[styles.time, styles.gapTime]}>
         {formatTimeOfDay(start)}
       </Text>
       <Row style={styles.gap}>
@@ -214,18 +216,18 @@ export function Gap({
 
 /** The inside of a line in which nobody works. */
 function Pause({
-  start,
+  when,
   children,
 }: {
-  start: number;
+  when: string;
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <>
-      <Text variant="small" style={[styles.time, styles.gapTime]}>
-        {formatTimeOfDay(start)}
+      <Text variant="small" narrow style={[styles.time, styles.gapTime]}>
+        {when}
       </Text>
       <Row gap="sm" style={styles.break}>
         <Coffee size={16} color={colors.body} />
@@ -239,7 +241,7 @@ export function Break({ start, end }: Span): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.line, styles.gapLine]}>
-      <Pause start={start}>
+      <Pause when={formatTimeOfDay(start)}>
         <Text
           variant="small"
           color="body"
@@ -252,7 +254,8 @@ export function Break({ start, end }: Span): ReactElement {
 export function TimeOffLine({
   start,
   absence,
-}: Span & { absence: TimeOff }): ReactElement {
+  allDay,
+}: Span & { absence: TimeOff; allDay: boolean }): ReactElement {
   const styles = useStyles();
   const askToRemove = useTimeOffRemoval();
   return (
@@ -261,7 +264,7 @@ export function TimeOffLine({
       onPress={() => askToRemove(absence)}
       style={[styles.line, styles.gapLine]}
     >
-      <Pause start={start}>
+      <Pause when={allDay ? t`All day` : formatTimeOfDay(start)}>
         <Text variant="label">{absence.note ?? t`Time off`}</Text>
         <Text variant="caption" color="body">
           {timeOffInWords(absence)}
@@ -283,6 +286,7 @@ export function NowLine({ now }: { now: Date }): ReactElement {
       <Text
         variant="caption"
         color="danger"
+        narrow
         style={[styles.time, styles.gapTime]}
       >
         {formatTimeOfDay(now)}

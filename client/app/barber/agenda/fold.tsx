@@ -11,6 +11,7 @@ import { useStyles } from './agenda-styles';
 interface Props {
   label: string;
   tone?: Tone;
+  startsOpen?: boolean;
   /** Shown between the label and the rest, folded or not. */
   lead?: ReactNode;
   /** With nothing to fold away, the label is a plain heading. */
@@ -20,12 +21,13 @@ interface Props {
 export function Fold({
   label,
   tone = 'neutral',
+  startsOpen = false,
   lead,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   const Chevron = open ? ChevronUp : ChevronDown;
   const heading = (
     <Text variant="label" color={tone} style={styles.name}>

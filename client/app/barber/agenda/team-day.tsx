@@ -117,6 +117,7 @@ export function TeamDay({
                 variant="label"
                 color="strong"
                 centered
+                narrow
                 numberOfLines={1}
                 style={[styles.name, { width }]}
               >

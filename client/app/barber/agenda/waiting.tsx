@@ -6,7 +6,6 @@ import { verbFor } from '@/app/barber/visit/live-actions';
 import { CompleteSheet } from '@/app/barber/visit/payment';
 import { announceStatus } from '@/app/common/appointment/status-change';
 import { EmailConfirmation } from '@/components/notices/email-confirmation';
-import { UntoldGuests } from '@/components/notices/ready-message';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { TapShield } from '@/components/ui/overlay';
@@ -31,6 +30,7 @@ import { CloseDaySheet } from './close-day-sheet';
 import type { DayPlan } from './day-plan';
 import { DeclineSheet } from './decline-sheet';
 import { Fold } from './fold';
+import { UntoldGuests } from './untold-guests';
 
 function WaitingRow({
   appointment,

@@ -2,7 +2,7 @@ import { type CalendarDate, MINUTE_MS } from '@barbershop/core/calendar-date';
 import type { Appointment } from '@barbershop/core/contract/appointments';
 import { STATUSES, statusWord } from '@barbershop/core/status';
 import { lazy, type ReactElement, Suspense } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { GridBlock } from '@/components/calendar/week-grid';
 import { Spinner } from '@/components/ui/query-state';
 import { Column, Row } from '@/components/ui/stack';
@@ -21,6 +21,9 @@ const WeekGrid = lazy(async () => ({
 
 /** A shorter gap would be drawn over the booking after it. */
 const SHORTEST_BLOCK_MS = 15 * MINUTE_MS;
+const TWO_LINES_MIN = 20;
+/** On a smaller phone, or with large text, the totals and the legend would leave no room for the grid. */
+const LEAST_HEIGHT_FOR_FOOT = 600;
 
 /** For browsers alone, which is why a text's type lacks it. */
 const OUT_OF_TAB_ORDER = { tabIndex: -1 };
@@ -54,9 +57,10 @@ function BlockFace({ label, words, tone }: FaceProps): ReactElement {
   );
 }
 
-function wordsOn({ customerName, startAt }: Appointment): string {
+function wordsOn({ customerName, startAt, durationMin }: Appointment): string {
+  const [firstName = ''] = customerName.split(' ');
   const [time] = /\d+\D\d\d/.exec(formatTimeOfDay(startAt)) ?? [];
-  return [customerName.split(' ')[0], time].join('\n');
+  return durationMin < TWO_LINES_MIN ? firstName : [firstName, time].join('\n');
 }
 
 function blocksOf(
@@ -95,6 +99,7 @@ export function WeekView({
 }): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
   const taps = useAgendaTaps();
   const blocks = days.flatMap((day) => blocksOf(day, taps));
   return (
@@ -102,22 +107,26 @@ export function WeekView({
       <Suspense fallback={<Spinner />}>
         <WeekGrid first={first} blocks={blocks} />
       </Suspense>
-      <Column gap="xs" style={styles.weekFoot}>
-        <TotalsLine days={days} />
-        <View style={styles.legend}>
-          {STATUSES.filter((status) => status !== 'cancelled').map((status) => (
-            <Row key={status} gap="xs">
-              <View
-                style={[
-                  styles.swatch,
-                  { backgroundColor: tones[STATUS_TONES[status]].text },
-                ]}
-              />
-              <Text variant="caption">{statusWord(status)}</Text>
-            </Row>
-          ))}
-        </View>
-      </Column>
+      {height / fontScale >= LEAST_HEIGHT_FOR_FOOT && (
+        <Column gap="xs" style={styles.weekFoot}>
+          <TotalsLine days={days} />
+          <View style={styles.legend}>
+            {STATUSES.filter((status) => status !== 'cancelled').map(
+              (status) => (
+                <Row key={status} gap="xs">
+                  <View
+                    style={[
+                      styles.swatch,
+                      { backgroundColor: tones[STATUS_TONES[status]].text },
+                    ]}
+                  />
+                  <Text variant="caption">{statusWord(status)}</Text>
+                </Row>
+              ),
+            )}
+          </View>
+        </Column>
+      )}
     </>
   );
 }

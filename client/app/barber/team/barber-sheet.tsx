@@ -91,6 +91,7 @@ export function BarberSheet({ barber, onClose }: Props): ReactElement {
           options={services.map((service) => ({
             value: service.id,
             label: service.name,
+            hint: service.category ?? undefined,
           }))}
           value={serviceIds}
           onChange={choose}

@@ -4,6 +4,7 @@ import { corrections, isLive, type Status } from '@barbershop/core/status';
 import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
+import { UntoldGuests } from '@/app/barber/agenda/untold-guests';
 import { useStyles } from '@/app/common/appointment/appointment-styles';
 import { CancelSheet } from '@/app/common/appointment/cancel-sheet';
 import { CustomerParty } from '@/app/common/appointment/party-card';
@@ -20,7 +21,6 @@ import {
   useStartWhenOpened,
   WithAppointment,
 } from '@/app/common/appointment/with-appointment';
-import { UntoldGuests } from '@/components/notices/ready-message';
 import { RedeemButton, rewardOf } from '@/components/points/redeem-button';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
@@ -210,7 +210,7 @@ function Details({
           />
         ))}
       </Row>
-      {!onClose && <UntoldGuests />}
+      {!onClose && <UntoldGuests appointmentId={appointmentId} />}
       <CustomerParty appointment={appointment} />
       <BriefCard appointment={appointment} />
       <VisitPoints appointment={appointment}>

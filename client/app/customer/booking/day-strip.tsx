@@ -38,7 +38,7 @@ function DayTile({
     variant: 'caption',
     color: selected ? 'onAccent' : 'body',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.3,
+    narrow: true,
   } as const;
   return (
     <Touchable
@@ -59,7 +59,7 @@ function DayTile({
       <Text
         variant="strong"
         color={selected ? 'onAccent' : 'strong'}
-        maxFontSizeMultiplier={1.3}
+        narrow
         style={styles.number}
       >
         {Number(day.date.slice(-2))}

@@ -58,6 +58,8 @@ export async function bundleWeb(output: string): Promise<string> {
     jsx: 'automatic',
     charset: 'utf8',
     alias: { 'react-native': 'react-native-web' },
+    // Unless told, one library that uses `require` gets everyone the larger and slower CommonJS build.
+    mainFields: ['browser', 'module', 'main'],
     resolveExtensions: ['.web', ''].flatMap((platform) =>
       ['.tsx', '.ts', '.js'].map((type) => platform + type),
     ),

@@ -160,7 +160,7 @@ export async function importAppointments(
         row,
         message: phrase('{name}, {time}: {why}', {
           name: person.fullName,
-          time: () => wordShopTime(shop.timeZone, start),
+          time: () => wordShopTime(shop.timeZone, start, shop.country),
           why,
         }),
       });

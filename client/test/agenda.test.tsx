@@ -60,6 +60,37 @@ test("a team's week shows one barber at a time, the viewer first", async () => {
   await button(/10:00.AM, Ben/);
 });
 
+test("a block of another week opens that week's appointment", async () => {
+  const barber = await seed.shop({ blocks: everyDay('09:00', '10:00') });
+  await walkIn(barber, 'Ann', at(12, '09:00'));
+  await walkIn(barber, 'Ben', at(19, '09:00'));
+  await openApp(barber);
+  await tap('Week');
+  await button(/9:00.AM, Ann/);
+  await tap('Next week');
+  await tap(/9:00.AM, Ben/);
+  expect(await button(/^Open Ben/)).toBeOnTheScreen();
+});
+
+test('a search of the services to tick goes by their names and categories alone', async () => {
+  const barber = await seed.shop();
+  const { api, shopId, serviceId } = barber;
+  const terms = { shopId, durationMin: 30, priceCents: 100, points: 0 };
+  for (const name of 'GHIJKLMN')
+    await api.offerService({
+      ...terms,
+      name,
+      category: name < 'I' ? 'Nails' : null,
+    });
+  await openApp(barber, '/shop/team');
+  await tap('Add a barber');
+  await tap('Does every service');
+  await fillIn('Search', 'nails');
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
+  await fillIn('Search', serviceId.slice(0, 4));
+  await waitFor(() => expect(screen.queryAllByRole('checkbox')).toEqual([]));
+});
+
 test('a day off is marked on its tile and lasts "All day"', async () => {
   const barber = await seed.shop();
   await barber.api.takeTimeOff({

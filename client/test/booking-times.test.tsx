@@ -48,7 +48,9 @@ describe('the times on offer', () => {
     expect(await day('Monday, January 11, Full')).toBeEnabled();
     expect(await day('Tuesday, January 12, Closed')).toBeDisabled();
     expect(await day('Wednesday, January 13, 1 free time')).toBeChecked();
-    expect(screen.getAllByRole('radio', { name: /day, / })).toHaveLength(30);
+    await waitFor(() =>
+      expect(screen.getAllByRole('radio', { name: /day, / })).toHaveLength(30),
+    );
     await waitFor(() =>
       expect(datesAskedFor()).toEqual(['2027-01-13', '2027-01-14']),
     );

@@ -110,7 +110,12 @@ export function WeekGrid({ first, blocks }: Props): ReactElement {
         numberOfDays={7}
         events={events}
         renderEvent={(event) => (event as unknown as BlockEvent).block.face}
-        onEventPress={(event) => (event as BlockEvent).block.onPress()}
+        // It looks a press up among the events that it had when this function last changed.
+        onEventPress={(pressed) =>
+          events
+            .find(({ block }) => block === (pressed as BlockEvent).block)
+            ?.block.onPress()
+        }
         timelineLeftInset={HOURS_WIDTH + excess}
         scrollOffset={Math.max(0, (earliest / 60 - 0.25) * HOUR_HEIGHT)}
         format24h={conventions().uses24Hours}

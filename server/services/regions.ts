@@ -9,11 +9,11 @@ export function listRegions(
   function named(
     type: 'region' | 'currency',
     codes: string[],
-  ): { value: string; label: string }[] {
+  ): Record<'value' | 'label' | 'hint', string>[] {
     const names = new Intl.DisplayNames(language, { type });
     const { compare } = new Intl.Collator(language);
     return codes
-      .map((value) => ({ value, label: names.of(value) ?? value }))
+      .map((value) => ({ value, label: names.of(value) ?? value, hint: value }))
       .sort((a, b) => compare(a.label, b.label));
   }
   const country = named('region', knownCountries());
@@ -23,9 +23,7 @@ export function listRegions(
       countriesByZone.set(zone, [...(countriesByZone.get(zone) ?? []), label]);
   return {
     country,
-    currency: named('currency', Intl.supportedValuesOf('currency')).map(
-      (each) => ({ ...each, hint: each.value }),
-    ),
+    currency: named('currency', Intl.supportedValuesOf('currency')),
     timeZone: [...countriesByZone].map(([value, countries]) => ({
       value,
       label: value.replaceAll('_', ' '),

@@ -35,8 +35,8 @@ export function matching<Option extends ListOption>(
   options: readonly Option[],
   search: string,
 ): Option[] {
-  return options.filter(({ value, label, hint }) =>
-    holdsEveryWord([value, label, hint].join(' '), search),
+  return options.filter(({ label, hint }) =>
+    holdsEveryWord([label, hint].join(' '), search),
   );
 }
 

@@ -90,17 +90,14 @@ export const useStyles = themedStyles(({ colors, shadow, tones }) => ({
     columnGap: space.xs,
   },
   swatch: { width: 8, height: 8, borderRadius: radius.round },
-  block: { display: 'flex', flex: 1, paddingTop: 2 },
-  // Wider than its place, so that a long name is cut off and does not wrap.
+  block: { display: 'flex', flex: 1, alignSelf: 'stretch', paddingTop: 2 },
   bookedBlock: {
-    width: 200,
     paddingLeft: 2,
     borderLeftWidth: 3,
-    fontSize: 10,
-    lineHeight: 13,
+    fontSize: 11,
+    lineHeight: 14,
   },
   freeBlock: {
-    alignSelf: 'stretch',
     justifyContent: 'center',
     textAlign: 'center',
     borderRadius: 4,

@@ -1,5 +1,4 @@
 import { type CalendarDate, MINUTE_MS } from '@barbershop/core/calendar-date';
-import type { Appointment } from '@barbershop/core/contract/appointments';
 import { STATUSES, statusWord } from '@barbershop/core/status';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +6,7 @@ import type { GridBlock } from '@/components/calendar/week-grid';
 import { Spinner } from '@/components/ui/query-state';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { formatCalendarDate, formatTimeOfDay } from '@/services/format';
+import { formatCalendarDate } from '@/services/format';
 import { STATUS_TONES, type Tone, useTheme } from '@/theme';
 import { useStyles, useToneFills } from './agenda-styles';
 import { useAgendaTaps } from './agenda-taps';
@@ -21,7 +20,6 @@ const WeekGrid = lazy(async () => ({
 
 /** A shorter gap would be drawn over the booking after it. */
 const SHORTEST_BLOCK_MS = 15 * MINUTE_MS;
-const TWO_LINES_MIN = 20;
 /** On a smaller phone, or with large text, the totals and the legend would leave no room for the grid. */
 const LEAST_HEIGHT_FOR_FOOT = 600;
 
@@ -46,7 +44,9 @@ function BlockFace({ label, words, tone }: FaceProps): ReactElement {
       {...OUT_OF_TAB_ORDER}
       variant="caption"
       color={tone ? 'strong' : 'accent'}
-      maxFontSizeMultiplier={1.2}
+      narrow
+      numberOfLines={1}
+      ellipsizeMode="clip"
       style={[
         styles.block,
         tone ? [styles.bookedBlock, fills[tone]] : styles.freeBlock,
@@ -55,12 +55,6 @@ function BlockFace({ label, words, tone }: FaceProps): ReactElement {
       {words ?? '+'}
     </Text>
   );
-}
-
-function wordsOn({ customerName, startAt, durationMin }: Appointment): string {
-  const [firstName = ''] = customerName.split(' ');
-  const [time] = /\d+\D\d\d/.exec(formatTimeOfDay(startAt)) ?? [];
-  return durationMin < TWO_LINES_MIN ? firstName : [firstName, time].join('\n');
 }
 
 function blocksOf(
@@ -75,7 +69,7 @@ function blocksOf(
       face: (
         <BlockFace
           label={`${day}, ${spokenEntry(booking)}`}
-          words={wordsOn(booking.appointment)}
+          words={booking.appointment.customerName.split(' ')[0]}
           tone={STATUS_TONES[booking.appointment.status]}
         />
       ),

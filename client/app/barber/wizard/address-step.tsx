@@ -74,7 +74,10 @@ export function AddressStep({ draft, keep }: StepProps): ReactElement {
       keep={keep}
       question={t`Where can customers find you?`}
       hint={t`This puts you on the map for people nearby, and sets your time zone and currency.`}
-      write={{ ...saving, busy: saving.busy || around.isFetching }}
+      write={{
+        ...saving,
+        busy: saving.busy || around.isLoading || around.isPlaceholderData,
+      }}
       onNext={submit}
     >
       <AddressPicker

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 // Each label is a getter, so that it is worded when its field is drawn.
@@ -61,4 +62,14 @@ export const GUEST_PHONE_FIELD = {
   icon: Phone,
   inputMode: 'tel',
   autoComplete: 'off',
+} as const;
+
+export const BOOKING_NOTE_FIELD = {
+  get label(): string {
+    return t`Note (optional)`;
+  },
+  get hint(): string {
+    return t`The customer sees it too.`;
+  },
+  icon: StickyNote,
 } as const;

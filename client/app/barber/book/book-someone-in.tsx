@@ -4,7 +4,6 @@ import type { Service } from '@barbershop/core/contract/services';
 import { t } from '@lingui/core/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
@@ -15,6 +14,7 @@ import { BarberRow, barbersFor } from '@/components/team/barber-row';
 import { BelowFold } from '@/components/ui/after-paint';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
+import { BOOKING_NOTE_FIELD } from '@/components/ui/common-fields';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormField } from '@/components/ui/form-field';
@@ -179,9 +179,7 @@ function BookingForm({ asked, services, usual }: Props): ReactElement {
         <FormField
           control={form.control}
           name="note"
-          label={t`Note (optional)`}
-          hint={t`The customer sees it too.`}
-          icon={StickyNote}
+          {...BOOKING_NOTE_FIELD}
           multiline
         />
       </BelowFold>

@@ -4,11 +4,9 @@ import {
   snapshotsOf,
 } from '@barbershop/core/book/terms';
 import type { Appointment } from '@barbershop/core/contract/appointments';
-import { pushedBy } from '@barbershop/core/spans';
-import { timesOf } from '@barbershop/core/spans';
+import { pushedBy, timesOf } from '@barbershop/core/spans';
 import { isLive } from '@barbershop/core/status';
 import { t } from '@lingui/core/macro';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
 import {
   type Clean,
@@ -22,6 +20,7 @@ import type { VisitSheetProps } from '@/app/common/appointment/cancel-sheet';
 import { ServiceChips } from '@/components/shops/service-chips';
 import { Button } from '@/components/ui/button';
 import { Callout } from '@/components/ui/callout';
+import { BOOKING_NOTE_FIELD } from '@/components/ui/common-fields';
 import { FormField } from '@/components/ui/form-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
@@ -152,13 +151,7 @@ export function EditSheet({
         onChange={setServiceIds}
       />
       <OwnTermsFields control={form.control} usual={usual} />
-      <FormField
-        control={form.control}
-        name="note"
-        label={t`Note (optional)`}
-        hint={t`The customer sees it too.`}
-        icon={StickyNote}
-      />
+      <FormField control={form.control} name="note" {...BOOKING_NOTE_FIELD} />
       <WhoSection
         optional
         title={t`Give it to someone else`}

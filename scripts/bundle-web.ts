@@ -58,7 +58,7 @@ export async function bundleWeb(output: string): Promise<string> {
     jsx: 'automatic',
     charset: 'utf8',
     alias: { 'react-native': 'react-native-web' },
-    // Unless told, one library that uses `require` gets everyone the larger and slower CommonJS build.
+    // Unless told, one library that uses `require` gets everyone the larger CommonJS build.
     mainFields: ['browser', 'module', 'main'],
     resolveExtensions: ['.web', ''].flatMap((platform) =>
       ['.tsx', '.ts', '.js'].map((type) => platform + type),
